@@ -1,0 +1,11 @@
+import { observable } from '@trpc/server/observable';
+import type { Topic } from '../../model/topic';
+import { procedure, router } from './procedure';
+
+export const apiRouter = router({
+  changes: procedure.subscription(({ ctx }) =>
+    observable<Topic>((observer) => ctx.changes.subscribe(observer)),
+  ),
+});
+
+export type Api = typeof apiRouter;

@@ -1,0 +1,8 @@
+export type SqlValue = string | number | Uint8Array | null;
+
+/** One SQLite connection. The store makes one call at a time, and opens its own transactions. */
+export interface Database {
+  /** Runs one statement, and gives its rows if it has any. */
+  query<Row>(sql: string, values?: SqlValue[]): Promise<Row[]>;
+  close(): Promise<void>;
+}

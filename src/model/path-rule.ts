@@ -1,0 +1,7 @@
+import * as v from 'valibot';
+import { Id } from './basics';
+import { RawPath } from './path';
+
+/** A lasting choice about one path: "Always keep", or "Exclude from target". */
+export const PathRule = v.object({ id: Id, kind: v.picklist(['keep', 'exclude']), path: RawPath });
+export type PathRule = v.InferOutput<typeof PathRule>;

@@ -1,0 +1,43 @@
+import * as v from 'valibot';
+
+/** Why a file operation failed. Each platform maps its own errors to these. */
+export const FileProblem = v.picklist([
+  'missing',
+  'not_folder',
+  'permission',
+  'sandbox',
+  'exists',
+  'no_space',
+  'read_only',
+  'other_volume',
+  'busy',
+  'link_loop',
+  'name_too_long',
+  'cloud_only',
+  'io_error',
+]);
+export type FileProblem = v.InferOutput<typeof FileProblem>;
+
+export type ProblemCode =
+  FileProblem | 'path_not_absolute' | 'no_locations' | 'scan_running' | 'not_scanned' | 'unknown_item';
+
+/** What a screen needs to make the sentence. Paths here are text. */
+export type ProblemDetails = Readonly<Record<string, string | number>>;
+
+/** A failure that the user can be told about. The engine gives the code, and the screens the words. */
+export class Problem extends Error {
+  readonly code: ProblemCode;
+  readonly details: ProblemDetails;
+
+  constructor(code: ProblemCode, details: ProblemDetails = {}, options?: ErrorOptions) {
+    super(code, options);
+    this.code = code;
+    this.details = details;
+  }
+}
+
+/** The code of a failed file operation. Any other error is a fault of the program, and is thrown on. */
+export function fileProblemOf(error: unknown): FileProblem {
+  if (error instanceof Problem && v.is(FileProblem, error.code)) return error.code;
+  throw error;
+}
