@@ -1,0 +1,4 @@
+import * as v from 'valibot';
+
+export const Platform = v.picklist(['macos', 'linux', 'ios', 'android']);
+export type Platform = v.InferOutput<typeof Platform>;
