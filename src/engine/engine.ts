@@ -1,3 +1,4 @@
+import { Billing } from './billing/billing';
 import { Changes } from './changes';
 import type { Ports } from './ports';
 
@@ -6,5 +7,6 @@ export type Engine = Awaited<ReturnType<typeof openEngine>>;
 /** Wires the engine's parts together. */
 export async function openEngine(ports: Ports) {
   const changes = new Changes();
-  return { ports, changes, close: () => ports.database.close() };
+  const billing = await Billing.open(ports, changes);
+  return { ports, changes, billing, close: () => billing.close().then(() => ports.database.close()) };
 }

@@ -18,8 +18,31 @@ export const FileProblem = v.picklist([
 ]);
 export type FileProblem = v.InferOutput<typeof FileProblem>;
 
+/** Why a payment provider refused. `declined` may come with a `reason`. */
+export const PurchaseProblem = v.picklist([
+  'already_owned',
+  'declined',
+  'order_expired',
+  'payment_pending',
+  'wrong_code',
+  'family_full',
+  'not_buyer',
+  'too_many_tries',
+  'server_unavailable',
+]);
+export type PurchaseProblem = v.InferOutput<typeof PurchaseProblem>;
+
 export type ProblemCode =
-  FileProblem | 'path_not_absolute' | 'no_locations' | 'scan_running' | 'not_scanned' | 'unknown_item';
+  | FileProblem
+  | PurchaseProblem
+  | 'tier_required'
+  | 'offline'
+  | 'bad_token'
+  | 'path_not_absolute'
+  | 'no_locations'
+  | 'scan_running'
+  | 'not_scanned'
+  | 'unknown_item';
 
 /** What a screen needs to make the sentence. Paths here are text. */
 export type ProblemDetails = Readonly<Record<string, string | number>>;

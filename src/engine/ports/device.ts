@@ -1,4 +1,5 @@
 import type { RawPath } from '../../model/path';
+import type { Platform } from '../../model/platform';
 
 /** A place that "Add location" offers. */
 export interface Place {
@@ -13,7 +14,7 @@ export interface Place {
 
 /** The machine that the engine runs on. What is optional is missing where the system has no such thing. */
 export interface Device {
-  platform: 'macos' | 'linux' | 'ios' | 'android';
+  platform: Platform;
   /** The user's own home, resolved. */
   home?: RawPath;
   /** The folder of this app's database, journals and trash, resolved. */

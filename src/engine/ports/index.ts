@@ -2,7 +2,9 @@ import type { Clock } from './clock';
 import type { Database } from './database';
 import type { Device } from './device';
 import type { Files } from './files';
+import type { PaymentProvider } from './payment-provider';
 import type { Secrets } from './secrets';
+import type { Telemetry } from './telemetry';
 
 /** What a scan needs from outside. */
 export interface ScanPorts {
@@ -11,8 +13,16 @@ export interface ScanPorts {
   device: Pick<Device, 'platform' | 'home' | 'dataFolder' | 'variables' | 'newId' | 'fullDiskAccess'>;
 }
 
+/** The purchase server, or what stands in for it. Nothing else leaves the device. */
+export interface Services {
+  payments: PaymentProvider;
+  telemetry: Telemetry;
+  /** The key that entitlement tokens are checked with, in PEM. */
+  publicKey: string;
+}
+
 /** Everything that the engine needs from outside. An entry point hands it in. */
-export interface Ports extends ScanPorts {
+export interface Ports extends ScanPorts, Services {
   device: Device;
   database: Database;
   secrets: Secrets;
