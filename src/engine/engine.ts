@@ -1,12 +1,28 @@
 import { Billing } from './billing/billing';
-import { Changes } from './changes';
+import { openCore } from './core';
+import { Snapshots } from './inventory/snapshots';
+import { Locations } from './locations/locations';
+import { Permissions } from './locations/permissions';
 import type { Ports } from './ports';
+import { Scans } from './scan/scans';
 
 export type Engine = Awaited<ReturnType<typeof openEngine>>;
 
 /** Wires the engine's parts together. */
 export async function openEngine(ports: Ports) {
-  const changes = new Changes();
-  const billing = await Billing.open(ports, changes);
-  return { ports, changes, billing, close: () => billing.close().then(() => ports.database.close()) };
+  const core = await openCore(ports);
+  const billing = await Billing.open(ports, core.changes);
+  const locations = new Locations(core);
+  const [snapshots] = await Promise.all([Snapshots.open(core), locations.checkAll()]);
+  const scans = new Scans(core, locations, snapshots);
+  const permissions = new Permissions(core, locations, snapshots, scans);
+
+  async function close(): Promise<void> {
+    await scans.stop();
+    await snapshots.saveCurrent();
+    await billing.close();
+    await core.store.close();
+  }
+
+  return { ...core, billing, locations, snapshots, scans, permissions, close };
 }

@@ -38,6 +38,7 @@ export type ProblemCode =
   | 'tier_required'
   | 'offline'
   | 'bad_token'
+  | 'newer_data'
   | 'path_not_absolute'
   | 'no_locations'
   | 'scan_running'

@@ -1,10 +1,22 @@
 import { observable } from '@trpc/server/observable';
 import type { Topic } from '../../model/topic';
 import { billingRouter } from './billing';
+import { deviceRouter } from './device';
+import { locationsRouter } from './locations';
+import { overviewRouter } from './overview';
+import { permissionsRouter } from './permissions';
+import { scanRouter } from './scan';
+import { settingsRouter } from './settings';
 import { procedure, router } from './procedure';
 
 export const apiRouter = router({
   billing: billingRouter,
+  device: deviceRouter,
+  locations: locationsRouter,
+  overview: overviewRouter,
+  permissions: permissionsRouter,
+  scan: scanRouter,
+  settings: settingsRouter,
   changes: procedure.subscription(({ ctx }) =>
     observable<Topic>((observer) => ctx.changes.subscribe(observer)),
   ),

@@ -1,10 +1,64 @@
-/**
- * A collection that is held in memory and mirrored to the database. Reads see a write at once.
- * A write that the database refuses, as on a full disk, does not reject: it is tried again with the next one.
- */
-export interface Records<Item extends { id: string }> {
-  all(): Item[];
-  get(id: string): Item | undefined;
-  put(...items: Item[]): Promise<void>;
-  remove(...ids: string[]): Promise<void>;
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { createRxDatabase, type RxCollection } from 'rxdb/plugins/core';
+import * as v from 'valibot';
+import { Count, groupBy, Id } from '../../model/basics';
+import { BlockedPath } from '../../model/blocked-path';
+import { Location } from '../../model/location';
+import { PathRule } from '../../model/path-rule';
+import { Settings } from '../../model/settings';
+import { Snapshot } from '../../model/snapshot';
+import type { Database } from '../ports/database';
+import { CHUNK_SCHEMA, Chunks, type ChunkDocument } from './chunks';
+import { RECORD_SCHEMA, Records, type RecordDocument } from './records';
+import { Rows } from './rows';
+import { sqliteStorage } from './rx-storage';
+
+export type Store = Awaited<ReturnType<typeof openStore>>;
+
+export async function openStore(sqlite: Database) {
+  const rows = await Rows.open(sqlite);
+  const database = await createRxDatabase<{
+    records: RxCollection<RecordDocument>;
+    chunks: RxCollection<ChunkDocument>;
+  }>({
+    name: 'cleaner',
+    storage: sqliteStorage(rows),
+    multiInstance: false,
+    // Hermes has no Web Crypto. RxDB hashes only its schemas here, which are text.
+    hashFunction: (text) => Promise.resolve(bytesToHex(sha256(utf8ToBytes(text as string)))),
+  });
+  await database.addCollections({ records: { schema: RECORD_SCHEMA }, chunks: { schema: CHUNK_SCHEMA } });
+  const stored = groupBy(await database.records.find().exec(), (document) => document.kind);
+
+  function records<Item extends { id: string }>(kind: string, schema: v.GenericSchema<unknown, Item>) {
+    return new Records(
+      database.records,
+      kind,
+      schema,
+      stored.get(kind)?.map((document) => document.toJSON().value) ?? [],
+    );
+  }
+
+  const collections = {
+    settings: records('settings', v.object({ id: Id, ...Settings.entries })),
+    locations: records('location', Location),
+    pathRules: records('pathRule', PathRule),
+    snapshots: records('snapshot', Snapshot),
+    /** One for each snapshot whose tree is saved, under that snapshot's id. */
+    savedTrees: records('savedTree', v.object({ id: Id, removedNodes: v.array(Count) })),
+    blockedPaths: records('blockedPath', BlockedPath),
+  };
+
+  return {
+    ...collections,
+    chunks: new Chunks(database.chunks),
+    /** Whether the disk has refused something that is still only in memory. */
+    hasUnsaved: () => rows.hasUnsaved,
+    async close(): Promise<void> {
+      await Promise.all(Object.values(collections).map((collection) => collection.mirror()));
+      await database.close();
+      await rows.close();
+    },
+  };
 }

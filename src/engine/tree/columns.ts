@@ -67,7 +67,7 @@ export class Columns {
     return row;
   }
 
-  private reserve(rows: number, nameBytes: number): void {
+  reserve(rows: number, nameBytes: number): void {
     this.names = grown(this.names, nameBytes);
     if (rows <= this.parent.length) return;
     this.parent = grown(this.parent, rows);

@@ -1,0 +1,34 @@
+import { pathText } from '../../model/path';
+import { volumeUsage } from '../inventory/usage';
+import { Flag } from '../tree/flags';
+import { TOP } from '../tree/tree';
+import { procedure, router } from './procedure';
+
+export const overviewRouter = router({
+  /** The snapshot that the screens show. `null` before the first scan. */
+  current: procedure.query(({ ctx: { snapshots, store } }) => {
+    const inventory = snapshots.current;
+    if (!inventory) return null;
+    return {
+      snapshot: inventory.snapshot,
+      categorySums: inventory.categorySums,
+      lengthBytes: inventory.tree.length[TOP],
+      /** The disk had no room for something, which would be gone after a restart. */
+      isUnsaved: snapshots.lacksRoom || store.hasUnsaved(),
+    };
+  }),
+
+  /** The newest scan, which is not the current snapshot if it failed without a result. */
+  lastScan: procedure.query(({ ctx }) => ctx.snapshots.all().at(0) ?? null),
+
+  volumes: procedure.query(({ ctx }) => volumeUsage(ctx.snapshots.current, ctx.ports)),
+
+  /** Other volumes, mounted inside the locations, that the scan did not enter. */
+  skippedMounts: procedure.query(({ ctx }) => {
+    const tree = ctx.snapshots.current?.tree;
+    const paths: string[] = [];
+    for (let node = 0; tree && node < tree.count; node++)
+      if (tree.flags[node] & Flag.Mount) paths.push(pathText(tree.path(node)));
+    return paths.sort();
+  }),
+});

@@ -1,0 +1,98 @@
+import { dateTime, sum } from '../../model/basics';
+import { CATEGORIES, perCategory, type Category, type CategorySums } from '../../model/category';
+import type { Node } from '../../model/node';
+import { baseName, pathText } from '../../model/path';
+import { Problem } from '../../model/problem';
+import type { Snapshot } from '../../model/snapshot';
+import { categorize, type Categories } from '../classify/categories';
+import type { Classification } from '../classify/classify';
+import { riskOf } from '../classify/risk';
+import type { Clock } from '../ports/clock';
+import { Flag } from '../tree/flags';
+import { TOP, type Tree } from '../tree/tree';
+import type { Details, Root } from './details';
+
+/** One snapshot, opened: its tallied tree, and what is known about the nodes. */
+export class Inventory {
+  readonly roots: Root[];
+  readonly classification: Classification;
+  /** The items that went to the app trash after the scan. */
+  readonly removed = new Set<number>();
+  categories!: Categories;
+
+  private constructor(
+    public snapshot: Snapshot,
+    readonly tree: Tree,
+    details: Details,
+    public largeThresholdBytes: number,
+    readonly clock: Clock,
+  ) {
+    this.roots = details.roots;
+    this.classification = details.classification;
+  }
+
+  static async of(
+    snapshot: Snapshot,
+    tree: Tree,
+    details: Details,
+    largeThresholdBytes: number,
+    clock: Clock,
+  ): Promise<Inventory> {
+    const inventory = new Inventory(snapshot, tree, details, largeThresholdBytes, clock);
+    await inventory.recount();
+    return inventory;
+  }
+
+  /** Brings the categories and the snapshot's totals in line with the tree and the threshold. */
+  async recount(): Promise<void> {
+    this.categories = await Promise.resolve(categorize(this));
+    this.snapshot = {
+      ...this.snapshot,
+      totalBytes: this.tree.size[TOP],
+      fileCount: this.tree.fileCount[TOP],
+    };
+  }
+
+  get categorySums(): CategorySums {
+    return perCategory((category) => sum(this.categories.rootSums, (sums) => sums[category]));
+  }
+
+  categoryOf(node: number): Category {
+    return CATEGORIES[this.categories.column[node]];
+  }
+
+  rootOf(node: number): Root {
+    return this.roots[this.tree.lineage(node)[0] - this.tree.firstChild[TOP]];
+  }
+
+  idOf(node: number): string {
+    return `${this.snapshot.id}:${node}`;
+  }
+
+  /** Refuses the id of a removed node, or of another snapshot's. */
+  nodeOf(id: string): number {
+    const node = Number(id.slice(id.lastIndexOf(':') + 1)) >>> 0;
+    if (id !== this.idOf(node) || node >= this.tree.count || this.tree.has(node, Flag.Removed))
+      throw new Problem('unknown_item');
+    return node;
+  }
+
+  record(node: number): Node {
+    const { tree } = this;
+    const path = tree.path(node);
+    return {
+      id: this.idOf(node),
+      snapshotId: this.snapshot.id,
+      path: pathText(path),
+      name: pathText(baseName(path)),
+      parentId: node === TOP ? undefined : this.idOf(tree.parent[node]),
+      isDir: tree.isFolder(node),
+      sizeBytes: tree.bytes(node),
+      lengthBytes: tree.length[node],
+      itemCount: tree.fileCount[node],
+      category: this.categoryOf(node),
+      ...riskOf(this, node),
+      modifiedAt: dateTime(tree.modified[node] * 1000),
+    };
+  }
+}

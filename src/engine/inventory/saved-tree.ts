@@ -1,0 +1,68 @@
+import * as v from 'valibot';
+import { sum } from '../../model/basics';
+import type { Chunks } from '../store/chunks';
+import { SHARED_ROW } from '../tree/columns';
+import { Tree } from '../tree/tree';
+import { Details } from './details';
+
+const FORMAT_VERSION = 1;
+const SavedDetails = v.object({ version: v.literal(FORMAT_VERSION), ...Details.entries });
+
+const COLUMNS = [
+  'parent',
+  'firstChild',
+  'childCount',
+  'nameEnd',
+  'names',
+  'size',
+  'length',
+  'modified',
+  'stamp',
+  'flags',
+  'shared',
+] as const;
+
+/** The filled part of a column, in the machine's byte order, which is little-endian on every platform here. */
+function bytesOf(tree: Tree, name: (typeof COLUMNS)[number]): Uint8Array {
+  const rows =
+    name === 'names'
+      ? tree.nameStart(tree.count)
+      : name === 'shared'
+        ? tree.sharedCount * SHARED_ROW
+        : tree.count;
+  const { buffer, byteOffset, BYTES_PER_ELEMENT } = tree[name];
+  return new Uint8Array(buffer, byteOffset, rows * BYTES_PER_ELEMENT);
+}
+
+export function savedBytes(tree: Tree): number {
+  return sum(COLUMNS, (name) => bytesOf(tree, name).length);
+}
+
+export async function saveTree(
+  chunks: Chunks,
+  snapshotId: string,
+  tree: Tree,
+  { roots, classification }: Details,
+): Promise<void> {
+  for (const name of COLUMNS) await chunks.write(snapshotId, name, bytesOf(tree, name));
+  const details = JSON.stringify({ version: FORMAT_VERSION, roots, classification });
+  await chunks.write(snapshotId, 'details', new TextEncoder().encode(details));
+}
+
+/** Gives nothing if a part is missing, as when the disk was too full for it. The tree is not tallied yet. */
+export async function loadTree(
+  chunks: Chunks,
+  snapshotId: string,
+): Promise<{ tree: Tree; details: Details } | undefined> {
+  const details = await chunks.read(snapshotId, 'details');
+  if (!details) return undefined;
+  const tree = new Tree();
+  for (const name of COLUMNS) {
+    const bytes = await chunks.read(snapshotId, name);
+    if (!bytes) return undefined;
+    Object.assign(tree, { [name]: Reflect.construct(tree[name].constructor, [bytes.buffer]) as unknown });
+  }
+  tree.count = tree.parent.length;
+  tree.sharedCount = tree.shared.length / SHARED_ROW;
+  return { tree, details: v.parse(SavedDetails, JSON.parse(new TextDecoder().decode(details))) };
+}

@@ -1,0 +1,82 @@
+import { dateTime, sum } from '../../model/basics';
+import type { BlockedPath } from '../../model/blocked-path';
+import type { RawPath } from '../../model/path';
+import type { ScanProgress } from '../../model/scan-progress';
+import type { Snapshot } from '../../model/snapshot';
+import { classify } from '../classify/classify';
+import type { Root } from '../inventory/details';
+import { Inventory } from '../inventory/inventory';
+import type { ScanPorts } from '../ports';
+import { blockedPathsOf, finishedStatus } from './blocked';
+import { walk, type Walk, type WalkOptions } from './walk';
+
+export interface ScanResult {
+  inventory: Inventory;
+  blocked: BlockedPath[];
+}
+
+export interface ScanRequest {
+  /** From `newSnapshot`. */
+  snapshot: Snapshot;
+  roots: Root[];
+  excluded?: ReadonlySet<RawPath>;
+  largeThresholdBytes: number;
+  findDuplicates: boolean;
+  signal?: AbortSignal;
+  /** Another way to get the tree than walking all the roots. */
+  readTree?: (options: WalkOptions) => Promise<Walk>;
+  onProgress?: (change: Partial<ScanProgress>) => void;
+  /** The result can be browsed from here on, while duplicates are still being looked for. */
+  onClassified?: (result: ScanResult) => Promise<void>;
+}
+
+export function newSnapshot(id: string, startedAt: number, roots: readonly Root[]): Snapshot {
+  const volumes = [...new Map(roots.map(({ volume }) => [volume.id, volume])).values()];
+  return {
+    id,
+    startedAt: dateTime(startedAt),
+    status: 'running',
+    totalBytes: 0,
+    freeBytes: sum(volumes, (volume) => volume.freeBytes),
+    deviceTotalBytes: sum(volumes, (volume) => volume.totalBytes),
+    locationIds: roots.flatMap((root) => root.locationIds),
+    fileCount: 0,
+  };
+}
+
+/** A scan's stages, in order. It saves nothing. */
+export async function scan(request: ScanRequest, ports: ScanPorts): Promise<ScanResult> {
+  const { snapshot, roots, signal, onProgress } = request;
+  const {
+    readTree = (options) =>
+      walk(
+        roots.map((root) => root.path),
+        ports,
+        options,
+      ),
+  } = request;
+
+  const walked = await readTree({
+    skipped: request.excluded,
+    signal,
+    onProgress: (progress) =>
+      onProgress?.({ ...progress, stage: progress.filesSized > 0 ? 'size' : 'enumerate' }),
+  });
+
+  onProgress?.({ stage: 'classify' });
+  const classification = await classify(walked.tree, ports);
+  const inventory = await Inventory.of(
+    snapshot,
+    walked.tree,
+    { roots, classification },
+    request.largeThresholdBytes,
+    ports.clock,
+  );
+  const blocked = blockedPathsOf(walked, snapshot.id);
+  await request.onClassified?.({ inventory, blocked });
+
+  onProgress?.({ stage: 'finalize' });
+  const status = signal?.aborted ? 'stopped' : finishedStatus(blocked);
+  inventory.snapshot = { ...inventory.snapshot, status, finishedAt: dateTime(ports.clock.now()) };
+  return { inventory, blocked };
+}

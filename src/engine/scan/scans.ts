@@ -1,0 +1,147 @@
+import { Subject } from 'rxjs';
+import { dateTime } from '../../model/basics';
+import type { RawPath } from '../../model/path';
+import { Problem } from '../../model/problem';
+import type { ScanProgress } from '../../model/scan-progress';
+import type { Core } from '../core';
+import type { Root } from '../inventory/details';
+import type { Inventory } from '../inventory/inventory';
+import type { Snapshots } from '../inventory/snapshots';
+import type { Locations } from '../locations/locations';
+import { rewalk } from './rewalk';
+import { rootsOf } from './roots';
+import { newSnapshot, scan, type ScanRequest } from './scan';
+
+const PROGRESS_INTERVAL_MS = 100;
+
+const NO_PROGRESS: ScanProgress = {
+  stage: 'enumerate',
+  percent: 0,
+  duplicatesPercent: 0,
+  filesSized: 0,
+  filesTotal: 0,
+  isEstimate: true,
+  bytesSized: 0,
+  currentPath: '',
+};
+
+/** Runs one scan at a time, and makes its result the current snapshot. */
+export class Scans {
+  /** Set while a scan runs. */
+  progress?: ScanProgress;
+  /** Tells of each scan of all the locations that has ended with a result. */
+  readonly finished = new Subject<Inventory>();
+  /** Tells of each error that made a scan fail. */
+  readonly failed = new Subject<unknown>();
+  private stopper = new AbortController();
+  private running: Promise<void> = Promise.resolve();
+  private toldAt = 0;
+
+  constructor(
+    private readonly core: Core,
+    private readonly locations: Locations,
+    private readonly snapshots: Snapshots,
+  ) {}
+
+  /** Starts a scan of the enabled locations, and resolves once it is under way. */
+  async start(): Promise<void> {
+    const locations = await this.locations.checkAll();
+    const targets = locations.filter(({ enabled, accessState }) => enabled && accessState === 'granted');
+    const roots = await rootsOf(targets, this.core.ports.files);
+    if (roots.length === 0) throw new Problem('no_locations');
+    this.launch(roots);
+  }
+
+  /** Makes a new snapshot from the current one, reading only `paths` from the disk again. */
+  async refresh(paths: readonly RawPath[]): Promise<void> {
+    const inventory = this.snapshots.require();
+    const blocked = this.core.store.blockedPaths
+      .all()
+      .filter(({ snapshotId }) => snapshotId === inventory.snapshot.id);
+    const stale = [...paths, ...blocked.map(({ path }) => path)];
+    this.launch(inventory.roots, (options) => rewalk(inventory.tree, stale, this.core.ports, options));
+    await this.running;
+  }
+
+  async stop(): Promise<void> {
+    this.stopper.abort();
+    await this.running;
+  }
+
+  /** Resolves when no scan runs. */
+  idle(): Promise<void> {
+    return this.running;
+  }
+
+  private launch(roots: Root[], readTree?: ScanRequest['readTree']): void {
+    if (this.progress) throw new Problem('scan_running');
+    this.progress = NO_PROGRESS;
+    this.stopper = new AbortController();
+    this.running = this.run(roots, readTree).finally(() => {
+      this.progress = undefined;
+      this.core.changes.next('all');
+    });
+    this.core.changes.next('all');
+  }
+
+  private async run(roots: Root[], readTree: ScanRequest['readTree']): Promise<void> {
+    const { ports, store, settings } = this.core;
+    // Snapshots are ordered by their start, which must hold when the clock has been set back.
+    const startedAt = Math.max(
+      ports.clock.now(),
+      ...this.snapshots
+        .all()
+        .slice(0, 1)
+        .map((last) => Date.parse(last.startedAt) + 1),
+    );
+    const snapshot = newSnapshot(ports.device.newId(), startedAt, roots);
+    // Reading a few paths again does not make an unfinished snapshot whole.
+    const inherited = readTree && this.snapshots.current?.snapshot.status;
+    try {
+      await store.snapshots.put(snapshot);
+      const { inventory } = await scan(
+        {
+          snapshot,
+          roots,
+          readTree,
+          excluded: new Set(
+            store.pathRules.all().flatMap(({ kind, path }) => (kind === 'exclude' ? [path] : [])),
+          ),
+          largeThresholdBytes: settings.value.largeThresholdBytes,
+          findDuplicates: true,
+          signal: this.stopper.signal,
+          onProgress: (change) => this.advance(change),
+          onClassified: async (result) => {
+            await store.blockedPaths.put(result.blocked);
+            await this.snapshots.show(result.inventory);
+          },
+        },
+        ports,
+      );
+      await this.snapshots.update(
+        inventory,
+        inherited === 'stopped' || inherited === 'failed' ? { status: inherited } : {},
+      );
+      if (!readTree) this.finished.next(inventory);
+    } catch (error) {
+      const failure = { status: 'failed', finishedAt: dateTime(ports.clock.now()) } as const;
+      const { current } = this.snapshots;
+      await (current?.snapshot.id === snapshot.id
+        ? this.snapshots.update(current, failure)
+        : store.snapshots.put({ ...snapshot, ...failure }));
+      this.failed.next(error);
+    }
+  }
+
+  private advance(change: Partial<ScanProgress>): void {
+    const before = this.progress;
+    if (!before) return;
+    const next = { ...before, ...change };
+    const percent = next.filesTotal > 0 ? Math.floor((100 * next.filesSized) / next.filesTotal) : 0;
+    this.progress = { ...next, percent: Math.max(before.percent, percent) };
+    const now = this.core.ports.clock.now();
+    if (next.stage === before.stage && now - this.toldAt < PROGRESS_INTERVAL_MS) return;
+    this.toldAt = now;
+    this.core.changes.next('scan');
+  }
+}

@@ -1,0 +1,60 @@
+import type { RxCollection, RxJsonSchema } from 'rxdb/plugins/core';
+
+const CHUNK_BYTES = 1 << 20;
+
+export interface ChunkDocument {
+  key: string;
+  snapshotId: string;
+  /** The length of the whole part that this chunk is a piece of. */
+  partBytes: number;
+  bytes: Uint8Array;
+}
+
+export const CHUNK_SCHEMA: RxJsonSchema<ChunkDocument> = {
+  version: 0,
+  primaryKey: 'key',
+  type: 'object',
+  properties: {
+    key: { type: 'string', maxLength: 250 },
+    snapshotId: { type: 'string' },
+    partBytes: { type: 'integer' },
+    bytes: { type: 'object' },
+  },
+  required: ['key', 'snapshotId', 'partBytes'],
+};
+
+/** The large, named parts of snapshots. Each is written once, in pieces that keep every call short. */
+export class Chunks {
+  constructor(private readonly collection: RxCollection<ChunkDocument>) {}
+
+  async write(snapshotId: string, part: string, bytes: Uint8Array): Promise<void> {
+    for (let offset = 0; offset === 0 || offset < bytes.length; offset += CHUNK_BYTES) {
+      const piece = bytes.subarray(offset, offset + CHUNK_BYTES);
+      await this.collection.insert({
+        key: `${snapshotId}/${part}/${offset}`,
+        snapshotId,
+        partBytes: bytes.length,
+        bytes: piece,
+      });
+    }
+  }
+
+  /** Gives nothing unless the part is there whole. */
+  async read(snapshotId: string, part: string): Promise<Uint8Array<ArrayBuffer> | undefined> {
+    let bytes: Uint8Array<ArrayBuffer> | undefined;
+    for (let offset = 0; !bytes || offset < bytes.length; offset += CHUNK_BYTES) {
+      // Asking the storage keeps the chunk out of RxDB's caches.
+      const [chunk] = await this.collection.storageInstance.findDocumentsById(
+        [`${snapshotId}/${part}/${offset}`],
+        false,
+      );
+      if (!chunk) return undefined;
+      (bytes ??= new Uint8Array(chunk.partBytes)).set(chunk.bytes, offset);
+    }
+    return bytes;
+  }
+
+  async keepOnly(snapshotIds: string[]): Promise<void> {
+    await this.collection.find({ selector: { snapshotId: { $nin: snapshotIds } } }).remove();
+  }
+}

@@ -1,0 +1,93 @@
+import {
+  categorizeBulkWriteRows,
+  getPrimaryFieldOfPrimaryKey,
+  getQueryMatcher,
+  getSortComparator,
+  randomToken,
+  RXDB_VERSION,
+  type EventBulk,
+  type RxDocumentData,
+  type RxStorage,
+  type RxStorageChangeEvent,
+  type RxStorageInstance,
+  type RxStorageInstanceCreationParams,
+} from 'rxdb/plugins/core';
+import { Subject } from 'rxjs';
+import type { Row, Rows } from './rows';
+
+type WithBytes = Pick<Row, 'bytes'>;
+
+/**
+ * RxDB's storage interface over SQLite, since its own free one stops at 500 documents.
+ * A document's `bytes` field is kept as a BLOB, and only a look-up by id returns it: RxDB holds on to query
+ * results and change events. Nothing replicates, so a deleted document leaves no tombstone.
+ */
+export function sqliteStorage(rows: Rows): RxStorage<Rows, unknown> {
+  return {
+    // RxDB takes two databases with the same name and the same storage name for one.
+    name: `sqlite-${randomToken()}`,
+    rxdbVersion: RXDB_VERSION,
+    createStorageInstance: (params) => Promise.resolve(storageInstance(rows, params)),
+  };
+}
+
+function storageInstance<Document>(
+  rows: Rows,
+  { databaseName, collectionName, schema }: RxStorageInstanceCreationParams<Document, unknown>,
+): RxStorageInstance<Document, Rows, unknown> {
+  type Stored = RxDocumentData<Document>;
+  const collection = `${collectionName}-${schema.version}`;
+  const primaryKey = getPrimaryFieldOfPrimaryKey(schema.primaryKey);
+  const idOf = (document: Document) => (document as Record<string, string>)[primaryKey];
+  const changes = new Subject<EventBulk<RxStorageChangeEvent<Document>, unknown>>();
+
+  async function read(selection?: Parameters<Rows['read']>[1]): Promise<Stored[]> {
+    const found = await rows.read(collection, selection);
+    return found.flatMap(({ json, bytes }) =>
+      json ? [{ ...(JSON.parse(json) as Stored), ...(bytes && { bytes }) }] : [],
+    );
+  }
+
+  const instance: RxStorageInstance<Document, Rows, unknown> = {
+    databaseName,
+    collectionName,
+    schema,
+    internals: rows,
+    options: {},
+    async bulkWrite(writes, context) {
+      const bytes = new Map(writes.map(({ document }) => [idOf(document), (document as WithBytes).bytes]));
+      const stored = await read({ ids: [...bytes.keys()] });
+      const { bulkInsertDocs, bulkUpdateDocs, errors, eventBulk } = categorizeBulkWriteRows<Document>(
+        instance,
+        primaryKey as never,
+        new Map(stored.map((document) => [idOf(document), document])),
+        writes.map((write) => ({ ...write, document: { ...write.document, bytes: undefined } })),
+        context,
+      );
+      await rows.write(
+        [...bulkInsertDocs, ...bulkUpdateDocs].map(({ document }) => ({
+          collection,
+          id: idOf(document),
+          json: document._deleted ? null : JSON.stringify(document),
+          bytes: bytes.get(idOf(document)),
+        })),
+      );
+      if (eventBulk.events.length > 0) changes.next(eventBulk);
+      return { error: errors };
+    },
+    findDocumentsById: (ids) => read({ ids, withBytes: true }),
+    async query({ query }) {
+      const matches = (await read())
+        .filter(getQueryMatcher(schema, query))
+        .sort(getSortComparator(schema, query));
+      return { documents: matches.slice(query.skip, query.skip + (query.limit ?? Infinity)) };
+    },
+    count: async (query) => ({ count: (await instance.query(query)).documents.length, mode: 'slow' }),
+    getAttachmentData: () => Promise.reject(new Error('No collection has attachments')),
+    changeStream: () => changes,
+    cleanup: () => Promise.resolve(true),
+    close: () => Promise.resolve(changes.complete()),
+    remove: async () => rows.write((await rows.read(collection)).map((row) => ({ ...row, json: null }))),
+  };
+  return instance;
+}

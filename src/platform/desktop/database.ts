@@ -1,0 +1,21 @@
+import Sqlite, { type Statement } from 'better-sqlite3';
+import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
+import type { Database, SqlValue } from '../../engine/ports/database';
+
+export function openDatabase(dataFolder: string): Database {
+  const connection = new Sqlite(join(dataFolder, 'cleaner.sqlite'));
+  const statements = new Map<string, Statement<SqlValue[]>>();
+  return {
+    async query<Row>(sql: string, values: SqlValue[] = []) {
+      const statement = statements.get(sql) ?? connection.prepare<SqlValue[]>(sql);
+      statements.set(sql, statement);
+      // The driver is synchronous: let the windows' requests in between the chunks of a tree.
+      if (values.some((value) => value instanceof Uint8Array)) await setImmediate();
+      if (statement.reader) return statement.all(...values) as Row[];
+      statement.run(...values);
+      return [];
+    },
+    close: () => Promise.resolve(void connection.close()),
+  };
+}

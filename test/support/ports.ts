@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import { localServices } from '../../dev/stand-ins/local-services';
+import { rawPath } from '../../src/model/path';
+import { openDatabase } from '../../src/platform/desktop/database';
+import { nodeFiles } from '../../src/platform/desktop/files/node-files';
+import { manualClock } from './clock';
+
+export function memorySecrets() {
+  const values = new Map();
+  return {
+    get: async (key) => values.get(key),
+    set: async (key, value) => void values.set(key, value),
+    delete: async (key) => void values.delete(key),
+  };
+}
+
+/** The real disk and SQLite, in the given folders. `device` and the other ports replace the defaults. */
+export async function testPorts({ home, data, tier, device, secrets = memorySecrets(), ...others }) {
+  return {
+    files: nodeFiles(),
+    clock: manualClock(),
+    database: others.database ?? openDatabase(data),
+    secrets,
+    ...(await localServices(secrets, tier)),
+    device: {
+      platform: process.platform === 'darwin' ? 'macos' : 'linux',
+      home: rawPath(home),
+      dataFolder: rawPath(data),
+      variables: {},
+      newId: randomUUID,
+      isOnline: async () => true,
+      places: async () => [],
+      ...device,
+    },
+    ...others,
+  };
+}
