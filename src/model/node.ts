@@ -20,6 +20,8 @@ export const Node = v.object({
   ecosystem: v.optional(v.string()),
   risk: Risk,
   riskReason: RiskReason,
+  /** With the reason `precious`: the file that cannot be made again. */
+  riskDetail: v.optional(v.string()),
   /** For a folder, the newest time inside it. */
   modifiedAt: DateTime,
   hash: v.optional(v.string()),

@@ -1,0 +1,60 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { ProfileKind } from '../../model/cleanup-profile';
+import type { About } from '../../model/finding';
+
+const TITLES: Record<ProfileKind, (tool: string) => MessageDescriptor> = {
+  derived_data: (tool) => msg`${tool} DerivedData`,
+  cache: (tool) => msg`${tool} cache`,
+  package_cache: (tool) => msg`${tool} package cache`,
+  build_cache: (tool) => msg`${tool} build cache`,
+  project_outputs: (tool) => msg`${tool} project outputs`,
+  build_folders: (tool) => msg`${tool} build folders`,
+  downloads: (tool) => msg`${tool} downloads`,
+  logs: (tool) => msg`${tool} logs`,
+  index: (tool) => msg`${tool} index`,
+  versions: (tool) => msg`${tool} versions`,
+  environments: (tool) => msg`${tool} environments`,
+  device_support: (tool) => msg`${tool} device support files`,
+  archives: (tool) => msg`${tool} archives`,
+  simulators: (tool) => msg`${tool} simulators`,
+  virtual_devices: (tool) => msg`${tool} virtual devices`,
+  snapshots: (tool) => msg`${tool} snapshots`,
+  images: (tool) => msg`${tool} system images`,
+  disks: (tool) => msg`${tool} disks`,
+  browsers: (tool) => msg`${tool} browsers`,
+  headers: (tool) => msg`${tool} headers`,
+  plugins: (tool) => msg`${tool} plugins`,
+  models: (tool) => msg`${tool} models`,
+  datasets: (tool) => msg`${tool} data sets`,
+  workspace_state: (tool) => msg`${tool} state of deleted workspaces`,
+  old_version_data: (tool) => msg`Data of older ${tool} versions`,
+  crash_reports: (tool) => msg`${tool} crash reports`,
+  backups: (tool) => msg`Older ${tool} backups`,
+  chat_media: (tool) => msg`${tool} media`,
+  tagged_caches: () => msg`Folders tagged as caches`,
+  app_caches: () => msg`App caches`,
+  other_caches: () => msg`Other caches`,
+  app_updates: () => msg`Downloaded app updates`,
+  app_logs: () => msg`App logs`,
+  app_crash_reports: () => msg`Crash reports`,
+  shaders: () => msg`Graphics shaders`,
+  device_backups: () => msg`iPhone and iPad backups`,
+  device_firmware: () => msg`iPhone and iPad software updates`,
+  old_apps: () => msg`Old iPhone and iPad apps`,
+  attachments: () => msg`Opened mail attachments`,
+  installers: () => msg`Installers`,
+  partial_downloads: () => msg`Unfinished downloads`,
+  thumbnails: () => msg`Thumbnails`,
+  trash: () => msg`Trash`,
+  temporary_files: () => msg`Temporary files`,
+  recovered_files: () => msg`Recovered fragments`,
+  computer_litter: () => msg`Files left by a computer`,
+  ad_caches: () => msg`Advertising caches`,
+  screenshots: () => msg`Old screenshots`,
+  cache_folders: () => msg`Folders named “cache”`,
+};
+
+export function profileTitle({ kind, name }: Pick<About, 'kind' | 'name'>): MessageDescriptor {
+  return TITLES[kind](name);
+}

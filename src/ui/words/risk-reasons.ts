@@ -1,0 +1,25 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { Node } from '../../model/node';
+import type { RiskReason } from '../../model/risk';
+
+const SENTENCES: Record<RiskReason, (file: string) => MessageDescriptor> = {
+  rebuildable: () => msg`It is made or downloaded again when needed.`,
+  extra_copy: () => msg`An identical copy stays.`,
+  costly: () => msg`Getting it back takes time or a large download.`,
+  looks_like_cache: () => msg`It looks like a cache, but no known app or tool owns it.`,
+  leftover: () => msg`The app that it belongs to is no longer installed.`,
+  copy_on_other_volume: () => msg`The copy that stays is on another disk, so one of them may be a backup.`,
+  unknown: () => msg`It is not a known cache or build output, so it may be your only copy.`,
+  irreplaceable: () => msg`It may hold data that cannot be made or downloaded again.`,
+  app_may_be_installed: () => msg`The app that it belongs to may still be installed.`,
+  media: () => msg`Photos, video and audio usually cannot be made again.`,
+  recent: () => msg`It changed in the last 7 days.`,
+  documents: () => msg`It is in a documents folder, or holds one.`,
+  precious: (file) => msg`It holds ${file}, which cannot be made again.`,
+  synced: () => msg`It is synced: removing it here removes it from your other devices too.`,
+};
+
+export function riskReasonText(item: Pick<Node, 'riskReason' | 'riskDetail'>): MessageDescriptor {
+  return SENTENCES[item.riskReason](item.riskDetail ?? '');
+}
