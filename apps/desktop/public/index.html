@@ -1,0 +1,31 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="light dark" />
+    <title>Mac Storage Cleaner</title>
+    <link rel="icon" href="/icon.svg" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript
+      >Mac Storage Cleaner needs JavaScript, and the link that it printed in the terminal where it was
+      started.</noscript
+    >
+    <div id="root"></div>
+  </body>
+</html>

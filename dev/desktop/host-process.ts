@@ -1,0 +1,29 @@
+import { fork, type ForkOptions } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { bundleHost } from '../../apps/desktop/bundle';
+import type { Running } from '../../src/platform/desktop/host/launch';
+import { LaunchError } from '../../src/platform/desktop/host/launch-error';
+
+export type HostProcess = Awaited<ReturnType<typeof startDevHost>>;
+
+export function bundleDevHost(folder: string): Promise<void> {
+  return bundleHost(path.join(import.meta.dirname, 'host.ts'), folder);
+}
+
+/** Starts the host that was bundled to the folder, and waits until it listens. */
+export async function startDevHost(folder: string, args: string[], options: ForkOptions) {
+  const child = fork(path.join(folder, 'host.js'), args, { execArgv: [], ...options });
+  const exited = once(child, 'exit');
+  const running = await new Promise<Running>((resolve, reject) => {
+    child.once('message', resolve);
+    child.once('exit', () => reject(new LaunchError('The app did not start.')));
+  });
+  return {
+    ...running,
+    async stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      await exited;
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import path from 'node:path';
+import type { Ports } from '../../src/engine/ports';
+import { desktopPorts } from '../../src/platform/desktop/host/desktop-ports';
+import { launch } from '../../src/platform/desktop/host/launch';
+import { exitWith } from '../../src/platform/desktop/host/launch-error';
+import { closeOnQuit } from '../../src/platform/desktop/host/quit';
+import { sampleHomePlace } from '../sample-home/place';
+import { localServices } from '../stand-ins/local-services';
+import { forgetInstall } from './fresh';
+import { devOptions, devSettings } from './options';
+
+async function enginePorts(dataFolder: string): Promise<Ports> {
+  const { fresh, tier, offline } = devOptions();
+  if (fresh) await forgetInstall(dataFolder);
+  const { device, ...ports } = await desktopPorts(dataFolder);
+  return {
+    ...ports,
+    ...(await localServices(ports.secrets, tier)),
+    device: {
+      ...device,
+      // The stand-ins need no network, so the machine's own connection does not matter.
+      isOnline: () => Promise.resolve(!offline),
+      places: async () => [sampleHomePlace(dataFolder), ...(await device.places())],
+    },
+  };
+}
+
+try {
+  const { close, ...running } = await launch({
+    ...devSettings(),
+    screens: path.join(import.meta.dirname, 'screens'),
+    token: process.env.MSC_DEV_TOKEN,
+    enginePorts,
+  });
+  closeOnQuit(close);
+  process.send?.(running);
+} catch (error) {
+  exitWith(error);
+}

@@ -1,0 +1,62 @@
+import path from 'node:path';
+import { bundleScreens } from '../../apps/desktop/bundle';
+import { showApp } from '../../src/platform/desktop/host/app-window';
+import { newToken } from '../../src/platform/desktop/host/guard';
+import { findRunning } from '../../src/platform/desktop/host/launch';
+import { exitWith, LaunchError } from '../../src/platform/desktop/host/launch-error';
+import { closeOnQuit } from '../../src/platform/desktop/host/quit';
+import { watchEdits } from './edits';
+import { bundleDevHost, startDevHost, type HostProcess } from './host-process';
+import { devOptions, devSettings, USAGE } from './options';
+
+const ROOT = path.resolve(import.meta.dirname, '../..');
+const OUTPUT = path.join(ROOT, 'dist/dev');
+/** Edits here leave the screens as they are. */
+const HOST_SOURCES = /^(dev|src\/(engine|rules))\/|^src\/platform\/desktop\/(?!window|protocol)/;
+
+let host: HostProcess | undefined;
+
+async function develop(offline?: boolean) {
+  // The token and the port last across restarts, so that the open windows reload by themselves.
+  const env = { ...process.env, MSC_DEV_TOKEN: newToken() };
+  const nextEdits = watchEdits(ROOT, [
+    'src',
+    'apps/desktop',
+    'dev/desktop',
+    'dev/stand-ins',
+    'dev/sample-home',
+  ]);
+  console.log('Bundling the app. The first time takes about a minute.');
+  await Promise.all([bundleScreens(OUTPUT), bundleDevHost(OUTPUT)]);
+  host = await startDevHost(OUTPUT, process.argv.slice(2), { env });
+  if (host.wasRunning) return showApp(host);
+  showApp(host).catch(console.error);
+
+  const restart = { env: { ...env, MSC_PORT: new URL(host.link).port } };
+  for (;;) {
+    const edited = await nextEdits();
+    try {
+      if (!edited.every((file) => HOST_SOURCES.test(file))) await bundleScreens(OUTPUT);
+      await bundleDevHost(OUTPUT);
+      await host.stop();
+      host = await startDevHost(OUTPUT, offline ? ['--offline'] : [], restart);
+      console.log(`Reloaded for ${edited.length === 1 ? edited[0] : `${edited.length} files`}.`);
+    } catch (error) {
+      console.error((error as Error).message);
+    }
+  }
+}
+
+try {
+  const { help, fresh, tier, offline } = devOptions();
+  closeOnQuit(async () => host?.stop());
+  const running = await findRunning(devSettings().dataFolder);
+  if (help) console.log(USAGE);
+  else if (!running) await develop(offline);
+  else if (fresh || tier || offline)
+    throw new LaunchError('The app is already running. Quit it first to start it with these options.');
+  else await showApp(running);
+  process.exit();
+} catch (error) {
+  exitWith(error);
+}

@@ -1,0 +1,28 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './src/platform/desktop/host/app-window';
+
+const executablePath = findChromium();
+if (!executablePath)
+  throw new Error('The acceptance tests need Chromium: put it on PATH, or set CHROMIUM_PATH.');
+
+export default defineConfig({
+  testDir: 'test/acceptance',
+  globalSetup: './test/acceptance/support/bundle.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: Math.min(4, availableParallelism()),
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath },
+    locale: 'en-US',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'phone', use: { viewport: { width: 390, height: 844 }, hasTouch: true } },
+    { name: 'desktop', use: { viewport: { width: 1280, height: 800 } } },
+  ],
+});

@@ -1,0 +1,17 @@
+import type { Ports, Services } from '../../../engine/ports';
+import { systemClock } from '../../../engine/ports/clock';
+import { openDatabase } from '../database';
+import { desktopDevice } from '../device/device';
+import { fileSecrets } from '../device/file-secrets';
+import { nodeFiles } from '../files/node-files';
+
+/** All that the engine needs on a desktop but the services, which each entry chooses. */
+export async function desktopPorts(dataFolder: string): Promise<Omit<Ports, keyof Services>> {
+  return {
+    files: nodeFiles(),
+    clock: systemClock,
+    device: await desktopDevice(dataFolder),
+    secrets: fileSecrets(dataFolder),
+    database: openDatabase(dataFolder),
+  };
+}

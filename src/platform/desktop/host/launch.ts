@@ -1,0 +1,83 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { openEngine } from '../../../engine/engine';
+import type { Ports } from '../../../engine/ports';
+import { Problem } from '../../../model/problem';
+import { askAdmission, tokenOf } from '../protocol';
+import { prepareDataFolder } from './data-folder';
+import { newToken } from './guard';
+import { LaunchError } from './launch-error';
+import { lockDataFolder } from './lock';
+import { publishedLink, publishLink } from './redirect-file';
+import { serve } from './serve';
+
+const PATIENCE_MS = 60_000;
+
+interface LaunchOptions {
+  dataFolder: string;
+  ports: number[];
+  screens: string;
+  token?: string;
+  /** Called once no other host can be using the data folder. */
+  enginePorts(dataFolder: string): Promise<Ports>;
+}
+
+export interface Running {
+  link: string;
+  dataFolder: string;
+  /** Whether it is the host of an earlier launch. */
+  wasRunning: boolean;
+}
+
+interface Launched extends Running {
+  /** Lets a run finish, then stops what this launch started. */
+  close: () => Promise<void>;
+}
+
+export async function findRunning(dataFolder: string): Promise<Running | undefined> {
+  const link = await publishedLink(dataFolder);
+  const answers = link && (await askAdmission(link, tokenOf(link) ?? '')) === 'admitted';
+  return answers ? { link, dataFolder, wasRunning: true } : undefined;
+}
+
+/** Starts the host, or finds the one that runs on the same data. */
+export async function launch(options: LaunchOptions): Promise<Launched> {
+  const dataFolder = await prepareDataFolder(options.dataFolder);
+  // A host that has the lock and does not answer is starting, or finishing a run before it quits.
+  for (const end = Date.now() + PATIENCE_MS; Date.now() < end; await sleep(100)) {
+    const unlock = lockDataFolder(dataFolder);
+    if (unlock) return start({ ...options, dataFolder }, unlock);
+    const running = await findRunning(dataFolder);
+    if (running) return { ...running, close: () => Promise.resolve() };
+  }
+  throw new LaunchError(
+    `Mac Storage Cleaner is already running on ${dataFolder}, but does not answer. Use the link in its terminal, or quit it there.`,
+  );
+}
+
+async function start(options: LaunchOptions, unlock: () => void): Promise<Launched> {
+  const { dataFolder, ports, screens, token = newToken() } = options;
+  const engine = await openEngine(await options.enginePorts(dataFolder)).catch((error: unknown) => {
+    const isNewer = error instanceof Problem && error.code === 'newer_data';
+    const cause = isNewer ? 'a newer version of the app wrote it' : (error as Error).message;
+    throw new LaunchError(
+      `Cannot open the data in ${dataFolder} (${cause}). Set MSC_DATA_DIR to start with other data.`,
+    );
+  });
+  const server = await serve({ engine, screens, token, ports }).catch(async (error: unknown) => {
+    await engine.close();
+    throw error;
+  });
+  await publishLink(dataFolder, server.link).catch((error: Error) =>
+    console.error(`No window can be opened for you (${error.message}). Use the link.`),
+  );
+  return {
+    link: server.link,
+    dataFolder,
+    wasRunning: false,
+    async close() {
+      await server.close();
+      await engine.close();
+      unlock();
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import { startDevHost } from '../../../dev/desktop/host-process';
+import { writeSampleHome } from '../../../dev/sample-home/sample-home';
+import { makeScratch, removeScratch, writeFiles } from '../../support/folder';
+import { hostClient } from '../../support/host-client';
+import { hostEnv } from '../../support/host-env';
+import { BUNDLE } from './bundle';
+
+export { expect };
+
+/** `app` is the real host on a scratch home, shown in `page`. A page error or an outside request fails the test. */
+export const test = base.extend({
+  async app({ page, context }, provide) {
+    const folder = makeScratch();
+    const env = hostEnv(folder);
+    const hosts = new Set();
+    const faults = watchFaults(context, page, hosts);
+    let host, client;
+
+    const app = {
+      home: env.HOME,
+      link: undefined,
+      /** The host's API, for setting a scene and for checking behind the screens. */
+      api: undefined,
+      path: (name) => resolve(env.HOME, name),
+      has: (name) => existsSync(app.path(name)),
+      /** `files` are those of `writeFiles`. */
+      async open({ files = {}, sampleHome = false, tier, offline = false, variables } = {}) {
+        writeFiles(env.HOME, files);
+        if (sampleHome) await writeSampleHome(env.HOME);
+        const args = [...(tier ? ['--tier', tier] : []), ...(offline ? ['--offline'] : [])];
+        host = await startDevHost(BUNDLE, args, { env: { ...env, ...variables } });
+        client = hostClient(host.link);
+        Object.assign(app, { link: host.link, api: client.api });
+        hosts.add(new URL(host.link).host);
+        await page.goto(host.link);
+      },
+      /** Scans folders of the home, or all of it, without going through the screens. */
+      async scan(...names) {
+        for (const name of names.length > 0 ? names : ['.'])
+          await app.api.locations.addTyped.mutate({ text: app.path(name) });
+        await app.api.scan.start.mutate();
+        await expect.poll(() => app.api.scan.progress.query(), { intervals: [50] }).toBeNull();
+      },
+      async quit(signal) {
+        await client?.close();
+        await host?.stop(signal);
+      },
+    };
+    await provide(app);
+    await app.quit('SIGKILL');
+    removeScratch(folder);
+    expect(faults).toEqual([]);
+  },
+});
+
+function watchFaults(context, page, hosts) {
+  const faults = [];
+  const checkAddress = (url) =>
+    /^(http|ws)/.test(url) && !hosts.has(new URL(url).host) && faults.push(`Request to ${url}`);
+  context.on('request', (request) => checkAddress(request.url()));
+  page.on('websocket', (socket) => checkAddress(socket.url()));
+  context.on('weberror', (error) => faults.push(error.error().stack));
+  context.on('console', (message) => {
+    // The browser logs each attempt to reach a host that has quit, or that refuses an old token.
+    const isAboutConnection =
+      /^WebSocket connection/.test(message.text()) || message.location().url.includes('/session?');
+    if (message.type() === 'error' && !isAboutConnection)
+      faults.push(`${message.text()} (${message.location().url})`);
+  });
+  return faults;
+}
