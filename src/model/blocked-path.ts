@@ -6,7 +6,7 @@ export const BlockedPath = v.object({
   id: Id,
   snapshotId: Id,
   path: RawPath,
-  reason: v.picklist(['permission', 'sandbox', 'io_error']),
+  reason: v.picklist(['permission', 'sandbox', 'io_error', 'too_large']),
   resolution: v.picklist(['open', 'granted', 'excluded']),
 });
 export type BlockedPath = v.InferOutput<typeof BlockedPath>;

@@ -14,6 +14,7 @@ export const FileProblem = v.picklist([
   'link_loop',
   'name_too_long',
   'cloud_only',
+  'too_large',
   'io_error',
 ]);
 export type FileProblem = v.InferOutput<typeof FileProblem>;

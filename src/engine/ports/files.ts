@@ -10,6 +10,8 @@ export interface Entry {
   modifiedNanos: number;
   /** 0 where the platform gives none. */
   inode: bigint;
+  /** Tells equal inodes on different volumes apart. */
+  device?: number;
   /** How many names the file has. */
   links: number;
   /** A folder at which another volume is mounted. */
@@ -21,6 +23,8 @@ export interface Entry {
 export interface Volume {
   /** Equal for two paths when one can be renamed to the other. It stays the same across restarts. */
   id: string;
+  /** Equal for volumes that draw on the same space, such as those of one APFS container. Count it once. */
+  spaceId?: string;
   name: string;
   totalBytes: number;
   freeBytes: number;

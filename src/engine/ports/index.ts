@@ -2,6 +2,7 @@ import type { Clock } from './clock';
 import type { Database } from './database';
 import type { Device } from './device';
 import type { Files } from './files';
+import type { FolderReader } from './folder-reader';
 import type { PaymentProvider } from './payment-provider';
 import type { Secrets } from './secrets';
 import type { Telemetry } from './telemetry';
@@ -9,6 +10,8 @@ import type { Telemetry } from './telemetry';
 /** What a scan needs from outside. */
 export interface ScanPorts {
   files: Files;
+  /** Where there is none, a walk reads through `files`, on the engine's own thread. */
+  folderReader?: FolderReader;
   clock: Clock;
   device: Pick<Device, 'platform' | 'home' | 'dataFolder' | 'variables' | 'newId' | 'fullDiskAccess'>;
 }

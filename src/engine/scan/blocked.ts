@@ -10,7 +10,8 @@ export function blockedPathsOf({ tree, problems }: Walk, snapshotId: string): Bl
       id: `${snapshotId}:${node}`,
       snapshotId,
       path: tree.path(node),
-      reason: problem === 'permission' || problem === 'sandbox' ? problem : 'io_error',
+      reason:
+        problem === 'permission' || problem === 'sandbox' || problem === 'too_large' ? problem : 'io_error',
       resolution: 'open',
     }));
 }

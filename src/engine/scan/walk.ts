@@ -1,16 +1,26 @@
-import { joinPath, rawPath, type RawPath } from '../../model/path';
-import { fileProblemOf, type FileProblem } from '../../model/problem';
+import type { RawPath } from '../../model/path';
+import type { FileProblem } from '../../model/problem';
 import type { WalkProgress } from '../../model/scan-progress';
+import { pacer, takeSteps } from '../pace';
 import type { ScanPorts } from '../ports';
-import type { Entry } from '../ports/files';
 import { Flag } from '../tree/flags';
-import { tally } from '../tree/tally';
-import { TOP, Tree } from '../tree/tree';
+import { tallySteps } from '../tree/tally';
+import { TOP, type Tree } from '../tree/tree';
+import { listingReader } from './listing-reader';
+import { privacyOf } from './privacy';
+import { Survey } from './survey';
+import { Walker } from './walker';
+
+/** The most files and folders that one walk takes. A node needs about 70 bytes. */
+const MAX_NODES = { macos: 30_000_000, linux: 30_000_000, ios: 2_000_000, android: 2_000_000 };
+/** Names count too, so that a tree of very long ones cannot outgrow the memory first. */
+const NAME_BYTES_PER_NODE = 48;
 
 export interface WalkOptions {
   /** Folders that are left unread. */
   skipped?: ReadonlySet<RawPath>;
   signal?: AbortSignal;
+  maxNodes?: number;
   onProgress?(progress: WalkProgress): void;
 }
 
@@ -21,49 +31,50 @@ export interface Walk {
   problems: Map<number, FileProblem>;
 }
 
-const NO_ENTRY: Entry = {
-  name: rawPath(''),
-  kind: 'folder',
-  sizeBytes: 0,
-  lengthBytes: 0,
-  modifiedSeconds: 0,
-  modifiedNanos: 0,
-  inode: 0n,
-  links: 1,
-};
-
 /** Reads files or folders, with everything below them, into a tree. Stopping keeps what was read. */
 export async function walk(
   roots: readonly RawPath[],
-  { files }: ScanPorts,
+  ports: ScanPorts,
   options: WalkOptions = {},
 ): Promise<Walk> {
-  const tree = new Tree();
-  const problems = new Map<number, FileProblem>();
-  const unread: [number, RawPath][] = [];
+  const { skipped = new Set(), maxNodes = MAX_NODES[ports.device.platform] } = options;
+  const pace = pacer(ports.clock);
+  const reader = ports.folderReader ?? listingReader(ports.files, pace);
+  const survey = new Survey(roots, reader.rowsPerJob);
+  const { tree, problems } = survey;
+  const isTooLarge = () => Math.max(tree.count, tree.nameStart(tree.count) / NAME_BYTES_PER_NODE) > maxNodes;
 
-  function addListing(folder: number, entries: Entry[], pathOf: (name: RawPath) => RawPath): void {
-    tree.firstChild[folder] = tree.count;
-    tree.childCount[folder] = entries.length;
-    tree.flags[folder] &= ~Flag.Unread;
-    for (const entry of entries) {
-      const node = tree.add(folder, entry);
-      if (!tree.isFolder(node) || tree.has(node, Flag.Mount | Flag.CloudOnly) || problems.has(node)) continue;
-      if (!options.skipped?.has(pathOf(entry.name))) unread.push([node, pathOf(entry.name)]);
-    }
-  }
+  await untilStopped(options.signal, async (stopper) => {
+    const walker = new Walker(survey, reader, await privacyOf(ports.device), skipped, stopper.signal);
+    await walker.run(() => {
+      if (!stopper.signal.aborted) options.onProgress?.(walker.progress);
+      if (isTooLarge()) stopper.abort();
+      return ports.folderReader ? undefined : pace();
+    });
+  });
 
-  const noteProblem = (node: number) => (error: unknown) => void problems.set(node, fileProblemOf(error));
-  const rootEntries = roots.map(async (name, index) => ({
-    ...((await files.stat(name).catch(noteProblem(index + 1))) ?? NO_ENTRY),
-    name,
-  }));
-  addListing(tree.add(TOP, NO_ENTRY), await Promise.all(rootEntries), (name) => name);
-  for (let next = unread.pop(); next && !options.signal?.aborted; next = unread.pop()) {
-    const [folder, path] = next;
-    const entries = await files.list(path).catch(noteProblem(folder));
-    if (entries) addListing(folder, entries, (name) => joinPath(path, name));
+  survey.close();
+  await takeSteps(tallySteps(tree), pace);
+  for (const root of isTooLarge() ? tree.children(TOP) : []) {
+    if (tree.has(root, Flag.Incomplete)) problems.set(root, 'too_large');
   }
-  tally(tree);
   return { tree, problems };
+}
+
+/** Does not wait for `work` once it is stopped, since a read may never answer. */
+async function untilStopped(
+  signal: AbortSignal | undefined,
+  work: (stopper: AbortController) => Promise<void>,
+): Promise<void> {
+  if (signal?.aborted) return;
+  const stopper = new AbortController();
+  const stop = () => stopper.abort();
+  const stopped = new Promise((resolve) => stopper.signal.addEventListener('abort', resolve));
+  signal?.addEventListener('abort', stop);
+  try {
+    await Promise.race([work(stopper), stopped]);
+  } finally {
+    signal?.removeEventListener('abort', stop);
+    stop();
+  }
 }

@@ -14,9 +14,11 @@ export const Flag = {
   Unread: 1 << 6,
   /** The system refuses to move it, as with Finder's "Locked". */
   Locked: 1 << 7,
+  /** Only its name is known. If it stays so, because it vanished or the scan stopped, it is left out. */
+  Unsized: 1 << 8,
 
   // The rest is derived by `tally`.
-  /** It, or a folder above it, was removed after the scan. */
+  /** It, or a folder above it, was removed after the scan, or it was never sized. */
   Removed: 1 << 12,
   /** A shared file whose bytes count under another name. */
   Uncounted: 1 << 13,
@@ -25,4 +27,5 @@ export const Flag = {
 } as const;
 
 export const NOT_REGULAR_FILE = Flag.Folder | Flag.Link | Flag.Special;
+export const NOT_ENTERED = Flag.Mount | Flag.CloudOnly;
 export const DERIVED_FLAGS = Flag.Removed | Flag.Uncounted | Flag.Incomplete;

@@ -9,3 +9,8 @@ export function stampOf(inodeLow: number, inodeHigh: number, length = 0, seconds
   const identity = mix(mix(1, inodeLow), inodeHigh);
   return mix(mix(mix(mix(identity, length), length / 2 ** 32), seconds), nanos) >>> 0;
 }
+
+/** The upper half of a file's id, changed so that equal ids on two devices differ. */
+export function onDevice(idHigh: number, device: number): number {
+  return idHigh ^ mix(0, device);
+}

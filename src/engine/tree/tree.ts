@@ -1,4 +1,4 @@
-import { isWithin, joinPath, pathFromBytes, type RawPath } from '../../model/path';
+import { isWithin, joinPath, type RawPath } from '../../model/path';
 import { Columns } from './columns';
 import { Flag } from './flags';
 
@@ -11,6 +11,10 @@ export const TOP = 0;
  */
 export class Tree extends Columns {
   fileCount = new Uint32Array(0);
+  /** For a shared file, a number that all the names of its bytes have in common. */
+  storage = new Uint32Array(0);
+  /** By that number, how many of the names are still on the disk, in the tree or outside it. */
+  namesLeft = new Uint32Array(0);
 
   has(node: number, flags: number): boolean {
     return (this.flags[node] & flags) !== 0;
@@ -23,10 +27,6 @@ export class Tree extends Columns {
   /** The bytes that the node adds to its parent. */
   bytes(node: number): number {
     return this.has(node, Flag.Uncounted | Flag.Removed) ? 0 : this.size[node];
-  }
-
-  name(node: number): RawPath {
-    return pathFromBytes(this.names.subarray(this.nameStart(node), this.nameEnd[node]));
   }
 
   isNamed(node: number, name: string): boolean {

@@ -1,0 +1,124 @@
+import { pathBytes, type RawPath } from '../../model/path';
+import type { FileProblem } from '../../model/problem';
+import type { Batch } from '../ports/folder-reader';
+import { appendListings, copySizes } from '../tree/append';
+import { Flag, NOT_ENTERED } from '../tree/flags';
+import { TOP, Tree } from '../tree/tree';
+import { Frontier } from './frontier';
+
+/** Entries of one folder that have only their names so far. */
+export interface Run {
+  from: number;
+  to: number;
+}
+
+/** Since its parent was listed, it went away, or a file or a link took its place. */
+const VANISHED: readonly FileProblem[] = ['missing', 'not_folder', 'link_loop'];
+const { Folder, Unread, Unsized } = Flag;
+
+/** A walk's tree while it grows, and the work that is left on it. */
+export class Survey {
+  readonly tree = new Tree();
+  readonly problems = new Map<number, FileProblem>();
+  readonly frontier = new Frontier();
+  /** The runs that no job has taken. */
+  readonly runs: Run[] = [];
+  filesSized = 0;
+  bytesSized = 0;
+  unsized = 0;
+  private readonly openRuns = new Set<Run>();
+
+  constructor(
+    roots: readonly RawPath[],
+    private readonly longestRun: number,
+  ) {
+    const { tree } = this;
+    tree.addName(TOP, new Uint8Array(0));
+    for (const root of roots) tree.addName(TOP, pathBytes(root));
+    tree.flags[TOP] = Folder;
+    tree.firstChild[TOP] = 1;
+    tree.childCount[TOP] = roots.length;
+    for (let root = 1; root < tree.count; root++) this.awaitSize(root);
+  }
+
+  addListings(folders: readonly number[], depth: number, { rows, problems }: Batch): void {
+    const { tree, frontier } = this;
+    const first = tree.count;
+    appendListings(tree, folders, rows);
+    problems.forEach((problem, row) => this.fail(folders[row] ?? first + row - folders.length, problem));
+    frontier.level(depth).unread -= folders.length;
+    for (const folder of folders) this.noteFolder(folder, depth);
+    this.note(first, tree.count);
+  }
+
+  addSizes(run: Run, { rows, problems }: Batch): void {
+    const { tree } = this;
+    this.openRuns.delete(run);
+    this.unsized -= rows.count;
+    copySizes(tree, run.from, rows);
+    // A walk stays on the volume of its root, which may be that volume's top.
+    if (tree.parent[run.from] === TOP)
+      for (let root = run.from; root < run.to; root++) tree.flags[root] &= ~Flag.Mount;
+    problems.forEach((problem, row) => this.fail(run.from + row, problem));
+    this.note(run.from, run.to);
+  }
+
+  /** Marks the folders whose entries were not all sized, as after a stop. */
+  close(): void {
+    const { flags, parent } = this.tree;
+    for (const { from, to } of this.openRuns) {
+      if (parent[from] === TOP) flags.fill(Folder | Unread, from, to);
+      else flags[parent[from]] |= Unread;
+    }
+  }
+
+  private fail(node: number, problem: FileProblem): void {
+    const { flags, parent } = this.tree;
+    if (parent[node] !== TOP && VANISHED.includes(problem)) {
+      flags[node] = Unsized | Flag.Removed;
+      return;
+    }
+    if (flags[node] & Unsized) flags[node] = Folder | Unread;
+    this.problems.set(node, problem);
+  }
+
+  /** Counts the nodes that a job gave, and queues the work that they need. Siblings come together. */
+  private note(from: number, to: number): void {
+    const { flags, parent, size } = this.tree;
+    for (let node = from; node < to;) {
+      const folder = parent[node];
+      let depth = 1;
+      for (let above = folder; above !== TOP; above = parent[above]) depth++;
+      const level = this.frontier.level(depth - 1);
+      for (; node < to && parent[node] === folder; node++) {
+        if (flags[node] & Folder) {
+          level.folders++;
+          this.noteFolder(node, depth);
+        } else if (!(flags[node] & Unsized)) {
+          level.files++;
+          this.filesSized++;
+          this.bytesSized += size[node];
+        } else if (flags[node] === Unsized) this.awaitSize(node);
+      }
+    }
+  }
+
+  private noteFolder(node: number, depth: number): void {
+    const flags = this.tree.flags[node];
+    if (flags & Unread && !(flags & NOT_ENTERED) && !this.problems.has(node)) this.frontier.add(node, depth);
+    else this.frontier.level(depth).read++;
+  }
+
+  private awaitSize(node: number): void {
+    const { parent } = this.tree;
+    const last = this.runs.at(-1);
+    this.unsized++;
+    if (last?.to === node && parent[last.from] === parent[node] && node - last.from < this.longestRun) {
+      last.to++;
+      return;
+    }
+    const run = { from: node, to: node + 1 };
+    this.runs.push(run);
+    this.openRuns.add(run);
+  }
+}
