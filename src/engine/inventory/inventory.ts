@@ -69,11 +69,16 @@ export class Inventory {
     return `${this.snapshot.id}:${node}`;
   }
 
+  /** The row that an id of this snapshot names, even if it was removed. */
+  rowOf(id: string): number | undefined {
+    const row = Number(id.slice(id.lastIndexOf(':') + 1)) >>> 0;
+    return id === this.idOf(row) && row < this.tree.count ? row : undefined;
+  }
+
   /** Refuses the id of a removed node, or of another snapshot's. */
   nodeOf(id: string): number {
-    const node = Number(id.slice(id.lastIndexOf(':') + 1)) >>> 0;
-    if (id !== this.idOf(node) || node >= this.tree.count || this.tree.has(node, Flag.Removed))
-      throw new Problem('unknown_item');
+    const node = this.rowOf(id);
+    if (node === undefined || this.tree.has(node, Flag.Removed)) throw new Problem('unknown_item');
     return node;
   }
 
