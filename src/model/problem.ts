@@ -39,6 +39,7 @@ export type ProblemCode =
   | 'tier_required'
   | 'offline'
   | 'bad_token'
+  | 'no_purchase_server'
   | 'newer_data'
   | 'path_not_absolute'
   | 'no_locations'
