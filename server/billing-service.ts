@@ -20,7 +20,12 @@ const Verdict = v.variant('status', [
 export type Verdict = v.InferOutput<typeof Verdict>;
 
 /** Takes the money for an order. It rejects when the outcome is not known. */
-export type BillingService = (charge: { orderId: string; tier: PaidTier; price: Price; email: string }) => Promise<Verdict>;
+export type BillingService = (charge: {
+  orderId: string;
+  tier: PaidTier;
+  price: Price;
+  email: string;
+}) => Promise<Verdict>;
 
 export function billingService(settlement: string, token: string | undefined): BillingService {
   if (settlement === 'on-confirm') return () => Promise.resolve({ status: 'paid' });

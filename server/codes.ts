@@ -16,7 +16,10 @@ export class Codes {
   constructor(private readonly keys: Keys) {}
 
   async issue(db: Database, kind: Kind, purchaseId: string, invitedBy?: string) {
-    const code = Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+    const code = Array.from(
+      { length: CODE_LENGTH },
+      () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
+    ).join('');
     const { expiresAt } = await db
       .insertInto('codes')
       .values({ hash: this.keys.hash(kind, code), purchaseId, invitedBy, expiresAt: fromNow(LIFE_MS[kind]) })

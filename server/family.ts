@@ -41,7 +41,10 @@ export class Families {
       const own = await bestSeat(trx, installId);
       if (own && tierCovers(own.tier, purchase.tier)) throw new Refusal('already_owned');
       if ((await seatsOf(trx, purchaseId)).length >= MAX_INSTALLS) throw new Refusal('family_full');
-      await trx.insertInto('seats').values({ purchaseId, installId, role: 'member', name: name || null, platform }).execute();
+      await trx
+        .insertInto('seats')
+        .values({ purchaseId, installId, role: 'member', name: name || null, platform })
+        .execute();
       return purchase;
     });
   }
@@ -51,7 +54,11 @@ export class Families {
     return this.db.transaction().execute(async (trx) => {
       const { own } = await lockFamily(trx, installId);
       if (own.role !== 'buyer' && own.id !== seatId) throw new Refusal('not_buyer');
-      await trx.deleteFrom('seats').where('id', '=', seatId).where('purchaseId', '=', own.purchaseId).execute();
+      await trx
+        .deleteFrom('seats')
+        .where('id', '=', seatId)
+        .where('purchaseId', '=', own.purchaseId)
+        .execute();
     });
   }
 }

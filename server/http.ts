@@ -1,4 +1,4 @@
-import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
+import Fastify, { LogController, type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
 import pg from 'pg';
 import { NoVerdict } from './billing-service';
 import { Refusal } from './refusal';
@@ -17,7 +17,7 @@ export function createHttp(trustProxy: string | undefined, stream: LogStream): F
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 10_000,
     // Fastify's own lines hold the client's address and the query string, which has the install id.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     logger: { stream, serializers: { err: withoutText } },
   });
   http.removeContentTypeParser('text/plain');
@@ -27,14 +27,18 @@ export function createHttp(trustProxy: string | undefined, stream: LogStream): F
     log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) });
   });
 
-  http.setNotFoundHandler((_request, reply) => reply.code(404).send({ error: 'not_found', message: 'There is no such route.' }));
+  http.setNotFoundHandler((_request, reply) =>
+    reply.code(404).send({ error: 'not_found', message: 'There is no such route.' }),
+  );
   http.setErrorHandler((error: FastifyError, request, reply) => {
     if (error instanceof Refusal) return refuse(reply, error);
     if (error instanceof BadRequest) {
       return reply.code(400).send({ error: 'bad_request', field: error.field, message: error.message });
     }
     if (error.statusCode && error.statusCode < 500) {
-      return reply.code(error.statusCode).send({ error: 'bad_request', field: 'body', message: error.message });
+      return reply
+        .code(error.statusCode)
+        .send({ error: 'bad_request', field: 'body', message: error.message });
     }
     request.log.error({ err: error }, 'request failed');
     if (isOutage(error)) return refuse(reply, new Refusal('server_unavailable'));
@@ -57,7 +61,12 @@ function isOutage(error: Error): boolean {
 }
 
 /** A message can quote a row or a recipient, so only an error's kind and place are logged. */
-function withoutText(error: Error & { code?: unknown }): { type: string; message: string; stack: string; cause?: object } {
+function withoutText(error: Error & { code?: unknown }): {
+  type: string;
+  message: string;
+  stack: string;
+  cause?: object;
+} {
   return {
     type: error.constructor.name,
     message: typeof error.code === 'string' ? error.code : error.name,

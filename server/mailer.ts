@@ -48,7 +48,9 @@ async function readCatalogs(): Promise<AllMessages> {
     const locale = basename(filename, '.po');
     const text = readFileSync(new URL(filename, CATALOGS), 'utf8');
     const catalog = await formatter().parse(text, { locale, sourceLocale: 'en', filename });
-    messages[locale] = Object.fromEntries(Object.entries(catalog).map(([id, entry]) => [id, entry.translation || id]));
+    messages[locale] = Object.fromEntries(
+      Object.entries(catalog).map(([id, entry]) => [id, entry.translation || id]),
+    );
   }
   return messages;
 }

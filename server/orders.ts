@@ -29,7 +29,13 @@ export class Orders {
         .executeTakeFirst();
       if (open && (open.state === 'settling' || isSameQuote(open, quote))) return orderOf(open);
       if (open) await trx.deleteFrom('orders').where('id', '=', open.id).execute();
-      return orderOf(await trx.insertInto('orders').values({ installId, tier, ...quote }).returningAll().executeTakeFirstOrThrow());
+      return orderOf(
+        await trx
+          .insertInto('orders')
+          .values({ installId, tier, ...quote })
+          .returningAll()
+          .executeTakeFirstOrThrow(),
+      );
     });
   }
 
@@ -67,7 +73,11 @@ export class Orders {
 }
 
 /** A transaction in which none of the install's orders can change, so that a quote stays true. */
-export function withInstallLocked<Result>(db: Database, installId: string, work: (trx: Database) => Promise<Result>) {
+export function withInstallLocked<Result>(
+  db: Database,
+  installId: string,
+  work: (trx: Database) => Promise<Result>,
+) {
   return db.transaction().execute(async (trx) => {
     await sql`select pg_advisory_xact_lock(hashtextextended(${installId}, 0))`.execute(trx);
     return work(trx);
@@ -79,5 +89,7 @@ export function orderOf({ id, amount, currency }: OrderRow): Order {
 }
 
 function isSameQuote(one: Quote, other: Quote): boolean {
-  return one.amount === other.amount && one.currency === other.currency && one.purchaseId === other.purchaseId;
+  return (
+    one.amount === other.amount && one.currency === other.currency && one.purchaseId === other.purchaseId
+  );
 }

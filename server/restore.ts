@@ -44,7 +44,9 @@ export class Restores {
       await trx
         .insertInto('seats')
         .values({ purchaseId, installId, role: 'buyer', platform })
-        .onConflict((conflict) => conflict.columns(['installId', 'purchaseId']).doUpdateSet({ role: 'buyer' }))
+        .onConflict((conflict) =>
+          conflict.columns(['installId', 'purchaseId']).doUpdateSet({ role: 'buyer' }),
+        )
         .execute();
       return (await bestSeat(trx, installId)) ?? purchase;
     });
@@ -60,7 +62,10 @@ export class Restores {
       .where('orders.state', '=', 'paid')
       .orderBy('purchases.tier', 'desc')
       .orderBy((query) =>
-        query.selectFrom('seats').select(query.fn.countAll().as('taken')).whereRef('seats.purchaseId', '=', 'purchases.id'),
+        query
+          .selectFrom('seats')
+          .select(query.fn.countAll().as('taken'))
+          .whereRef('seats.purchaseId', '=', 'purchases.id'),
       )
       .executeTakeFirst();
   }

@@ -8,7 +8,11 @@ export async function forgetExpired(db: Database): Promise<void> {
   await db.deleteFrom('codes').where('expiresAt', '<', NOW).execute();
   await db.deleteFrom('limits').where('expiresAt', '<', NOW).execute();
   await db.deleteFrom('telemetry').where('receivedAt', '<', daysAgo(TELEMETRY_DAYS)).execute();
-  await db.deleteFrom('orders').where('state', '=', 'pending').where('createdAt', '<', daysAgo(UNCONFIRMED_ORDER_DAYS)).execute();
+  await db
+    .deleteFrom('orders')
+    .where('state', '=', 'pending')
+    .where('createdAt', '<', daysAgo(UNCONFIRMED_ORDER_DAYS))
+    .execute();
 }
 
 function daysAgo(days: number) {

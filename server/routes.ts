@@ -6,7 +6,16 @@ import type { Families } from './family';
 import type { Keys } from './keys';
 import { networkOf, type Limits } from './limits';
 import type { Orders } from './orders';
-import { ConfirmRequest, InstallRequest, JoinRequest, PurchaseRequest, read, RemoveRequest, RestoreRequest, VerifyRequest } from './requests';
+import {
+  ConfirmRequest,
+  InstallRequest,
+  JoinRequest,
+  PurchaseRequest,
+  read,
+  RemoveRequest,
+  RestoreRequest,
+  VerifyRequest,
+} from './requests';
 import type { Restores } from './restore';
 import { bestSeat } from './seats';
 import type { Settlement } from './settlement';
@@ -56,7 +65,9 @@ export function addRoutes(http: FastifyInstance, parts: Parts): void {
     return { token: keys.token(purchase) };
   });
 
-  http.get('/family', async ({ query }) => ({ family: await families.of(read(InstallRequest, query).installId) }));
+  http.get('/family', async ({ query }) => ({
+    family: await families.of(read(InstallRequest, query).installId),
+  }));
 
   http.post('/family/invite', ({ body }) => families.invite(read(InstallRequest, body).installId));
 

@@ -15,7 +15,12 @@ export function bestSeat(db: Database, installId: string) {
 
 /** Oldest first. */
 export function seatsOf(db: Database, purchaseId: string) {
-  return db.selectFrom('seats').selectAll().where('purchaseId', '=', purchaseId).orderBy('joinedAt').execute();
+  return db
+    .selectFrom('seats')
+    .selectAll()
+    .where('purchaseId', '=', purchaseId)
+    .orderBy('joinedAt')
+    .execute();
 }
 
 /** A purchase's seats change only under this lock, which is what keeps them within the cap. */

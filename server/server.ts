@@ -25,7 +25,11 @@ export async function startServer(settings: Settings, log: LogStream) {
   const background = new Background(http.log);
   const codes = new Codes(keys);
   const limits = new Limits(db, keys);
-  const prices = { core: settings.PRICE_CORE, developer: settings.PRICE_DEVELOPER, currency: settings.CURRENCY };
+  const prices = {
+    core: settings.PRICE_CORE,
+    developer: settings.PRICE_DEVELOPER,
+    currency: settings.CURRENCY,
+  };
   const settlement = new Settlement(db, billingService(settings.SETTLEMENT, settings.SETTLEMENT_TOKEN));
   addRoutes(http, {
     db,

@@ -10,7 +10,13 @@ function address(schemes: string[], message = `must be an address that starts wi
 function wholeNumber(min: number, max: number, fallback: number) {
   const message = `must be a whole number from ${min} to ${max}`;
   return v.optional(
-    v.pipe(v.string(), v.digits(message), v.transform(Number), v.minValue(min, message), v.maxValue(max, message)),
+    v.pipe(
+      v.string(),
+      v.digits(message),
+      v.transform(Number),
+      v.minValue(min, message),
+      v.maxValue(max, message),
+    ),
     String(fallback),
   );
 }
@@ -72,7 +78,9 @@ export type Settings = v.InferOutput<typeof Settings>;
 
 /** Throws an error that names every setting that is missing or wrong. */
 export function readSettings(variables: Record<string, string | undefined>): Settings {
-  const given = Object.entries(variables).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : []));
+  const given = Object.entries(variables).flatMap(([name, value]) =>
+    value?.trim() ? [[name, value.trim()]] : [],
+  );
   const parsed = v.safeParse(Settings, Object.fromEntries(given), { abortPipeEarly: true });
   if (parsed.success) return parsed.output;
   throw new Error(parsed.issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}.`).join('\n'));

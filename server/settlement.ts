@@ -53,10 +53,12 @@ export class Settlement {
       .returningAll()
       .executeTakeFirst();
     if (!order) return false;
-    const verdict = await this.charge({ ...orderOf(order), tier: order.tier, email: order.email }).catch(async (error: unknown) => {
-      await update.set({ leasedUntil: NOW }).execute();
-      throw error;
-    });
+    const verdict = await this.charge({ ...orderOf(order), tier: order.tier, email: order.email }).catch(
+      async (error: unknown) => {
+        await update.set({ leasedUntil: NOW }).execute();
+        throw error;
+      },
+    );
     await withInstallLocked(this.db, order.installId, (trx) => record(trx, order, verdict));
     return true;
   }
@@ -69,16 +71,28 @@ function readOrder(db: Database, orderId: string): Promise<OrderRow> {
 async function record(trx: Database, order: OrderRow, verdict: Verdict): Promise<void> {
   // A holder that stalled past its lease can arrive here second.
   if ((await readOrder(trx, order.id)).state !== 'settling') return;
-  const outcome = verdict.status === 'paid' ? { purchaseId: await grant(trx, order) } : { declineReason: verdict.reason };
-  await trx.updateTable('orders').set({ state: verdict.status, settledAt: NOW, ...outcome }).where('id', '=', order.id).execute();
+  const outcome =
+    verdict.status === 'paid' ? { purchaseId: await grant(trx, order) } : { declineReason: verdict.reason };
+  await trx
+    .updateTable('orders')
+    .set({ state: verdict.status, settledAt: NOW, ...outcome })
+    .where('id', '=', order.id)
+    .execute();
 }
 
-async function grant(trx: Database, { purchaseId, tier, installId, email, platform }: OrderRow): Promise<string> {
+async function grant(
+  trx: Database,
+  { purchaseId, tier, installId, email, platform }: OrderRow,
+): Promise<string> {
   if (purchaseId) {
     await trx.updateTable('purchases').set({ tier }).where('id', '=', purchaseId).execute();
     return purchaseId;
   }
-  const { id } = await trx.insertInto('purchases').values({ tier, installId, email }).returning('id').executeTakeFirstOrThrow();
+  const { id } = await trx
+    .insertInto('purchases')
+    .values({ tier, installId, email })
+    .returning('id')
+    .executeTakeFirstOrThrow();
   await trx.insertInto('seats').values({ purchaseId: id, installId, role: 'buyer', platform }).execute();
   return id;
 }

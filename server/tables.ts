@@ -5,7 +5,13 @@ import type { Platform } from '../src/model/platform';
 import type { TelemetryEvent } from '../src/model/telemetry';
 
 export interface Tables {
-  purchases: { id: Generated<string>; tier: PaidTier; installId: string; email: string; paidAt: Generated<Date> };
+  purchases: {
+    id: Generated<string>;
+    tier: PaidTier;
+    installId: string;
+    email: string;
+    paidAt: Generated<Date>;
+  };
   orders: {
     id: Generated<string>;
     installId: string;
