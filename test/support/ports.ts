@@ -3,6 +3,7 @@ import { localServices } from '../../dev/stand-ins/local-services';
 import { rawPath } from '../../src/model/path';
 import { openDatabase } from '../../src/platform/desktop/database';
 import { nodeFiles } from '../../src/platform/desktop/files/node-files';
+import { nodeRemovalPorts } from '../../src/platform/desktop/removal';
 import { manualClock } from './clock';
 
 export function memorySecrets() {
@@ -18,6 +19,7 @@ export function memorySecrets() {
 export async function testPorts({ home, data, tier, device, secrets = memorySecrets(), ...others }) {
   return {
     files: nodeFiles(),
+    ...nodeRemovalPorts(data),
     clock: manualClock(),
     database: others.database ?? openDatabase(data),
     secrets,

@@ -3,7 +3,10 @@ import type { Database } from './database';
 import type { Device } from './device';
 import type { Files } from './files';
 import type { FolderReader } from './folder-reader';
+import type { Journals } from './journals';
 import type { PaymentProvider } from './payment-provider';
+import type { Programs } from './programs';
+import type { Removability } from './removability';
 import type { Secrets } from './secrets';
 import type { Telemetry } from './telemetry';
 
@@ -16,6 +19,13 @@ export interface ScanPorts {
   device: Pick<Device, 'platform' | 'home' | 'dataFolder' | 'variables' | 'newId' | 'fullDiskAccess'>;
 }
 
+/** What a removal needs beside those. A phone's system answers neither of the optional questions. */
+export interface RemovalPorts {
+  journals: Journals;
+  removability?: Removability;
+  programs?: Programs;
+}
+
 /** The purchase server, or what stands in for it. Nothing else leaves the device. */
 export interface Services {
   payments: PaymentProvider;
@@ -25,7 +35,7 @@ export interface Services {
 }
 
 /** Everything that the engine needs from outside. An entry point hands it in. */
-export interface Ports extends ScanPorts, Services {
+export interface Ports extends ScanPorts, RemovalPorts, Services {
   device: Device;
   database: Database;
   secrets: Secrets;

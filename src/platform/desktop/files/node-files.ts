@@ -7,7 +7,7 @@ import { errnoOf, problemOfErrno } from './errors';
 
 const bytes = (path: RawPath) => Buffer.from(path, 'latin1');
 
-async function attempt<Result>(path: RawPath, work: () => Promise<Result>): Promise<Result> {
+export async function attempt<Result>(path: RawPath, work: () => Promise<Result>): Promise<Result> {
   try {
     return await work();
   } catch (error) {

@@ -4,11 +4,13 @@ import { openDatabase } from '../database';
 import { desktopDevice } from '../device/device';
 import { fileSecrets } from '../device/file-secrets';
 import { nodeFiles } from '../files/node-files';
+import { nodeRemovalPorts } from '../removal';
 
 /** All that the engine needs on a desktop but the services, which each entry chooses. */
 export async function desktopPorts(dataFolder: string): Promise<Omit<Ports, keyof Services>> {
   return {
     files: nodeFiles(),
+    ...nodeRemovalPorts(dataFolder),
     clock: systemClock,
     device: await desktopDevice(dataFolder),
     secrets: fileSecrets(dataFolder),

@@ -1,0 +1,61 @@
+import * as v from 'valibot';
+import { Bytes, Count, DateTime, Id } from './basics';
+import { Category } from './category';
+import { Obstacle } from './obstacle';
+import { RawPath } from './path';
+
+export const UNDO_MS = 10_000;
+
+/** The location that an item was scanned in, as it was when the plan ran. */
+const Site = v.object({
+  uri: v.string(),
+  path: RawPath,
+  volumeId: v.string(),
+  /** Without one, items are renamed where they lie. */
+  trashFolder: v.optional(RawPath),
+});
+export type Site = v.InferOutput<typeof Site>;
+
+export const Outcome = v.object({
+  nodeId: Id,
+  path: RawPath,
+  /** An index into the run's `sites`. */
+  site: Count,
+  category: Category,
+  /** The command that brings it back. */
+  restoreCommand: v.optional(v.string()),
+  /** Its share of what the plan frees. */
+  sizeBytes: Bytes,
+  fileCount: Count,
+  /** The item's own stamp, and the fingerprint of all that it holds, as they were reviewed. */
+  stamp: Count,
+  print: v.string(),
+  /** Missing until its fate is final. */
+  result: v.optional(v.picklist(['removed', 'skipped', 'failed', 'restored'])),
+  /** Without a result, this marks an item on its way back from the app trash. It is never purged. */
+  error: v.optional(Obstacle),
+  program: v.optional(v.string()),
+  /** Where it came back, if not at `path`. */
+  putAt: v.optional(RawPath),
+  /** What remains of an item whose purge failed halfway. */
+  leftBytes: v.optional(Bytes),
+  /** It has left `path`, and is not back there. */
+  isAway: v.optional(v.boolean()),
+});
+export type Outcome = v.InferOutput<typeof Outcome>;
+
+export const CleanupRun = v.object({
+  id: Id,
+  planId: Id,
+  state: v.picklist(['moving', 'waiting', 'purging', 'restoring', 'done', 'undone', 'failed']),
+  startedAt: DateTime,
+  /** Set once the last item has moved. */
+  undoDeadline: v.optional(DateTime),
+  finishedAt: v.optional(DateTime),
+  freedBytes: Bytes,
+  /** What the volumes' free space did during the purge. Other programs write too, so it can be negative. */
+  freeSpaceChange: v.optional(v.pipe(v.number(), v.integer())),
+  sites: v.array(Site),
+  outcomes: v.array(Outcome),
+});
+export type CleanupRun = v.InferOutput<typeof CleanupRun>;
