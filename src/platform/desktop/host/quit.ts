@@ -26,7 +26,7 @@ export function closeOnQuit(close: () => Promise<void>): void {
   // Writing to a closed terminal fails, which must not cut the run short.
   for (const output of [process.stdout, process.stderr]) output.on('error', () => {});
   // npm starts a script through a shell that passes no signal on, and a killed process passes none on either.
-  setInterval(() => process.ppid !== parent && quit('SIGHUP'), ORPHAN_CHECK_MS).unref();
+  setInterval(() => process.ppid !== parent && quit('SIGHUP'), ORPHAN_CHECK_MS);
 }
 
 /** `process.exit` would wait for ever on a thread that is stuck on a dead network mount. */

@@ -1,0 +1,11 @@
+import { defineConfig } from '@lingui/cli';
+import { formatter } from '@lingui/format-po';
+
+export default defineConfig({
+  sourceLocale: 'en',
+  locales: ['en', 'de', 'fr', 'es', 'pt-BR', 'ru', 'ar', 'ja', 'ko', 'zh-Hans'],
+  catalogs: [
+    { path: '<rootDir>/src/ui/locales/{locale}', include: ['<rootDir>/src/ui'], exclude: ['**/*.d.ts'] },
+  ],
+  format: formatter({ lineNumbers: false }),
+});

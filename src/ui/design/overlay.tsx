@@ -1,0 +1,70 @@
+import { createContext, type ReactNode, use, useEffect, useId, useSyncExternalStore } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { Notices } from './notices';
+import { Signal } from './signal';
+import { Directed } from './stack';
+import { useLayout, useTheme } from './theme';
+
+/** The next sheet up. iOS shows a second modal only if it is rendered inside the first. */
+export const SheetAbove = createContext<ReactNode>(null);
+
+const openOverlays = new Signal<readonly string[]>([]);
+
+/** The sheet or menu that a component is part of. On a page there is none. */
+const OverlayId = createContext<string | undefined>(undefined);
+
+/** Whether no sheet or menu covers this component. */
+export function useIsUncovered(): boolean {
+  const id = use(OverlayId);
+  return useSyncExternalStore(openOverlays.subscribe, () => openOverlays.get().at(-1) === id);
+}
+
+interface OverlayProps {
+  label: string;
+  dims?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The layer under a sheet or menu. `Modal` traps and returns the focus, and handles Escape and Back. */
+export function Overlay({ label, dims, onClose, children }: OverlayProps) {
+  const { colors } = useTheme();
+  const { reducesMotion, isTouch } = useLayout();
+  const above = use(SheetAbove);
+  const id = useId();
+  useEffect(() => {
+    openOverlays.set([...openOverlays.get(), id]);
+    return () => openOverlays.set(openOverlays.get().filter((other) => other !== id));
+  }, [id]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      animationType={isTouch && !reducesMotion ? 'fade' : 'none'}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <OverlayId value={id}>
+        <Directed style={{ flex: 1 }} onAccessibilityEscape={onClose}>
+          {/* Not a Pressable, which would take the first focus. */}
+          <View
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+            style={[StyleSheet.absoluteFill, dims && { backgroundColor: colors.backdrop }]}
+          />
+          <SheetAbove value={null}>{children}</SheetAbove>
+          <UncoveredNotices />
+        </Directed>
+      </OverlayId>
+      {above}
+    </Modal>
+  );
+}
+
+/** Notices show in the top layer alone, where they can be both seen and heard. */
+export function UncoveredNotices() {
+  return useIsUncovered() && <Notices />;
+}

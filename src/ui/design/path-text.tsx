@@ -1,0 +1,62 @@
+import { createContext, use } from 'react';
+import { displayName, displayPath } from '../words/names';
+import { Directed, Row } from './stack';
+import { Text, type TextProps } from './text';
+
+/** The user's home folder, which paths write as `~`. */
+export const HomeContext = createContext<string | undefined>(undefined);
+
+interface PathTextProps extends Pick<TextProps, 'variant' | 'grow'> {
+  path: string;
+  /** The last name is as muted as the rest, for a path beside or under its name. */
+  muted?: boolean;
+  /** Shows all of it, over as many lines as that takes. */
+  wraps?: boolean;
+}
+
+/** A path reads left to right in every language, and gives up its middle first when it is too long. */
+export function PathText({ path, variant, grow, muted, wraps }: PathTextProps) {
+  const shown = displayPath(path, use(HomeContext));
+  const cut = shown.lastIndexOf('/');
+  const folder = shown.slice(0, Math.max(cut, 0));
+  const text = { variant, color: 'text3', dir: 'ltr' } as const;
+  const name = (
+    <>
+      {cut >= 0 && '/'}
+      <Text color={muted ? 'text3' : 'text'}>{shown.slice(cut + 1)}</Text>
+    </>
+  );
+  return (
+    <Row grow={grow} style={{ flexShrink: 1 }}>
+      {wraps ? (
+        <Text {...text} selectable style={{ minWidth: 0 }}>
+          {folder}
+          {name}
+        </Text>
+      ) : (
+        <Directed accessible direction="ltr" style={{ flexDirection: 'row', flexShrink: 1 }}>
+          <Text {...text} numberOfLines={1}>
+            {folder}
+          </Text>
+          <Text
+            {...text}
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={{ flexShrink: 0, maxWidth: '100%' }}
+          >
+            {name}
+          </Text>
+        </Directed>
+      )}
+    </Row>
+  );
+}
+
+/** A file's name without its folder, on one line unless told otherwise. */
+export function NameText({ name, ...props }: Omit<TextProps, 'children'> & { name: string }) {
+  return (
+    <Text numberOfLines={1} ellipsizeMode="middle" {...props}>
+      <Text dir="ltr">{displayName(name)}</Text>
+    </Text>
+  );
+}

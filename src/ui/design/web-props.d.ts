@@ -1,0 +1,32 @@
+import 'react-native';
+
+// What react-native-web adds to React Native. A phone ignores these.
+declare module 'react-native' {
+  interface WebKeyEvent {
+    key: string;
+    shiftKey: boolean;
+    repeat: boolean;
+    preventDefault(): void;
+  }
+
+  interface AccessibilityProps {
+    dir?: 'ltr' | 'rtl' | 'auto';
+    'aria-current'?: 'page' | boolean;
+    'aria-describedby'?: string;
+    'aria-haspopup'?: 'menu' | 'dialog';
+    'aria-invalid'?: boolean;
+    'aria-level'?: number;
+  }
+
+  interface ViewProps {
+    onKeyDown?: (event: WebKeyEvent) => void;
+  }
+
+  interface PressableStateCallbackType {
+    readonly hovered?: boolean;
+  }
+
+  interface NativeTouchEvent {
+    shiftKey?: boolean;
+  }
+}

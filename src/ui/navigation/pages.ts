@@ -1,0 +1,25 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { ComponentType } from 'react';
+import { OverviewScreen } from '../overview/overview-screen';
+import { SettingsScreen } from '../settings/settings-screen';
+import type { Section } from './sections';
+
+/** A page that the sidebar, and a phone's switcher, offer. */
+function listed(section: Section, path: string, title: MessageDescriptor, screen: ComponentType) {
+  return { section, path, title, screen, isListed: true };
+}
+
+/** A page that opens on top of another, and has a way back. */
+function detail(...page: Parameters<typeof listed>) {
+  return { ...listed(...page), isListed: false };
+}
+
+/** Every page, in the order of the sidebar. A section opens on its first page. */
+export const PAGES = {
+  overview: listed('Overview', '', msg`Overview`, OverviewScreen),
+
+  settings: listed('Settings', 'settings', msg`Settings`, SettingsScreen),
+};
+
+export type PageName = keyof typeof PAGES;

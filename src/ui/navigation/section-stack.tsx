@@ -1,0 +1,61 @@
+import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Segmented, useLayout } from '../design';
+import { PageFrameContext } from '../design/screen';
+import { Dock } from './dock';
+import type { OUTLINE } from './outline';
+import { type PageName, PAGES } from './pages';
+import { useGo } from './use-go';
+
+const Stack = createNativeStackNavigator<Record<PageName, undefined>>();
+
+export function SectionStack({ title, pages, listed }: (typeof OUTLINE)[number]) {
+  const { t } = useLingui();
+  const { isWide, direction, reducesMotion } = useLayout();
+  const { left, right } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const go = useGo();
+  const options = listed.map((page) => ({ value: page, label: t(PAGES[page].title) }));
+  const [start, end] = direction === 'rtl' ? [right, left] : [left, right];
+
+  return (
+    // A browser would let the keyboard reach a section that merely lies behind the current one.
+    <View
+      style={{
+        flex: 1,
+        display: isFocused ? 'flex' : 'none',
+        paddingStart: isWide ? 0 : start,
+        paddingEnd: end,
+      }}
+    >
+      <Stack.Navigator
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: PAGES[route.name].isListed || reducesMotion ? 'none' : 'default',
+          gestureEnabled: !PAGES[route.name].isListed,
+        })}
+        screenLayout={({ route, navigation, children }) => {
+          const page = PAGES[route.name];
+          const switcher =
+            !isWide && page.isListed && listed.length > 1 ? (
+              <Segmented tabs label={t(title)} options={options} value={route.name} onChange={go} />
+            ) : undefined;
+          const onPress = () =>
+            navigation.getState().index > 0 ? navigation.pop() : navigation.replace(listed[0]);
+          const back = page.isListed ? undefined : { label: t`Back`, onPress };
+          return (
+            <PageFrameContext value={{ title: t(page.title), switcher, back }}>{children}</PageFrameContext>
+          );
+        }}
+      >
+        {pages.map((page) => (
+          <Stack.Screen key={page} name={page} component={PAGES[page].screen} />
+        ))}
+      </Stack.Navigator>
+      {isFocused && <Dock />}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import type { TRPCLink } from '@trpc/client';
+import { createContext } from 'react';
+import type { Api } from '../engine/api/router';
+import type { Language } from '../model/settings';
+import { useProvided } from './design/provided';
+import type { Direction, Scheme } from './design/theme';
+
+export interface KeyPress {
+  /** As in a keyboard event: `f`, `ArrowUp`, `Backspace`. */
+  key: string;
+  /** Command on a Mac, Control elsewhere. */
+  command: boolean;
+  shift: boolean;
+  alt: boolean;
+  /** Whether a text field has the focus. */
+  typing: boolean;
+}
+
+/** All that differs between a phone and the desktop. An entry point hands it to the app. */
+export interface Platform {
+  link: TRPCLink<Api>;
+  /** The system's language tags, the preferred one first. */
+  languages(): readonly string[];
+  applyLanguage?(language: Language, direction: Direction): void;
+  applyTheme?(scheme: Scheme, background: string): void;
+  /** A mouse or trackpad allows denser rows than a finger. */
+  hasPointer: boolean;
+  /** Gets Skia ready, and says whether it can draw here. */
+  canDraw(): Promise<boolean>;
+  copy(text: string): Promise<void>;
+  saveExport(file: { name: string; mimeType: string; text: string }): Promise<void>;
+  /** An address from which an image view can load the picture at this path. */
+  thumbnail?(path: string): string | undefined;
+  /** Listens to the keyboard until the result is called. The handler says whether it used the key. */
+  onKey?(handler: (press: KeyPress) => boolean): () => void;
+}
+
+export const PlatformContext = createContext<Platform | undefined>(undefined);
+
+export function usePlatform(): Platform {
+  return useProvided(PlatformContext);
+}

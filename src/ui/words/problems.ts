@@ -1,0 +1,45 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { ProblemCode, ProblemDetails } from '../../model/problem';
+
+type Sentence = MessageDescriptor | ((details: ProblemDetails) => MessageDescriptor);
+
+/** Each names the cause, and the way on if there is one. A problem's `path` is shown before its sentence. */
+export const PROBLEMS: Record<ProblemCode, Sentence> = {
+  missing: msg`Nothing is there. It may have been moved or removed, or its disk is not connected.`,
+  not_folder: msg`This is a file, not a folder.`,
+  permission: msg`Your account does not have permission for it.`,
+  sandbox: msg`The system keeps this app out of it until you grant access.`,
+  exists: msg`Something else with the same name is already there.`,
+  no_space: msg`The disk has no space left.`,
+  read_only: msg`It is on a disk that is read-only.`,
+  other_volume: msg`It is on another volume.`,
+  busy: msg`Another program is using it.`,
+  link_loop: msg`Its links lead round in a circle.`,
+  name_too_long: msg`Its path is longer than the system allows.`,
+  cloud_only: msg`It is stored in the cloud only, and takes no space here.`,
+  too_large: msg`It holds more items than one scan can take. Add smaller folders instead.`,
+  io_error: msg`The disk did not answer, or reported an error.`,
+
+  newer_data: msg`This was saved by a newer version of the app. Update the app to open it.`,
+  path_not_absolute: msg`Type the whole path, starting with / or ~.`,
+  no_locations: msg`There is nothing to scan. Add a location, or switch one on.`,
+  scan_running: msg`A scan is running. Wait for it to end, or stop it.`,
+  not_scanned: msg`Nothing has been scanned yet.`,
+  unknown_item: msg`This item is no longer part of the scan.`,
+
+  tier_required: msg`Your tier does not include this.`,
+  offline: msg`Needs connection`,
+  bad_token: msg`The purchase could not be verified. Try Restore purchase.`,
+  already_owned: msg`You already own this tier.`,
+  declined: ({ reason }) =>
+    reason ? msg`The payment was declined: ${reason}` : msg`The payment was declined.`,
+  order_expired: msg`This order has expired. Start the purchase again.`,
+  payment_pending: msg`The payment is still being settled. Try again in a moment; you will not pay twice.`,
+  wrong_code: msg`This code is wrong or has expired.`,
+  family_full: msg`This purchase is already in use on all of its installs.`,
+  not_buyer: msg`Only the buyer can change who shares this purchase.`,
+  too_many_tries: msg`There were too many tries. Wait a few minutes and try again.`,
+  no_purchase_server: msg`This build of the app has no purchase server.`,
+  server_unavailable: msg`The purchase server could not be reached. Try again.`,
+};
