@@ -1,0 +1,47 @@
+import type { Platform } from '../../../ui/platform';
+
+let drawing: Promise<boolean> | undefined;
+
+/** What the screens get from the browser that shows them. */
+export function windowPlatform(): Omit<Platform, 'link'> {
+  const page = document.documentElement;
+  return {
+    languages: () => navigator.languages,
+    applyLanguage: (lang, dir) => Object.assign(page, { lang, dir }),
+    applyTheme: (colorScheme, backgroundColor) => Object.assign(page.style, { colorScheme, backgroundColor }),
+    hasPointer: !matchMedia('(pointer: coarse)').matches,
+    canDraw: () => (drawing ??= loadSkia().catch(() => false)),
+    copy: (text) => navigator.clipboard.writeText(text),
+    saveExport({ name, mimeType, text }) {
+      const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+      Object.assign(document.createElement('a'), { href, download: name }).click();
+      URL.revokeObjectURL(href);
+      return Promise.resolve();
+    },
+    onKey(handler) {
+      function listener(event: KeyboardEvent) {
+        const isUsed =
+          !event.isComposing &&
+          handler({
+            key: event.key,
+            command: navigator.userAgent.includes('Mac') ? event.metaKey : event.ctrlKey,
+            shift: event.shiftKey,
+            alt: event.altKey,
+            typing: event.target instanceof Element && event.target.matches(':read-write'),
+          });
+        if (isUsed) event.preventDefault();
+      }
+      // react-native-web stops a text field's key events from bubbling.
+      addEventListener('keydown', listener, { capture: true });
+      return () => removeEventListener('keydown', listener, { capture: true });
+    },
+  };
+}
+
+/** Skia is several times the size of the screens, so it is loaded only when a map is to be drawn. */
+async function loadSkia(): Promise<boolean> {
+  if (!document.createElement('canvas').getContext('webgl2')) return false;
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
+  await LoadSkiaWeb({ locateFile: (file) => `/${file}` });
+  return true;
+}
