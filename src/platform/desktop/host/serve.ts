@@ -38,6 +38,12 @@ export async function serve({ engine, screens, token, ports }: ServeOptions) {
     carriesToken(request.raw, token) ? reply.code(204).send() : reply.code(401).send(REFUSAL),
   );
   await app.register(fastifyStatic, { root: screens });
+  // Each screen has an address of its own, which a reload asks for.
+  app.setNotFoundHandler(({ method, headers }, reply) =>
+    method === 'GET' && headers.accept?.includes('text/html')
+      ? reply.sendFile('index.html')
+      : reply.code(404).send(),
+  );
   serveApi(app, engine, token);
 
   const port = await listen(app, ports);

@@ -5,7 +5,7 @@ import { Problem } from '../../../model/problem';
 export function systemOutput(tool: string, toolArguments: string[], locale = 'C'): Promise<string> {
   const options = {
     encoding: 'latin1',
-    env: { LC_ALL: locale },
+    env: { ...process.env, LC_ALL: locale },
     maxBuffer: 2 ** 28,
     timeout: 30_000,
   } as const;
