@@ -31,6 +31,8 @@ export interface Platform {
   saveExport(file: { name: string; mimeType: string; text: string }): Promise<void>;
   /** An address from which an image view can load the picture at this path. */
   thumbnail?(path: string): string | undefined;
+  /** Leaves out the system's own folders at the start of a path, as a phone's file manager does. */
+  shortPath?(path: string): string;
   /** Listens to the keyboard until the result is called. The handler says whether it used the key. */
   onKey?(handler: (press: KeyPress) => boolean): () => void;
 }

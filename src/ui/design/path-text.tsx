@@ -1,10 +1,17 @@
 import { createContext, use } from 'react';
+import { usePlatform } from '../platform';
 import { displayName, displayPath } from '../words/names';
 import { Directed, Row } from './stack';
 import { Text, type TextProps } from './text';
 
 /** The user's home folder, which paths write as `~`. */
 export const HomeContext = createContext<string | undefined>(undefined);
+
+export function useDisplayPath() {
+  const home = use(HomeContext);
+  const platform = usePlatform();
+  return (path: string) => displayPath(platform.shortPath?.(path) || path, home);
+}
 
 interface PathTextProps extends Pick<TextProps, 'variant' | 'grow'> {
   path: string;
@@ -16,7 +23,7 @@ interface PathTextProps extends Pick<TextProps, 'variant' | 'grow'> {
 
 /** A path reads left to right in every language, and gives up its middle first when it is too long. */
 export function PathText({ path, variant, grow, muted, wraps }: PathTextProps) {
-  const shown = displayPath(path, use(HomeContext));
+  const shown = useDisplayPath()(path);
   const cut = shown.lastIndexOf('/');
   const folder = shown.slice(0, Math.max(cut, 0));
   const text = { variant, color: 'text3', dir: 'ltr' } as const;
