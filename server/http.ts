@@ -22,7 +22,11 @@ export function createHttp(trustProxy: string | undefined, stream: LogStream): F
   });
   http.removeContentTypeParser('text/plain');
 
-  http.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+  http.addHook('onSend', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+    // A connection that was busy when the shutdown began would be kept alive, and hold it up for a minute.
+    if (!http.server.listening) reply.header('connection', 'close');
+  });
   http.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
     log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) });
   });
