@@ -48,3 +48,9 @@ export async function bundleHost(
     logLevel: 'silent',
   });
 }
+
+export function bundleProductionHost(folder: string, purchaseServer = {}): Promise<void> {
+  return bundleHost(path.join(import.meta.dirname, 'host.ts'), folder, {
+    PURCHASE_SERVER: JSON.stringify(purchaseServer),
+  });
+}

@@ -1,0 +1,26 @@
+import path from 'node:path';
+import { purchaseServer } from '../../server/client/purchase-server';
+import { showApp } from '../../src/platform/desktop/host/app-window';
+import { desktopPorts } from '../../src/platform/desktop/host/desktop-ports';
+import { launch } from '../../src/platform/desktop/host/launch';
+import { exitWith } from '../../src/platform/desktop/host/launch-error';
+import { launchSettings } from '../../src/platform/desktop/host/launch-settings';
+import { closeOnQuit } from '../../src/platform/desktop/host/quit';
+
+/** Fixed by the build. */
+declare const PURCHASE_SERVER: Parameters<typeof purchaseServer>[0];
+
+try {
+  const host = await launch({
+    ...launchSettings('mac-storage-cleaner', 47_810),
+    screens: path.join(import.meta.dirname, 'screens'),
+    enginePorts: async (dataFolder) => ({
+      ...(await desktopPorts(dataFolder)),
+      ...purchaseServer(PURCHASE_SERVER),
+    }),
+  });
+  if (!host.wasRunning) closeOnQuit(host.close);
+  showApp(host).catch(console.error);
+} catch (error) {
+  exitWith(error);
+}
