@@ -12,6 +12,7 @@ import { LanguageProvider } from './language/language-provider';
 import { chooseLanguage } from './language/languages';
 import { Navigation } from './navigation/navigation';
 import { type Platform, PlatformContext, usePlatform } from './platform';
+import { ScanAnnouncer } from './scan/scan-announcer';
 
 export function App({ platform }: { platform: Platform }) {
   return (
@@ -33,7 +34,12 @@ function WithSettings() {
   useEffect(() => void platform.applyLanguage?.(language, direction), [platform, language, direction]);
   return (
     <LanguageProvider language={language} locale={locale}>
-      <LookProvider theme={settings.theme} direction={direction} hasPointer={platform.hasPointer}>
+      <LookProvider
+        theme={settings.theme}
+        direction={direction}
+        hasPointer={platform.hasPointer}
+        fontFamily={platform.fontFamily}
+      >
         <HomeContext value={home}>
           <Window />
         </HomeContext>
@@ -51,6 +57,7 @@ function Window() {
     <Directed style={{ flex: 1, backgroundColor: page }}>
       {settings.data ? <Navigation /> : <Pending query={settings} />}
       <UncoveredNotices />
+      <ScanAnnouncer />
       <Connection />
     </Directed>
   );

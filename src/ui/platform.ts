@@ -25,6 +25,8 @@ export interface Platform {
   applyTheme?(scheme: Scheme, background: string): void;
   /** A mouse or trackpad allows denser rows than a finger. */
   hasPointer: boolean;
+  /** The system's typeface, where text does not have it by default. */
+  fontFamily?: string;
   /** Gets Skia ready, and says whether it can draw here. */
   canDraw(): Promise<boolean>;
   copy(text: string): Promise<void>;

@@ -7,10 +7,11 @@ interface LookProviderProps {
   theme: Scheme | 'system';
   direction: Direction;
   hasPointer: boolean;
+  fontFamily?: string;
   children: ReactNode;
 }
 
-export function LookProvider({ theme, direction, hasPointer, children }: LookProviderProps) {
+export function LookProvider({ theme, direction, hasPointer, fontFamily, children }: LookProviderProps) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   const { width, fontScale } = useWindowDimensions();
@@ -20,8 +21,16 @@ export function LookProvider({ theme, direction, hasPointer, children }: LookPro
   const isRoomy = room >= BREAKPOINT.inspector;
   const reducesMotion = useReducedMotion();
   const look = useMemo<Look>(
-    () => ({ scheme, direction, isWide, isRoomy, isTouch: !isWide || !hasPointer, reducesMotion }),
-    [scheme, direction, isWide, isRoomy, hasPointer, reducesMotion],
+    () => ({
+      scheme,
+      direction,
+      isWide,
+      isRoomy,
+      isTouch: !isWide || !hasPointer,
+      reducesMotion,
+      fontFamily,
+    }),
+    [scheme, direction, isWide, isRoomy, hasPointer, reducesMotion, fontFamily],
   );
   return <LookContext value={look}>{children}</LookContext>;
 }

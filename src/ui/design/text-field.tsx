@@ -19,7 +19,7 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, hidesLabel, hint, error, children, style, ...props }: TextFieldProps) {
   const { colors, scheme } = useTheme();
-  const { type, target, controlRadius } = useLayout();
+  const { type, fontFamily, target, controlRadius } = useLayout();
   const noteId = useId();
   return (
     <Column gap={6}>
@@ -45,6 +45,7 @@ export function TextField({ label, hidesLabel, hint, error, children, style, ...
               minHeight: target,
               paddingHorizontal: 10,
               paddingVertical: 4,
+              fontFamily,
               fontSize: type.body.fontSize,
               color: colors.text,
               backgroundColor: colors.surface,

@@ -36,7 +36,7 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors } = useTheme();
-  const { type, direction } = useLayout();
+  const { type, direction, fontFamily } = useLayout();
   const isNested = use(IsNested);
   const writingDirection = dir ?? (isNested ? undefined : direction);
   const text = (
@@ -46,7 +46,7 @@ export function Text({
       dir={writingDirection}
       {...props}
       style={[
-        !isNested && { ...type.body, color: colors.text, flexShrink: 1, writingDirection },
+        !isNested && { ...type.body, fontFamily, color: colors.text, flexShrink: 1, writingDirection },
         variant && type[variant],
         variant && { fontWeight: STRONG_VARIANTS.includes(variant) ? '600' : '400' },
         weight && { fontWeight: `${weight}` },

@@ -15,6 +15,7 @@ export interface Look {
   /** Controls are sized for a finger. */
   isTouch: boolean;
   reducesMotion: boolean;
+  fontFamily?: string;
 }
 
 export const LookContext = createContext<Look | undefined>(undefined);

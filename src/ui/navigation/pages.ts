@@ -2,6 +2,7 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { ComponentType } from 'react';
 import { OverviewScreen } from '../overview/overview-screen';
+import { PermissionsScreen } from '../permissions/permissions-screen';
 import { SettingsScreen } from '../settings/settings-screen';
 import type { Section } from './sections';
 
@@ -20,6 +21,7 @@ export const PAGES = {
   overview: listed('Overview', '', msg`Overview`, OverviewScreen),
 
   settings: listed('Settings', 'settings', msg`Settings`, SettingsScreen),
+  permissions: detail('Settings', 'settings/permissions', msg`Permissions`, PermissionsScreen),
 };
 
 export type PageName = keyof typeof PAGES;

@@ -16,6 +16,7 @@ import {
 import { AppMark } from './app-mark';
 import { OUTLINE } from './outline';
 import { type PageName, PAGES } from './pages';
+import { SidebarStatus } from './sidebar-status';
 import { useGo } from './use-go';
 
 export function Sidebar({ current }: { current: PageName | undefined }) {
@@ -60,6 +61,7 @@ export function Sidebar({ current }: { current: PageName | undefined }) {
           );
         })}
       </Scroll>
+      <SidebarStatus showsScan={current !== 'overview'} />
     </View>
   );
 }

@@ -9,6 +9,7 @@ export function windowPlatform(): Omit<Platform, 'link'> {
     languages: () => navigator.languages,
     applyLanguage: (lang, dir) => Object.assign(page, { lang, dir }),
     applyTheme: (colorScheme, backgroundColor) => Object.assign(page.style, { colorScheme, backgroundColor }),
+    fontFamily: '-apple-system, BlinkMacSystemFont, Inter, system-ui, sans-serif',
     hasPointer: !matchMedia('(pointer: coarse)').matches,
     canDraw: () => (drawing ??= loadSkia().catch(() => false)),
     copy: (text) => navigator.clipboard.writeText(text),

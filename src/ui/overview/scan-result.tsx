@@ -1,0 +1,71 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import Folder from 'lucide-react-native/icons/folder';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import SaveOff from 'lucide-react-native/icons/save-off';
+import type { Snapshot } from '../../model/snapshot';
+import type { Outputs } from '../api/client';
+import { Button, ListCard, ListRow, Screen, TaskCard, useLayout } from '../design';
+import { useFormat } from '../language/use-format';
+import { useScan } from '../scan/use-scan';
+import { SNAPSHOT_STATUSES } from '../words/snapshot-statuses';
+import { BlockedPaths, LastStages, SkippedMounts, UnfinishedScan } from './scan-notes';
+import { TopCategories } from './top-categories';
+import { Volumes } from './volumes';
+
+export function ScanResult({
+  snapshot,
+  categorySums,
+  isUnsaved,
+}: NonNullable<Outputs['overview']['current']>) {
+  const { t } = useLingui();
+  const { isWide } = useLayout();
+  const scan = useScan();
+  const summary = useSummary(snapshot);
+  const actions = !scan.isRunning && (
+    <>
+      {isWide && <Button icon={Folder} label={t`Locations`} onPress={scan.setUp} />}
+      <Button
+        kind={isWide ? 'secondary' : 'link'}
+        icon={RefreshCw}
+        label={t`Scan again`}
+        busy={scan.isStarting}
+        onPress={scan.again}
+      />
+    </>
+  );
+
+  return (
+    <Screen subtitle={isWide ? summary : undefined} actions={actions}>
+      <Volumes />
+      <LastStages />
+      <UnfinishedScan />
+      <TopCategories snapshot={snapshot} sums={categorySums} />
+      <BlockedPaths />
+      <SkippedMounts />
+      {isUnsaved && (
+        <TaskCard
+          icon={SaveOff}
+          title={t`The disk is too full to save this scan`}
+          message={t`You can still review and clean. If you quit first, you will have to scan again.`}
+        />
+      )}
+      {!isWide && (
+        <ListCard caption={summary}>
+          <ListRow icon={Folder} title={t`Locations`} onPress={scan.setUp} />
+        </ListCard>
+      )}
+    </Screen>
+  );
+}
+
+function useSummary({ startedAt, finishedAt = startedAt, fileCount, status }: Snapshot): string {
+  const { t } = useLingui();
+  const format = useFormat();
+  const [day, time] = [format.date(finishedAt), format.time(finishedAt)];
+  return [
+    format.isToday(finishedAt) ? t`Scanned today at ${time}` : t`Scanned ${day} at ${time}`,
+    t`${plural(fileCount, { one: '# file', other: '# files' })}`,
+    t(SNAPSHOT_STATUSES[status]),
+  ].join(' · ');
+}

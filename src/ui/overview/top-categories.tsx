@@ -1,0 +1,146 @@
+import { useLingui } from '@lingui/react/macro';
+import { Fragment } from 'react';
+import { View } from 'react-native';
+import { sum } from '../../model/basics';
+import type { Category, CategorySums } from '../../model/category';
+import type { Snapshot } from '../../model/snapshot';
+import {
+  Button,
+  Card,
+  Chevron,
+  Divider,
+  Pressable,
+  RADIUS,
+  Row,
+  SizeText,
+  Swatch,
+  Text,
+  useLayout,
+  useTheme,
+} from '../design';
+import { useFormat } from '../language/use-format';
+import { useGo } from '../navigation/use-go';
+import { CATEGORY_NAMES } from '../words/categories';
+import { CATEGORY_PAGES } from './category-pages';
+import { ranked } from './use-volumes';
+
+const SHOWN = 5;
+
+export function TopCategories({ snapshot, sums }: { snapshot: Snapshot; sums: CategorySums }) {
+  const { t } = useLingui();
+  const { isWide } = useLayout();
+  const format = useFormat();
+  const go = useGo();
+  const all = ranked(sums);
+  const rest = all.slice(SHOWN);
+  const restBytes = sum(rest, ({ bytes }) => bytes);
+  if (all.length === 0) return null;
+  return (
+    <Card style={{ paddingVertical: 0 }}>
+      <Row
+        wrap
+        justify="space-between"
+        style={{ minHeight: isWide ? 48 : 42, columnGap: 12, alignContent: 'center' }}
+      >
+        <Text variant={isWide ? 'heading' : 'body'} weight={600} level={2}>{t`Top categories`}</Text>
+        {isWide ? (
+          <Button
+            kind="link"
+            chevron
+            label={t`Disk Map`}
+            spokenLabel={t`Open Disk Map`}
+            onPress={() => go(CATEGORY_PAGES.other)}
+          />
+        ) : (
+          <Text variant="caption" color="text3">
+            {format.dateTime(snapshot.finishedAt ?? snapshot.startedAt)}
+          </Text>
+        )}
+      </Row>
+      {all.slice(0, SHOWN).map(({ category, bytes }) => (
+        <Fragment key={category}>
+          <Divider />
+          <CategoryRow
+            category={category}
+            bytes={bytes}
+            ofLargest={bytes / all[0].bytes}
+            ofAll={bytes / snapshot.totalBytes}
+          />
+        </Fragment>
+      ))}
+      {rest.length > 0 && (
+        <>
+          <Divider />
+          <Row accessible gap={10} style={{ minHeight: 39, paddingEnd: isWide ? 0 : 22 }}>
+            <Text variant="caption" color="text3" grow>
+              {format.list(rest.map(({ category }) => t(CATEGORY_NAMES[category])))}
+            </Text>
+            {isWide && (
+              <Text variant="caption" color="text3" tabular>
+                {format.percent(restBytes / snapshot.totalBytes)}
+              </Text>
+            )}
+            <SizeText bytes={restBytes} width={68} variant="caption" color="text3" />
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+}
+
+interface CategoryRowProps {
+  category: Category;
+  bytes: number;
+  ofLargest: number;
+  ofAll: number;
+}
+
+function CategoryRow({ category, bytes, ofLargest, ofAll }: CategoryRowProps) {
+  const { t } = useLingui();
+  const { categories } = useTheme();
+  const { isWide } = useLayout();
+  const format = useFormat();
+  const go = useGo();
+  const name = t(CATEGORY_NAMES[category]);
+  return (
+    <Pressable
+      label={`${name}, ${format.size(bytes)}`}
+      onPress={() => go(CATEGORY_PAGES[category])}
+      style={{
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        minHeight: isWide ? 45 : 44,
+        marginHorizontal: -8,
+        paddingStart: 8,
+        paddingEnd: isWide ? 8 : 4,
+        borderRadius: RADIUS.button,
+      }}
+    >
+      <Swatch category={category} />
+      <Text weight={isWide ? 500 : 400} style={{ width: isWide ? 116 : '33%' }}>
+        {name}
+      </Text>
+      <View style={{ flex: 1 }}>
+        <View
+          style={{
+            width: `${100 * ofLargest}%`,
+            minWidth: 6,
+            height: 6,
+            borderRadius: 3,
+            backgroundColor: categories[category].fill,
+          }}
+        />
+      </View>
+      {isWide && (
+        <Row justify="flex-end" style={{ minWidth: 40 }}>
+          <Text color="text3" tabular>
+            {format.percent(ofAll)}
+          </Text>
+        </Row>
+      )}
+      <SizeText bytes={bytes} width={68} weight={isWide ? 600 : 500} />
+      {!isWide && <Chevron />}
+    </Pressable>
+  );
+}

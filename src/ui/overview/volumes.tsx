@@ -1,0 +1,137 @@
+import { Trans, useLingui } from '@lingui/react/macro';
+import { Card, Column, RADIUS, Row, Swatch, Text, type Usage, UsageFill, useLayout } from '../design';
+import { useFormat } from '../language/use-format';
+import { CATEGORY_NAMES } from '../words/categories';
+import { displayName } from '../words/names';
+import { ranked, useVolumes, type Volume } from './use-volumes';
+
+/** A used/free bar for each volume. */
+export function Volumes() {
+  const { isWide } = useLayout();
+  const volumes = useVolumes();
+  const Summary = isWide ? WideVolume : PhoneVolume;
+  return volumes.map((volume) => (
+    <Summary key={volume.id} volume={volume} isOnlyOne={volumes.length === 1} />
+  ));
+}
+
+interface VolumeProps {
+  volume: Volume;
+  isOnlyOne: boolean;
+}
+
+function WideVolume({ volume, isOnlyOne }: VolumeProps) {
+  const { t } = useLingui();
+  const { free, total, used, scanned, name } = useFigures(volume);
+  return (
+    <Column gap={12} style={{ marginBottom: 8 }}>
+      <Row wrap align="baseline" style={{ columnGap: 10, marginBottom: 4 }}>
+        <Text variant={isOnlyOne ? 'display' : 'figure'} level={2}>{t`${free} free`}</Text>
+        <Text
+          variant="heading"
+          weight={400}
+          color="text3"
+          style={{ flexGrow: 1 }}
+        >{t`of ${total} on ${name}`}</Text>
+        {volume.scannedBytes > 0 && (
+          <Text color="text2">
+            <Trans>
+              <Text weight={600} color="text">
+                {used} used
+              </Text>{' '}
+              · {scanned} of it scanned
+            </Trans>
+          </Text>
+        )}
+      </Row>
+      <UsageBar volume={volume} height={isOnlyOne ? 32 : 24} />
+      <Row wrap style={{ columnGap: 20, rowGap: 6 }}>
+        {ranked(volume.categorySums).map(({ category }) => (
+          <Key key={category} usage={category} label={t(CATEGORY_NAMES[category])} />
+        ))}
+        <Row gap={20} style={{ marginStart: 'auto' }}>
+          <Key usage="not_scanned" label={t`Not scanned`} bytes={volume.notScannedBytes} />
+          <Key usage="free" label={t({ message: 'Free', context: 'disk space' })} bytes={volume.freeBytes} />
+        </Row>
+      </Row>
+    </Column>
+  );
+}
+
+function PhoneVolume({ volume, isOnlyOne }: VolumeProps) {
+  const { t } = useLingui();
+  const { free, total, name } = useFigures(volume);
+  const isScanned = volume.scannedBytes > 0;
+  return (
+    <Card gap={12}>
+      <Row wrap align="baseline" style={{ columnGap: 8 }}>
+        <Text variant="figure" level={2}>{t`${free} free`}</Text>
+        <Text color="text3">{isOnlyOne ? t`of ${total}` : t`of ${total} on ${name}`}</Text>
+      </Row>
+      <UsageBar volume={volume} height={24} />
+      <Row wrap justify="space-between" style={{ columnGap: 12 }}>
+        {isScanned && <Key label={t`Scanned`} bytes={volume.scannedBytes} />}
+        <Key usage="not_scanned" label={t`Not scanned`} bytes={volume.notScannedBytes} />
+        {!isScanned && <Key usage="free" label={t({ message: 'Free', context: 'disk space' })} />}
+      </Row>
+    </Card>
+  );
+}
+
+function useFigures(volume: Volume) {
+  const { size } = useFormat();
+  return {
+    name: displayName(volume.name),
+    free: size(volume.freeBytes),
+    total: size(volume.totalBytes),
+    used: size(volume.usedBytes),
+    scanned: size(volume.scannedBytes),
+  };
+}
+
+function UsageBar({ volume, height }: { volume: Volume; height: number }) {
+  const { t } = useLingui();
+  const { used, total } = useFigures(volume);
+  const parts: { category: Usage; bytes: number }[] = [
+    ...ranked(volume.categorySums),
+    { category: 'not_scanned', bytes: volume.notScannedBytes },
+    { category: 'free', bytes: volume.freeBytes },
+  ];
+  return (
+    <Row
+      accessible
+      role="img"
+      aria-label={t`${used} of ${total} used`}
+      gap={2}
+      style={{ borderRadius: RADIUS.button, overflow: 'hidden' }}
+    >
+      {parts.map(
+        ({ category, bytes }) =>
+          bytes > 0 && (
+            <UsageFill
+              key={category}
+              usage={category}
+              style={{ height, flexGrow: bytes, flexBasis: 0, minWidth: 3 }}
+            />
+          ),
+      )}
+    </Row>
+  );
+}
+
+function Key({ usage, label, bytes }: { usage?: Usage; label: string; bytes?: number }) {
+  const format = useFormat();
+  return (
+    <Row accessible gap={6}>
+      {usage && <Swatch category={usage} />}
+      <Text variant="caption" color="text2">
+        {label}
+      </Text>
+      {bytes !== undefined && (
+        <Text variant="caption" weight={500}>
+          {format.size(bytes)}
+        </Text>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,31 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import Folder from 'lucide-react-native/icons/folder';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { api } from '../api/client';
+import { ListCard, ListRow } from '../design';
+import { useFormat } from '../language/use-format';
+import { useGo } from '../navigation/use-go';
+import { useTasks } from '../permissions/use-tasks';
+import { useScan } from '../scan/use-scan';
+
+export function FoldersCard() {
+  const { t } = useLingui();
+  const format = useFormat();
+  const go = useGo();
+  const scan = useScan();
+  const { total } = useTasks();
+  const locations = api.locations.list.useQuery().data;
+  const countOf = (list?: unknown[]) => (list?.length ? format.count(list.length) : undefined);
+  return (
+    <ListCard title={t`Folders`}>
+      <ListRow icon={Folder} title={t`Locations`} value={countOf(locations)} onPress={scan.setUp} />
+      <ListRow
+        icon={KeyRound}
+        title={t`Permissions`}
+        action={total > 0 ? t`${plural(total, { one: '# task', other: '# tasks' })}` : undefined}
+        onPress={() => go('permissions')}
+      />
+    </ListCard>
+  );
+}

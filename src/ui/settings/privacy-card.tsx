@@ -1,0 +1,46 @@
+import { useLingui } from '@lingui/react/macro';
+import Activity from 'lucide-react-native/icons/activity';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import Hash from 'lucide-react-native/icons/hash';
+import Plug from 'lucide-react-native/icons/plug';
+import { ListCard, ListRow, SwitchRow, useOpenSheet } from '../design';
+import { PortSheet } from './port-sheet';
+import { useSettings } from './use-settings';
+
+export function PrivacyCard() {
+  const { t } = useLingui();
+  const [settings, update] = useSettings();
+  const openSheet = useOpenSheet();
+  const port = settings.endpointPort;
+  return (
+    <ListCard title={t`Privacy`} caption={t`Scans, history and reports stay on this device.`}>
+      <SwitchRow
+        icon={ChartNoAxesColumn}
+        title={t`Analytics`}
+        detail={t`Counts and totals, never paths`}
+        checked={settings.analytics}
+        onChange={(analytics) => update({ analytics })}
+      />
+      <SwitchRow
+        icon={Activity}
+        title={t`Diagnostics`}
+        detail={t`Crash reports, never file names`}
+        checked={settings.diagnostics}
+        onChange={(diagnostics) => update({ diagnostics })}
+      />
+      <SwitchRow
+        icon={Plug}
+        title={t`Local endpoint`}
+        detail={t`Read-only, on this device only`}
+        checked={settings.endpointEnabled}
+        onChange={(endpointEnabled) => update({ endpointEnabled })}
+      />
+      <ListRow
+        icon={Hash}
+        title={t`Port`}
+        value={String(port)}
+        onPress={() => openSheet(PortSheet, { port })}
+      />
+    </ListCard>
+  );
+}
