@@ -1,8 +1,8 @@
 import { copyFile, rename, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { build } from 'esbuild';
 import { run } from '../../src/platform/desktop/device/run';
+import { bundleForNode, bundleWorkers } from './node-bundle.cjs';
 
 const require = createRequire(import.meta.url);
 
@@ -33,20 +33,7 @@ export async function bundleHost(
   folder: string,
   define?: Record<string, string>,
 ): Promise<void> {
-  await build({
-    entryPoints: { host: entry },
-    outdir: folder,
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    define,
-    // These load files from their own folders.
-    external: ['better-sqlite3', 'koffi', '@node-rs/xxhash', 'open'],
-    // For the packages that are CommonJS.
-    banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },
-    logLevel: 'silent',
-  });
+  await Promise.all([bundleForNode(entry, path.resolve(folder, 'host.js'), define), bundleWorkers()]);
 }
 
 export function bundleProductionHost(folder: string, purchaseServer = {}): Promise<void> {

@@ -39,3 +39,7 @@ export function errnoOf(error: unknown): number {
   if (typeof code !== 'number') throw error;
   return Math.abs(code);
 }
+
+export function problemOfError(error: unknown): FileProblem {
+  return problemOfErrno(errnoOf(error));
+}

@@ -1,76 +1,83 @@
-import { constants, type BigIntStats } from 'node:fs';
-import * as fs from 'node:fs/promises';
+import { constants } from 'node:fs';
+import { access, lstat, mkdir, open, opendir, readdir, stat } from 'node:fs/promises';
 import type { Entry, Files } from '../../../engine/ports/files';
-import { baseName, joinPath, pathText, rawPath, type RawPath } from '../../../model/path';
+import { baseName, joinPath, parentPath, pathText, rawPath, type RawPath } from '../../../model/path';
 import { Problem } from '../../../model/problem';
-import { errnoOf, problemOfErrno } from './errors';
+import { WorkerPool } from '../workers/pool';
+import { attempt } from './attempt';
+import { diskPath, entryOf } from './entry';
+import { problemOfError } from './errors';
+import { forbidDownloads } from './libc';
+import { knownMounts } from './mounts';
+import { purge } from './purge';
+import { renameNoReplace } from './rename';
+import { realPath, volumeOf } from './volumes';
 
-const bytes = (path: RawPath) => Buffer.from(path, 'latin1');
-
-export async function attempt<Result>(path: RawPath, work: () => Promise<Result>): Promise<Result> {
-  try {
-    return await work();
-  } catch (error) {
-    throw new Problem(problemOfErrno(errnoOf(error)), { path: pathText(path) }, { cause: error });
-  }
-}
-
-function entryOf(name: RawPath, stats: BigIntStats): Entry {
-  const isFolder = stats.isDirectory();
-  return {
-    name,
-    kind: isFolder ? 'folder' : stats.isFile() ? 'file' : stats.isSymbolicLink() ? 'link' : 'special',
-    sizeBytes: isFolder ? 0 : Number(stats.blocks) * 512,
-    lengthBytes: isFolder ? 0 : Number(stats.size),
-    modifiedSeconds: Number(stats.mtimeNs / 1_000_000_000n),
-    modifiedNanos: Number(stats.mtimeNs % 1_000_000_000n),
-    inode: stats.ino,
-    links: Number(stats.nlink),
-  };
-}
+const STATS_AT_ONCE = 256;
 
 export function nodeFiles(): Files {
-  const stat = (path: RawPath) =>
-    attempt(path, async () => entryOf(baseName(path), await fs.lstat(bytes(path), { bigint: true })));
+  forbidDownloads();
+  // A pool of its own, so that a purge never waits behind a scan that is stuck.
+  const pool = new WorkerPool();
   return {
-    stat,
-    resolve: (uri) =>
-      attempt(rawPath(uri), async () => {
-        const path = (await fs.realpath(uri, 'latin1')) as RawPath;
-        await (await fs.opendir(bytes(path))).close();
-        return path;
-      }),
-    list: (folder) =>
-      attempt(folder, async () =>
-        Promise.all((await fs.readdir(bytes(folder), 'latin1')).map((name) => stat(joinPath(folder, name)))),
-      ),
-    read: (path, offset, length) =>
-      attempt(path, async () => {
-        const file = await fs.open(bytes(path), constants.O_NOFOLLOW | constants.O_NONBLOCK);
-        try {
-          const buffer = new Uint8Array(Math.max(0, Math.min(length, (await file.stat()).size - offset)));
-          return buffer.subarray(0, (await file.read(buffer, 0, buffer.length, offset)).bytesRead);
-        } finally {
-          await file.close();
-        }
-      }),
-    volume: (path) =>
-      attempt(path, async () => {
-        const [{ dev }, space] = await Promise.all([fs.lstat(bytes(path)), fs.statfs(bytes(path))]);
-        return {
-          id: String(dev),
-          name: '/',
-          totalBytes: space.blocks * space.bsize,
-          freeBytes: space.bavail * space.bsize,
-        };
-      }),
-    makeFolder: (path) => attempt(path, () => fs.mkdir(bytes(path), 0o700)),
-    rename: (from, to) =>
-      attempt(from, async () => {
-        if (await fs.lstat(bytes(to)).catch(() => undefined))
-          throw new Problem('exists', { path: pathText(to) });
-        await fs.rename(bytes(from), bytes(to));
-      }),
-    purge: (path) => attempt(path, () => fs.rm(bytes(path), { recursive: true })),
+    resolve: (uri) => attempt(rawPath(uri), () => resolve(rawPath(uri))),
+    list: (folder) => attempt(folder, () => list(folder)),
+    stat: (path) => attempt(path, () => entryAt(path)),
+    read: (path, offset, length) => attempt(path, () => read(path, offset, length)),
+    volume: (path) => attempt(path, () => volumeOf(path)),
+    makeFolder: (path) => attempt(path, () => mkdir(diskPath(path), 0o700)),
+    rename: (from, to) => attempt(from, () => renameNoReplace(from, to)),
+    purge: (path, onProgress) => purge(pool, path, onProgress),
   };
+}
+
+async function resolve(typed: RawPath): Promise<RawPath> {
+  const path = await realPath(typed);
+  await (await opendir(diskPath(path))).close();
+  await access(diskPath(path), constants.X_OK);
+  return path;
+}
+
+async function entryAt(path: RawPath, mounts?: Map<RawPath, string>): Promise<Entry> {
+  const stats = await lstat(diskPath(path), { bigint: true });
+  const entry = entryOf(baseName(path), stats);
+  if (entry.kind !== 'folder') return entry;
+  const above = await stat(diskPath(parentPath(path)), { bigint: true });
+  return { ...entry, isMount: above.dev !== stats.dev || (mounts ?? knownMounts()).has(path) };
+}
+
+async function list(folder: RawPath): Promise<Entry[]> {
+  const names = await readdir(diskPath(folder), 'latin1');
+  const mounts = knownMounts();
+  const entries: Entry[] = [];
+  const add = async (name: string) => {
+    try {
+      entries.push(await entryAt(joinPath(folder, name), mounts));
+    } catch (error) {
+      if (problemOfError(error) !== 'missing') throw error;
+    }
+  };
+  while (names.length > 0) await Promise.all(names.splice(-STATS_AT_ONCE).map(add));
+  return entries;
+}
+
+async function read(path: RawPath, offset: number, length: number): Promise<Uint8Array> {
+  const notRegular = () => new Problem('io_error', { path: pathText(path) });
+  // Opening a pipe or a device has effects of its own. The flags cover one that is put there after this look.
+  if (!(await lstat(diskPath(path))).isFile()) throw notRegular();
+  const file = await open(diskPath(path), constants.O_RDONLY | constants.O_NOFOLLOW | constants.O_NONBLOCK);
+  try {
+    const stats = await file.stat();
+    if (!stats.isFile()) throw notRegular();
+    const bytes = new Uint8Array(Math.max(0, Math.min(length, stats.size - offset)));
+    let filled = 0;
+    while (filled < bytes.length) {
+      const { bytesRead } = await file.read(bytes, filled, bytes.length - filled, offset + filled);
+      if (bytesRead === 0) break;
+      filled += bytesRead;
+    }
+    return bytes.subarray(0, filled);
+  } finally {
+    await file.close();
+  }
 }

@@ -4,12 +4,14 @@ import { openDatabase } from '../database';
 import { desktopDevice } from '../device/device';
 import { fileSecrets } from '../device/file-secrets';
 import { nodeFiles } from '../files/node-files';
+import { bulkReader } from '../readers/bulk-reader';
 import { nodeRemovalPorts } from '../removal';
 
 /** All that the engine needs on a desktop but the services, which each entry chooses. */
 export async function desktopPorts(dataFolder: string): Promise<Omit<Ports, keyof Services>> {
   return {
     files: nodeFiles(),
+    folderReader: bulkReader(),
     ...nodeRemovalPorts(dataFolder),
     clock: systemClock,
     device: await desktopDevice(dataFolder),

@@ -2,7 +2,7 @@ import * as fs from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Journals } from '../../../engine/ports/journals';
 import { rawPath } from '../../../model/path';
-import { attempt } from '../files/node-files';
+import { attempt } from '../files/attempt';
 
 async function synced(path: string, flags: string, text?: string): Promise<void> {
   const handle = await fs.open(path, flags, 0o600);

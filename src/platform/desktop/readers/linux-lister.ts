@@ -1,0 +1,92 @@
+import { constants } from 'node:fs';
+import { release } from 'node:os';
+import { Flag } from '../../../engine/tree/flags';
+import { onDevice, stampOf } from '../../../engine/tree/stamp';
+import { BLOCK_BYTES } from '../files/entry';
+import { systemError } from '../files/errors';
+import { AT_SYMLINK_NOFOLLOW, bind, checked, lastErrno } from '../files/libc';
+import type { Lister } from './lister';
+import { cName } from './open-folder';
+import { Reply } from './reply';
+
+const DIRENT = { length: 16, name: 19 };
+const STATX = {
+  attributes: 8,
+  links: 16,
+  mode: 28,
+  inode: 32,
+  length: 40,
+  blocks: 48,
+  seconds: 112,
+  nanos: 120,
+  major: 136,
+  minor: 140,
+};
+const WANT = { type: 0x1, links: 0x4, modified: 0x40, inode: 0x100, length: 0x200, blocks: 0x400 };
+const ATTRIBUTE = { immutable: 0x10, appendOnly: 0x20, automount: 0x1000, mountRoot: 0x2000 };
+const AT_NO_AUTOMOUNT = 0x800;
+/** Takes cached values, so that the top of a dead network mount answers. */
+const AT_STATX_DONT_SYNC = 0x4000;
+
+const WANTED = Object.values(WANT).reduce((all, bit) => all | bit);
+const LOOK = AT_SYMLINK_NOFOLLOW | AT_NO_AUTOMOUNT | AT_STATX_DONT_SYNC;
+const { S_IFMT, S_IFDIR, S_IFREG, S_IFLNK } = constants;
+const DOT = 0x2e;
+
+/** `getdents64` gives the names and `statx` all else, so a file system that gives no types needs no more. */
+export function linuxLister(): Lister {
+  const [major, minor] = release()
+    .split('.')
+    .map((part) => parseInt(part));
+  if (major * 100 + minor < 508) throw new Error('Before Linux 5.8, statx does not show bind mounts.');
+  const getdents = bind<[number, Uint8Array, number]>('intptr_t getdents64(int, void *, size_t)');
+  const statx = bind<[number, Uint8Array, number, number, Uint8Array]>(
+    'int statx(int, const void *, int, uint, void *)',
+  );
+  const entries = new Reply(64 * 1024);
+  const stats = new Reply(256);
+
+  return {
+    list({ descriptor }, batch, parent) {
+      const { bytes } = entries;
+      for (let filled; (filled = checked(() => getdents(descriptor, bytes, bytes.length))) > 0;) {
+        for (let at = 0; at < filled; at += entries.u16(at + DIRENT.length)) {
+          const start = at + DIRENT.name;
+          let end = start;
+          while (bytes[end] !== 0) end++;
+          const isDots = end - start <= 2 && bytes[start] === DOT && bytes[end - 1] === DOT;
+          if (!isDots) batch.addName(parent, bytes, start, end);
+        }
+      }
+    },
+
+    size(folder, batch, row) {
+      if (statx(folder.descriptor, cName(batch, row), LOOK, WANTED, stats.bytes) < 0)
+        throw systemError(lastErrno());
+      const type = stats.u16(STATX.mode) & S_IFMT;
+      const attributes = stats.i32(STATX.attributes);
+      const low = stats.i32(STATX.inode);
+      const high = stats.i32(STATX.inode + 4);
+      const seconds = stats.i64(STATX.seconds);
+      const device = deviceNumber(stats.i32(STATX.major), stats.i32(STATX.minor));
+      let flags = attributes & (ATTRIBUTE.immutable | ATTRIBUTE.appendOnly) ? Flag.Locked : 0;
+
+      if (type === S_IFDIR) {
+        if (attributes & (ATTRIBUTE.mountRoot | ATTRIBUTE.automount) || device !== folder.device)
+          flags |= Flag.Mount;
+        return batch.setFolder(row, flags, seconds, stampOf(low, high));
+      }
+      if (type !== S_IFREG) flags |= type === S_IFLNK ? Flag.Link : Flag.Special;
+      const length = stats.i64(STATX.length);
+      const stamp = stampOf(low, high, length, seconds, stats.i32(STATX.nanos));
+      batch.setFile(row, flags, seconds, stamp, stats.i64(STATX.blocks) * BLOCK_BYTES, length);
+      const links = stats.i32(STATX.links);
+      if (links > 1) batch.share(row, low, onDevice(high, device), links);
+    },
+  };
+}
+
+/** As `st_dev` has it, for the kernel's 12-bit major and 20-bit minor numbers. */
+function deviceNumber(major: number, minor: number): number {
+  return (((minor >> 8) << 20) | (major << 8) | (minor & 0xff)) >>> 0;
+}

@@ -1,0 +1,27 @@
+import { createRequire } from 'node:module';
+import type { ListJob, SizeJob } from '../../../engine/ports/folder-reader';
+import { parentPath, rawPath } from '../../../model/path';
+import { forbidDownloads, IS_MAC } from '../files/libc';
+import { chooseLister } from '../readers/choose-lister';
+import { linuxLister } from '../readers/linux-lister';
+import { macCalls, macLister } from '../readers/mac-lister';
+import { purgeEntries, type PurgeJob } from './purge-task';
+import { listFolders, sizeEntries } from './read-tasks';
+
+/** A small folder of files and folders that is always there and never changes. */
+const SAMPLE = parentPath(rawPath(createRequire(import.meta.filename).resolve('koffi')));
+
+forbidDownloads();
+const lister = chooseLister(() => (IS_MAC ? macLister(macCalls()) : linuxLister()), SAMPLE);
+
+/** What a worker thread can do. A task blocks its thread, and must be safe to start again. */
+export const tasks = {
+  list: (job: ListJob & { budget: number }) => listFolders(job, lister()),
+  size: (job: SizeJob) => sizeEntries(job, lister()),
+  purge: (job: PurgeJob) => purgeEntries(job, lister()),
+};
+
+export type Task = keyof typeof tasks;
+export type JobOf<Name extends Task> = Parameters<(typeof tasks)[Name]>[0];
+export type ResultOf<Name extends Task> = ReturnType<(typeof tasks)[Name]>;
+export type Answer = { result: unknown } | { error: Error };

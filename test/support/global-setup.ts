@@ -1,0 +1,5 @@
+import { bundleWorkers } from '../../apps/desktop/node-bundle.cjs';
+
+export async function setup() {
+  await bundleWorkers();
+}
