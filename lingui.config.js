@@ -6,6 +6,7 @@ export default defineConfig({
   locales: ['en', 'de', 'fr', 'es', 'pt-BR', 'ru', 'ar', 'ja', 'ko', 'zh-Hans'],
   catalogs: [
     { path: '<rootDir>/src/ui/locales/{locale}', include: ['<rootDir>/src/ui'], exclude: ['**/*.d.ts'] },
+    { path: '<rootDir>/server/locales/{locale}', include: ['<rootDir>/server/mailer.ts'] },
   ],
   format: formatter({ lineNumbers: false }),
 });

@@ -3,6 +3,7 @@ import { DateTime, Id } from './basics';
 import { Platform } from './platform';
 
 export const MAX_INSTALLS = 6;
+export const MAX_SEAT_NAME_LENGTH = 60;
 
 /** A buyer's install bought or restored the purchase. A member's install was invited. */
 const Role = v.picklist(['buyer', 'member']);
@@ -11,7 +12,7 @@ export type Role = v.InferOutput<typeof Role>;
 /** What a member calls their install, so that the buyer can tell the installs apart. */
 export const SeatName = v.pipe(
   v.string(),
-  v.maxLength(60),
+  v.maxLength(MAX_SEAT_NAME_LENGTH),
   v.transform((typed) => typed.replace(/[\s\p{Cc}]+/gu, ' ').trim()),
 );
 

@@ -53,7 +53,7 @@ export class Billing {
     }
   }
 
-  async confirm(orderId: string, email: string): Promise<void> {
+  async confirm(orderId: string, email: string): Promise<Tier> {
     const install = await this.connect();
     try {
       await this.ports.payments.confirm(install, orderId, email);
@@ -62,7 +62,7 @@ export class Billing {
     }
     const token = await this.ports.payments.entitlement(install);
     if (!token) throw new Problem('bad_token');
-    await this.adopt(token, false);
+    return this.adopt(token, false);
   }
 
   async sendRestoreCode(email: string, language: Language): Promise<void> {
@@ -70,12 +70,12 @@ export class Billing {
     await this.ports.payments.sendRestoreCode(email, language);
   }
 
-  async restore(code: string): Promise<void> {
-    await this.adopt(await this.ports.payments.restore(await this.connect(), code), false);
+  async restore(code: string): Promise<Tier> {
+    return this.adopt(await this.ports.payments.restore(await this.connect(), code), false);
   }
 
-  async join(code: string, name?: string): Promise<void> {
-    await this.adopt(await this.ports.payments.join(await this.connect(), code, name), true);
+  async join(code: string, name?: string): Promise<Tier> {
+    return this.adopt(await this.ports.payments.join(await this.connect(), code, name), true);
   }
 
   /** Also brings the tier up to date: the buyer may have upgraded, or removed this install. */
@@ -105,12 +105,13 @@ export class Billing {
     return { installId: await this.wallet.installId(() => device.newId()), platform: device.platform };
   }
 
-  private async adoptIfOwned(error: unknown): Promise<void> {
+  private async adoptIfOwned(error: unknown): Promise<Tier> {
     if (!(error instanceof Problem && error.code === 'already_owned')) throw error;
     await this.family();
+    return this.current.tier;
   }
 
-  private async adopt(signedToken: string | null, familyShared: boolean): Promise<void> {
+  private async adopt(signedToken: string | null, familyShared: boolean): Promise<Tier> {
     const verifiedAt = dateTime(this.ports.clock.now());
     const kept = signedToken === null ? undefined : { signedToken, familyShared, verifiedAt };
     const entitlement = kept ? this.entitlementOf(kept) : FREE;
@@ -118,6 +119,7 @@ export class Billing {
     this.current = entitlement;
     await this.wallet.keep(kept);
     this.changes.next('all');
+    return entitlement.tier;
   }
 
   private entitlementOf(kept: KeptToken): Entitlement | undefined {

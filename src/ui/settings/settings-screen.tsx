@@ -1,3 +1,4 @@
+import { PurchaseCard } from '../billing/purchase-card';
 import { Screen } from '../design';
 import { FoldersCard } from './folders-card';
 import { PreferencesCard } from './preferences-card';
@@ -6,6 +7,7 @@ import { PrivacyCard } from './privacy-card';
 export function SettingsScreen() {
   return (
     <Screen narrow>
+      <PurchaseCard />
       <PreferencesCard />
       <PrivacyCard />
       <FoldersCard />

@@ -36,10 +36,10 @@ export const PROBLEMS: Record<ProblemCode, Sentence> = {
     reason ? msg`The payment was declined: ${reason}` : msg`The payment was declined.`,
   order_expired: msg`This order has expired. Start the purchase again.`,
   payment_pending: msg`The payment is still being settled. Try again in a moment; you will not pay twice.`,
-  wrong_code: msg`This code is wrong or has expired.`,
+  wrong_code: msg`This code is wrong, already used or expired.`,
   family_full: msg`This purchase is already in use on all of its installs.`,
   not_buyer: msg`Only the buyer can change who shares this purchase.`,
-  too_many_tries: msg`There were too many tries. Wait a few minutes and try again.`,
+  too_many_tries: msg`There were too many tries. Try again in an hour.`,
   no_purchase_server: msg`This build of the app has no purchase server.`,
   server_unavailable: msg`The purchase server could not be reached. Try again.`,
 };

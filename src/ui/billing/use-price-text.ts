@@ -1,0 +1,11 @@
+import { useLingui } from '@lingui/react';
+import type { Price } from '../../model/purchase';
+
+export function usePriceText() {
+  const { i18n } = useLingui();
+  return ({ amount, currency }: Price) => {
+    const format = new Intl.NumberFormat(i18n.locales ?? i18n.locale, { style: 'currency', currency });
+    const { maximumFractionDigits = 2 } = format.resolvedOptions();
+    return format.format(amount / 10 ** maximumFractionDigits);
+  };
+}
