@@ -13,7 +13,7 @@ export async function openEngine(ports: Ports) {
   const core = await openCore(ports);
   const billing = await Billing.open(ports, core.changes);
   const locations = new Locations(core);
-  const [snapshots] = await Promise.all([Snapshots.open(core), locations.checkAll()]);
+  const [snapshots] = await Promise.all([Snapshots.open(core), locations.regain()]);
   const scans = new Scans(core, locations, snapshots);
   const permissions = new Permissions(core, locations, snapshots, scans);
 

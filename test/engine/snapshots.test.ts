@@ -1,6 +1,28 @@
+import fs from 'node:fs';
 import { expect, test } from 'vitest';
-import { openApp } from '../support/app';
-import { bytesOnDisk, MB } from '../support/folder';
+import { rawPath } from '../../src/model/path';
+import { nodeFiles } from '../../src/platform/desktop/files/node-files';
+import { expectProblem, openApp } from '../support/app';
+import { bytesOnDisk, MB, writeFiles } from '../support/folder';
+
+/** The real disk, except that listing a folder with this name does `instead`. */
+function filesWith(name, instead) {
+  const files = nodeFiles();
+  return { ...files, list: (path) => (path.endsWith(`/${name}`) ? instead() : files.list(path)) };
+}
+
+async function startStuckScan() {
+  let onStuck;
+  const stuck = new Promise((resolve) => (onStuck = resolve));
+  const app = await openApp(
+    { 'a.bin': MB, 'remote/b.bin': MB },
+    { files: filesWith('remote', () => new Promise(onStuck)) },
+  );
+  await app.engine.locations.add(app.home);
+  await app.api.scan.start();
+  await stuck;
+  return app;
+}
 
 test('reopening shows the last snapshot', async () => {
   const app = await openApp({ 'a/one.bin': 2 * MB, 'a/é/two.bin': MB, 'b.txt': 'text' });
@@ -9,4 +31,110 @@ test('reopening shows the last snapshot', async () => {
   const before = [await app.api.overview.current(), app.record('a/é/two.bin')];
   await app.restart();
   expect([await app.api.overview.current(), app.record('a/é/two.bin')]).toEqual(before);
+});
+
+test('the last scan is the one shown, even after the clock was set back', async () => {
+  const app = await openApp({ 'a.bin': MB });
+  await app.scan();
+  app.clock.advance(-3_600_000);
+  const { id } = await app.scan();
+  await app.restart();
+  expect(app.inventory().snapshot.id).toBe(id);
+});
+
+test('only the last three trees are kept', async () => {
+  const app = await openApp({ 'a.bin': MB });
+  const ids = [];
+  for (let scans = 0; scans < 5; scans++) {
+    ids.push((await app.scan()).id);
+    await app.engine.snapshots.saveCurrent();
+  }
+  const names = await Promise.all(ids.map((id) => app.engine.store.chunks.read(id, 'names')));
+  expect(names.map(Boolean)).toEqual([false, false, true, true, true]);
+});
+
+test('Stop keeps what was read, while a folder never answers', async () => {
+  const app = await startStuckScan();
+  await expectProblem(app.api.scan.start(), 'scan_running');
+  await app.api.scan.stop();
+  expect(await app.api.scan.progress()).toBeNull();
+  expect(app.inventory().snapshot).toMatchObject({
+    status: 'stopped',
+    totalBytes: bytesOnDisk(app.path('a.bin')),
+  });
+
+  await app.engine.scans.refresh([rawPath(app.path('a.bin'))]);
+  await app.restart();
+  expect(app.inventory().snapshot.status).toBe('stopped');
+});
+
+test('a scan that crashes is failed, and the earlier result stays', async () => {
+  const app = await openApp(
+    { 'a.bin': MB },
+    { files: filesWith('new', () => Promise.reject(new Error('crash'))) },
+  );
+  const earlier = await app.scan();
+  writeFiles(app.home, { 'new/b.bin': MB });
+  await expect(app.scan()).rejects.toThrow('crash');
+  expect(await app.api.overview.lastScan()).toMatchObject({ status: 'failed' });
+  expect(app.inventory().snapshot).toEqual(earlier);
+});
+
+test('a scan that was cut off by a kill is failed at the next launch', async () => {
+  const app = await openApp({ 'a.bin': MB });
+  await app.engine.store.snapshots.put({ ...(await app.scan()), status: 'running' });
+  await app.restart();
+  expect(app.inventory().snapshot.status).toBe('failed');
+});
+
+test('a new threshold applies without a rescan', async () => {
+  const app = await openApp({ 'big.bin': 11 * MB });
+  await app.scan();
+  expect(app.record('big.bin').category).toBe('other');
+  await app.api.settings.update({ largeThresholdBytes: 10 * MB });
+  expect((await app.api.overview.current()).categorySums).toMatchObject({
+    large: bytesOnDisk(app.home),
+    other: 0,
+  });
+  await expect(app.api.settings.update({ largeThresholdBytes: MB })).rejects.toMatchObject({
+    code: 'BAD_REQUEST',
+  });
+});
+
+test('reading one folder again updates every ancestor and nothing else', async () => {
+  const app = await openApp({
+    'lab/data/big/': null,
+    'lab/gone.bin': MB,
+    'one.bin': MB,
+    'two.bin': { hardLink: 'one.bin' },
+  });
+  const before = await app.scan();
+  const gone = app.record('lab/gone.bin');
+  fs.rmSync(app.path('lab/gone.bin'));
+  writeFiles(app.home, { 'lab/data/big/new.bin': 5 * MB, 'unseen.bin': MB });
+  await app.engine.scans.refresh(
+    ['lab/data/big/new.bin', 'lab/gone.bin'].map((name) => rawPath(app.path(name))),
+  );
+
+  const added = bytesOnDisk(app.path('lab'));
+  expect(['lab', 'lab/data', 'lab/data/big'].map((name) => app.record(name).sizeBytes)).toEqual([
+    added,
+    added,
+    added,
+  ]);
+  expect(app.inventory().snapshot).toMatchObject({
+    totalBytes: before.totalBytes + added - gone.sizeBytes,
+    fileCount: 3,
+    status: 'completed',
+  });
+  expect(() => app.inventory().nodeOf(gone.id)).toThrow('unknown_item');
+});
+
+test('a volume is its categories, what was not scanned and its free space', async () => {
+  const app = await openApp({ 'a/one.bin': MB, 'b/two.bin': MB });
+  await app.scan('a', 'b');
+  const [volume, ...others] = await app.api.overview.volumes();
+  expect(others).toEqual([]);
+  expect(volume.scannedBytes).toBe(bytesOnDisk(app.home));
+  expect(volume.scannedBytes + volume.notScannedBytes + volume.freeBytes).toBe(volume.totalBytes);
 });

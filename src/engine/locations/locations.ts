@@ -3,9 +3,11 @@ import type { Location } from '../../model/location';
 import { baseName, pathText, type RawPath } from '../../model/path';
 import { fileProblemOf, Problem } from '../../model/problem';
 import type { Core } from '../core';
+import { within } from '../ports/clock';
 
 /** Long enough for a sleeping disk to spin up. A dead network mount never answers. */
 const PATIENCE_MS = 15_000;
+const LAUNCH_PATIENCE_MS = 2000;
 
 /** The folders that the user has granted. */
 export class Locations {
@@ -43,9 +45,17 @@ export class Locations {
     this.core.changes.next('all');
   }
 
-  /** Regains access to each location, as a phone must at every launch, and notes which cannot be read. */
-  checkAll(): Promise<Location[]> {
-    return Promise.all(this.all().map((location) => this.check(location)));
+  /** Regains access to each location, as a phone must at every launch. A slow disk does not hold that up. */
+  async regain(): Promise<void> {
+    const checks = Promise.all(this.all().map((location) => this.check(location)));
+    await within(this.core.ports.clock, LAUNCH_PATIENCE_MS, checks);
+  }
+
+  /** The enabled locations that can be read now. */
+  async targets(): Promise<Location[]> {
+    const enabled = this.all().filter((location) => location.enabled);
+    const checked = await Promise.all(enabled.map((location) => this.check(location)));
+    return checked.filter((location) => location.accessState === 'granted');
   }
 
   async check(location: Location): Promise<Location> {
@@ -63,12 +73,11 @@ export class Locations {
     return latest && !isSame ? this.save({ ...latest, ...access }) : { ...location, ...access };
   }
 
-  private resolve(uri: string): Promise<RawPath> {
+  private async resolve(uri: string): Promise<RawPath> {
     const { files, clock } = this.core.ports;
-    return new Promise((resolve, reject) => {
-      const cancel = clock.after(PATIENCE_MS, () => reject(new Problem('io_error')));
-      void files.resolve(uri).then(resolve, reject).finally(cancel);
-    });
+    const path = await within(clock, PATIENCE_MS, files.resolve(uri));
+    if (path === undefined) throw new Problem('io_error');
+    return path;
   }
 
   private async save(location: Location): Promise<Location> {

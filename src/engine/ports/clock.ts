@@ -14,3 +14,15 @@ export const systemClock: Clock = {
     return () => clearTimeout(timer);
   },
 };
+
+/** The result of `work`, or nothing if it takes longer than `milliseconds`. The work itself goes on. */
+export function within<Result>(
+  clock: Clock,
+  milliseconds: number,
+  work: Promise<Result>,
+): Promise<Result | undefined> {
+  return new Promise((resolve, reject) => {
+    const cancel = clock.after(milliseconds, () => resolve(undefined));
+    void work.then(resolve, reject).finally(cancel);
+  });
+}

@@ -45,9 +45,7 @@ export class Scans {
 
   /** Starts a scan of the enabled locations, and resolves once it is under way. */
   async start(): Promise<void> {
-    const locations = await this.locations.checkAll();
-    const targets = locations.filter(({ enabled, accessState }) => enabled && accessState === 'granted');
-    const roots = await rootsOf(targets, this.core.ports.files);
+    const roots = await rootsOf(await this.locations.targets(), this.core.ports.files);
     if (roots.length === 0) throw new Problem('no_locations');
     this.launch(roots);
   }
