@@ -3,7 +3,7 @@ import lingui from 'eslint-plugin-lingui';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const source = ['{apps,bench,dev,server,src}/**/*.{ts,tsx}'];
+const source = ['{apps,bench,dev,scripts,server,src}/**/*.{ts,tsx}'];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'test-results', '{apps,dev}/phone/{ios,android}']),
