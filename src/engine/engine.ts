@@ -5,6 +5,7 @@ import { Locations } from './locations/locations';
 import { Permissions } from './locations/permissions';
 import type { Ports } from './ports';
 import { Scans } from './scan/scans';
+import { Reporter } from './telemetry/reporter';
 
 export type Engine = Awaited<ReturnType<typeof openEngine>>;
 
@@ -16,13 +17,16 @@ export async function openEngine(ports: Ports) {
   const [snapshots] = await Promise.all([Snapshots.open(core), locations.regain()]);
   const scans = new Scans(core, locations, snapshots);
   const permissions = new Permissions(core, locations, snapshots, scans);
+  const reporter = new Reporter(core);
+  scans.failed.subscribe((error) => void reporter.engineFailed(error));
 
   async function close(): Promise<void> {
     await scans.stop();
     await snapshots.saveCurrent();
     await billing.close();
+    await reporter.endSession();
     await core.store.close();
   }
 
-  return { ...core, billing, locations, snapshots, scans, permissions, close };
+  return { ...core, billing, locations, snapshots, scans, permissions, reporter, close };
 }

@@ -4,6 +4,7 @@ import { DEFAULT_SETTINGS } from '../model/settings';
 import { ApiProvider } from './api/api-provider';
 import { api } from './api/client';
 import { Connection } from './api/connection';
+import { CrashBoundary } from './crash-boundary';
 import { Directed, Pending, useTheme } from './design';
 import { LookProvider } from './design/look-provider';
 import { UncoveredNotices } from './design/overlay';
@@ -55,7 +56,7 @@ function Window() {
   useEffect(() => void platform.applyTheme?.(scheme, page), [platform, scheme, page]);
   return (
     <Directed style={{ flex: 1, backgroundColor: page }}>
-      {settings.data ? <Navigation /> : <Pending query={settings} />}
+      <CrashBoundary>{settings.data ? <Navigation /> : <Pending query={settings} />}</CrashBoundary>
       <UncoveredNotices />
       <ScanAnnouncer />
       <Connection />

@@ -7,7 +7,7 @@ import { makeKeys, spawnServer } from '../support/server/process';
 import { times, setUpShop } from '../support/server/shop';
 
 const shop = setUpShop();
-const VIEW = { type: 'screen_view', platform: 'macos', screen: 'Overview' };
+const VIEW = { type: 'screen_view', platform: 'macos', screen: 'overview' };
 
 test('servers that start together on an empty database all come up', async () => {
   await shop.database.query('drop schema public cascade; create schema public');

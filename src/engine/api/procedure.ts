@@ -2,7 +2,7 @@ import { initTRPC } from '@trpc/server';
 import { Problem } from '../../model/problem';
 import type { Engine } from '../engine';
 
-export const { router, procedure } = initTRPC.context<Engine>().create({
+const trpc = initTRPC.context<Engine>().create({
   // On a phone the engine runs beside the screens.
   allowOutsideOfServer: true,
   isDev: false,
@@ -13,4 +13,13 @@ export const { router, procedure } = initTRPC.context<Engine>().create({
       problem: cause instanceof Problem ? { code: cause.code, details: cause.details } : undefined,
     },
   }),
+});
+
+export const { router } = trpc;
+
+export const procedure = trpc.procedure.use(async ({ ctx, next }) => {
+  const result = await next();
+  if (!result.ok && result.error.code === 'INTERNAL_SERVER_ERROR')
+    void ctx.reporter.engineFailed(result.error.cause);
+  return result;
 });

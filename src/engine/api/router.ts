@@ -7,6 +7,7 @@ import { overviewRouter } from './overview';
 import { permissionsRouter } from './permissions';
 import { scanRouter } from './scan';
 import { settingsRouter } from './settings';
+import { telemetryRouter } from './telemetry';
 import { procedure, router } from './procedure';
 
 export const apiRouter = router({
@@ -17,6 +18,7 @@ export const apiRouter = router({
   permissions: permissionsRouter,
   scan: scanRouter,
   settings: settingsRouter,
+  telemetry: telemetryRouter,
   changes: procedure.subscription(({ ctx }) =>
     observable<Topic>((observer) => ctx.changes.subscribe(observer)),
   ),

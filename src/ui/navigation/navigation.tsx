@@ -19,6 +19,7 @@ import { Sidebar } from './sidebar';
 import { TabBar } from './tab-bar';
 import { type Go, GoContext } from './use-go';
 import { useKeys } from './use-keys';
+import { useScreenView } from './use-screen-view';
 
 type Sections = Record<string, NavigatorScreenParams<ParamListBase> | undefined>;
 
@@ -43,6 +44,7 @@ export function Navigation() {
   const root = useNavigationContainerRef<Sections>();
   const [current, setCurrent] = useState<PageName>();
   const noteCurrent = () => setCurrent(pageNamed(root.getCurrentRoute()?.name));
+  useScreenView(current);
 
   const go = useCallback<Go>(
     (page, params) => {

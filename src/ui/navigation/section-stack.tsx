@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CrashBoundary } from '../crash-boundary';
 import { Segmented, useLayout } from '../design';
 import { PageFrameContext } from '../design/screen';
 import { Dock } from './dock';
@@ -47,7 +48,9 @@ export function SectionStack({ title, pages, listed }: (typeof OUTLINE)[number])
             navigation.getState().index > 0 ? navigation.pop() : navigation.replace(listed[0]);
           const back = page.isListed ? undefined : { label: t`Back`, onPress };
           return (
-            <PageFrameContext value={{ title: t(page.title), switcher, back }}>{children}</PageFrameContext>
+            <PageFrameContext value={{ title: t(page.title), switcher, back }}>
+              <CrashBoundary>{children}</CrashBoundary>
+            </PageFrameContext>
           );
         }}
       >

@@ -5,7 +5,7 @@ import { Problem } from '../../../model/problem';
 import { askAdmission, tokenOf } from '../protocol';
 import { prepareDataFolder } from './data-folder';
 import { newToken } from './guard';
-import { LaunchError } from './launch-error';
+import { exitWith, LaunchError } from './launch-error';
 import { lockDataFolder } from './lock';
 import { publishedLink, publishLink } from './redirect-file';
 import { serve } from './serve';
@@ -70,6 +70,8 @@ async function start(options: LaunchOptions, unlock: () => void): Promise<Launch
   await publishLink(dataFolder, server.link).catch((error: Error) =>
     console.error(`No window can be opened for you (${error.message}). Use the link.`),
   );
+  const crash = (error: unknown) => void engine.reporter.engineFailed(error).then(() => exitWith(error));
+  process.once('uncaughtException', crash);
   return {
     link: server.link,
     dataFolder,
@@ -78,6 +80,7 @@ async function start(options: LaunchOptions, unlock: () => void): Promise<Launch
       await server.close();
       await engine.close();
       unlock();
+      process.off('uncaughtException', crash);
     },
   };
 }
