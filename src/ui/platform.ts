@@ -12,6 +12,8 @@ export interface KeyPress {
   command: boolean;
   shift: boolean;
   alt: boolean;
+  /** The key is being held down. */
+  repeat: boolean;
   /** Whether a text field has the focus. */
   typing: boolean;
 }

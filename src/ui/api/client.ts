@@ -14,6 +14,9 @@ export const SHOWS_OWN_ERROR = { onError: () => undefined };
 /** Options for a query whose answer can change without the engine knowing, such as a folder's access. */
 export const FROM_OUTSIDE = { staleTime: 0, refetchOnWindowFocus: true };
 
+/** Options for an infinite query of a paged list. */
+export const PAGED = { getNextPageParam: (page: { nextCursor: number | null }) => page.nextCursor };
+
 /** The engine's reason for a failed call, if it gave one. */
 export function problemOf(error: unknown) {
   return isTRPCClientError<Api>(error) ? error.data?.problem : undefined;

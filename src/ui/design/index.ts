@@ -1,7 +1,9 @@
 export { Button, IconButton } from './button';
 export { Card, ListCard } from './card';
+export { FocusArea } from './focus-area';
 export { Chevron, type Glyph, Icon, IconTile } from './icon';
 export { ListRow, SwitchRow } from './list-row';
+export { itemsOf, LongList, PagedList } from './long-list';
 export { Menu, type MenuItem } from './menu';
 export { announce, notify, useAnnouncement } from './notices';
 export { NameText, PathText } from './path-text';

@@ -5,6 +5,9 @@ declare module 'react-native' {
   interface WebKeyEvent {
     key: string;
     shiftKey: boolean;
+    altKey: boolean;
+    ctrlKey: boolean;
+    metaKey: boolean;
     repeat: boolean;
     preventDefault(): void;
   }

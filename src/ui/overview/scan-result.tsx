@@ -1,4 +1,3 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Folder from 'lucide-react-native/icons/folder';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -6,8 +5,9 @@ import SaveOff from 'lucide-react-native/icons/save-off';
 import type { Snapshot } from '../../model/snapshot';
 import type { Outputs } from '../api/client';
 import { Button, ListCard, ListRow, Screen, TaskCard, useLayout } from '../design';
-import { useFormat } from '../language/use-format';
 import { useScan } from '../scan/use-scan';
+import { useScanTime } from '../scan/use-scan-time';
+import { dotted, filesText } from '../words/counts';
 import { SNAPSHOT_STATUSES } from '../words/snapshot-statuses';
 import { BlockedPaths, LastStages, SkippedMounts, UnfinishedScan } from './scan-notes';
 import { TopCategories } from './top-categories';
@@ -59,13 +59,11 @@ export function ScanResult({
   );
 }
 
-function useSummary({ startedAt, finishedAt = startedAt, fileCount, status }: Snapshot): string {
+function useSummary(snapshot: Snapshot): string {
   const { t } = useLingui();
-  const format = useFormat();
-  const [day, time] = [format.date(finishedAt), format.time(finishedAt)];
-  return [
-    format.isToday(finishedAt) ? t`Scanned today at ${time}` : t`Scanned ${day} at ${time}`,
-    t`${plural(fileCount, { one: '# file', other: '# files' })}`,
-    t(SNAPSHOT_STATUSES[status]),
-  ].join(' · ');
+  return dotted(
+    useScanTime(snapshot),
+    t(filesText(snapshot.fileCount)),
+    t(SNAPSHOT_STATUSES[snapshot.status]),
+  );
 }

@@ -28,6 +28,7 @@ export function windowPlatform(): Omit<Platform, 'link'> {
             command: navigator.userAgent.includes('Mac') ? event.metaKey : event.ctrlKey,
             shift: event.shiftKey,
             alt: event.altKey,
+            repeat: event.repeat,
             typing: event.target instanceof Element && event.target.matches(':read-write'),
           });
         if (isUsed) event.preventDefault();
