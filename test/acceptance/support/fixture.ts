@@ -56,7 +56,7 @@ export const test = base.extend({
   },
 });
 
-function watchFaults(context, page, hosts) {
+export function watchFaults(context, page, hosts) {
   const faults = [];
   const checkAddress = (url) =>
     /^(http|ws)/.test(url) && !hosts.has(new URL(url).host) && faults.push(`Request to ${url}`);
