@@ -4,6 +4,8 @@ import type { WorkerPool } from '../workers/pool';
 import type { PurgeJob } from '../workers/purge-task';
 
 const MOST_NAMES_PER_JOB = 1000;
+/** No `.`, `..` or closing slash, by which a path could name a folder above the one that it seems to. */
+const PLAIN_PATH = /^(\/(?!\.\.?(\/|$))[^/\0]+)+$/;
 
 /** Deletes an item on all cores. After a failure it deletes all else that it can, and then rejects. */
 export async function purge(
@@ -22,10 +24,9 @@ export async function purge(
     return problem ?? (await Promise.all(parts)).find(Boolean) ?? (last && run(last));
   }
 
-  const isPlain = /^(\/(?!\.\.?(\/|$))[^/\0]+)+$/.test(item);
-  const problem = isPlain
+  const problem = PLAIN_PATH.test(item)
     ? await run({ base: parentPath(item), inside: [], names: [baseName(item)] })
-    : 'missing';
+    : 'io_error';
   if (problem) throw new Problem(problem, { path: pathText(item) });
 }
 

@@ -29,7 +29,7 @@ export interface Purged {
 const ENTRIES_PER_JOB = 1000;
 const AT_REMOVEDIR = IS_MAC ? 0x80 : 0x200;
 const OWNER_ONLY = 0o700;
-const { EACCES, EISDIR, EPERM, EXDEV } = constants.errno;
+const { EACCES, EISDIR, ENOENT, EPERM, EXDEV } = constants.errno;
 
 const unlinkat = bind<[number, Uint8Array, number]>('int unlinkat(int, const void *, int)');
 const fchmod = bind<[number, number]>('int fchmod(int, uint)');
@@ -91,7 +91,7 @@ export function purgeEntries({ base, inside, names }: PurgeJob, lister: Lister):
       try {
         remove(folder, row);
       } catch (error) {
-        note(error);
+        if (errnoOf(error) !== ENOENT) result.problem ??= problemOfError(error);
       }
     }
     if (row === to) return;
@@ -99,18 +99,12 @@ export function purgeEntries({ base, inside, names }: PurgeJob, lister: Lister):
     result.left.push({ base, inside: [...way], names: rest });
   }
 
-  /** A part of the item that is already gone is no failure. */
-  function note(error: unknown): void {
-    const problem = problemOfError(error);
-    if (problem !== 'missing' || way.length === 0) result.problem ??= problem;
-  }
-
   for (const name of names) rows.addName(0, pathBytes(name));
   try {
     const folder = descend(openFolder(base, { followLink: true }), inside);
     thenClose(folder, () => removeAll(folder, 0, names.length));
   } catch (error) {
-    note(error);
+    result.problem = problemOfError(error);
   }
   return result;
 }
