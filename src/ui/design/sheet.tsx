@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomPanel } from './bottom-panel';
 import { IconButton } from './button';
@@ -48,6 +48,7 @@ export function Sheet({
   const { colors } = useTheme();
   const { isWide, margin, gap } = useLayout();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const body = { gap, paddingHorizontal: margin, paddingTop: 4, paddingBottom: isWide ? 20 : 16 };
 
   const header = (
@@ -87,10 +88,8 @@ export function Sheet({
     <Overlay label={title} dims onClose={back?.onPress ?? onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, { marginTop: insets.top }]}>
         {isWide ? (
-          <View style={[styles.frame, styles.centred]}>
-            <View
-              style={[styles.dialog, { width, backgroundColor: colors.surface }, tall && { height: 704 }]}
-            >
+          <View style={[styles.frame, styles.atTop, { paddingVertical: height < 600 ? 8 : height * 0.06 }]}>
+            <View style={[styles.dialog, { width, backgroundColor: colors.surface }, tall && { flex: 1 }]}>
               {header}
               {content}
             </View>
@@ -127,7 +126,8 @@ function Footer({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  centred: { alignItems: 'center', justifyContent: 'center', padding: 16 },
+  // A centred dialog would move under the pointer whenever its content grows.
+  atTop: { alignItems: 'center', justifyContent: 'flex-start', paddingHorizontal: 16 },
   dialog: {
     maxWidth: '100%',
     maxHeight: '100%',

@@ -1,10 +1,18 @@
+import { useLingui } from '@lingui/react/macro';
 import { CATEGORIES, type CategorySums } from '../../model/category';
 import { api, FROM_OUTSIDE, type Outputs } from '../api/client';
+import { displayName } from '../words/names';
 
 export type Volume = Outputs['overview']['volumes'][number];
 
+/** The scanned volumes, each under the name to show. */
 export function useVolumes(): Volume[] {
-  return api.overview.volumes.useQuery(undefined, FROM_OUTSIDE).data ?? [];
+  const { t } = useLingui();
+  const volumes = api.overview.volumes.useQuery(undefined, FROM_OUTSIDE).data ?? [];
+  return volumes.map((volume) => ({
+    ...volume,
+    name: volume.name === '/' ? t`Startup disk` : displayName(volume.name),
+  }));
 }
 
 /** The categories that hold anything, largest first. */

@@ -2,7 +2,6 @@ import { Trans, useLingui } from '@lingui/react/macro';
 import { Card, Column, RADIUS, Row, Swatch, Text, type Usage, UsageFill, useLayout } from '../design';
 import { useFormat } from '../language/use-format';
 import { CATEGORY_NAMES } from '../words/categories';
-import { displayName } from '../words/names';
 import { ranked, useVolumes, type Volume } from './use-volumes';
 
 /** A used/free bar for each volume. */
@@ -81,7 +80,7 @@ function PhoneVolume({ volume, isOnlyOne }: VolumeProps) {
 function useFigures(volume: Volume) {
   const { size } = useFormat();
   return {
-    name: displayName(volume.name),
+    name: volume.name,
     free: size(volume.freeBytes),
     total: size(volume.totalBytes),
     used: size(volume.usedBytes),

@@ -29,6 +29,7 @@ export function ScanSetupSheet({ onClose }: { onClose: () => void }) {
     <Sheet
       title={t`Scan Setup`}
       width={560}
+      tall={!isWide && !device.isPhone}
       onClose={onClose}
       footer={
         <>
