@@ -21,6 +21,8 @@ export async function startDevHost(folder: string, args: string[], options: Fork
   });
   return {
     ...running,
+    /** Calls `listener` if the host ends without having been stopped. */
+    onCrash: (listener: () => void) => void exited.then(() => child.killed || listener()),
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       await exited;

@@ -16,6 +16,12 @@ const HOST_SOURCES = /^(dev|src\/(engine|rules))\/|^src\/platform\/desktop\/(?!w
 
 let host: HostProcess | undefined;
 
+async function start(args: string[], env: NodeJS.ProcessEnv) {
+  host = await startDevHost(OUTPUT, args, { env });
+  host.onCrash(() => exitWith(new LaunchError('Mac Storage Cleaner has ended.')));
+  return host;
+}
+
 async function develop(offline?: boolean) {
   // The token and the port last across restarts, so that the open windows reload by themselves.
   const env = { ...process.env, MSC_DEV_TOKEN: newToken() };
@@ -28,18 +34,17 @@ async function develop(offline?: boolean) {
   ]);
   console.log('Bundling the app. The first time takes about a minute.');
   await Promise.all([bundleScreens(OUTPUT), bundleDevHost(OUTPUT)]);
-  host = await startDevHost(OUTPUT, process.argv.slice(2), { env });
-  if (host.wasRunning) return showApp(host);
-  showApp(host).catch(console.error);
+  const first = await start(process.argv.slice(2), env);
+  if (first.wasRunning) return showApp(first);
+  showApp(first).catch(console.error);
 
-  const restart = { env: { ...env, MSC_PORT: new URL(host.link).port } };
   for (;;) {
     const edited = await nextEdits();
     try {
       if (!edited.every((file) => HOST_SOURCES.test(file))) await bundleScreens(OUTPUT);
       await bundleDevHost(OUTPUT);
-      await host.stop();
-      host = await startDevHost(OUTPUT, offline ? ['--offline'] : [], restart);
+      await host?.stop();
+      await start(offline ? ['--offline'] : [], { ...env, MSC_PORT: new URL(first.link).port });
       console.log(`Reloaded for ${edited.length === 1 ? edited[0] : `${edited.length} files`}.`);
     } catch (error) {
       console.error((error as Error).message);

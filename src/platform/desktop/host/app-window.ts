@@ -53,6 +53,8 @@ async function runAppWindow(chromium: string, dataFolder: string): Promise<boole
     '--disable-features=Translate,MediaRouter,OptimizationHints',
     // Some of Chromium's services go online despite the switches above. They now find no address.
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    // Without this, the switch above puts a warning bar across the window.
+    '--test-type',
     // The window stores no password, so it has no reason to ask for the keychain.
     '--password-store=basic',
     '--use-mock-keychain',

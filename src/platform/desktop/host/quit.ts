@@ -25,8 +25,9 @@ export function closeOnQuit(close: () => Promise<void>): void {
   for (const signal of QUIT_SIGNALS) process.on(signal, quit);
   // Writing to a closed terminal fails, which must not cut the run short.
   for (const output of [process.stdout, process.stderr]) output.on('error', () => {});
-  // npm starts a script through a shell that passes no signal on, and a killed process passes none on either.
-  setInterval(() => process.ppid !== parent && quit('SIGHUP'), ORPHAN_CHECK_MS);
+  // When npm or the dev runner is killed, no signal reaches what it started.
+  const isSupervised = process.env.npm_lifecycle_event !== undefined || process.send !== undefined;
+  if (isSupervised) setInterval(() => process.ppid !== parent && quit('SIGHUP'), ORPHAN_CHECK_MS);
 }
 
 /** `process.exit` would wait for ever on a thread that is stuck on a dead network mount. */

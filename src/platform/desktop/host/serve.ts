@@ -61,8 +61,9 @@ function serveApi(app: FastifyInstance, engine: Engine, token: string) {
     wss,
     router: apiRouter,
     createContext: () => engine,
-    onError({ error }) {
-      if (error.code === 'INTERNAL_SERVER_ERROR' && !(error.cause instanceof Problem)) console.error(error);
+    onError({ error, path }) {
+      const isFault = error.code === 'INTERNAL_SERVER_ERROR' && !(error.cause instanceof Problem);
+      if (path && isFault) console.error(`${path} failed:`, error.cause ?? error);
     },
   });
   app.server.on('upgrade', (request, socket, head) =>
