@@ -34,6 +34,8 @@ export const Finding = v.object({
   precious: v.optional(v.string()),
   /** Findings with the same key are one row, and one step of Guided Preflight. */
   groupKey: v.optional(v.string()),
+  /** Its group cannot go in part, and so has one age: that of its newest member. */
+  whole: v.optional(v.object({ modifiedSeconds: Count })),
   /** The folder of the project whose output it is, and when that project's sources last changed. */
   project: v.optional(v.object({ node: Count, modifiedSeconds: Count })),
   /** The names or bundle ids of the programs that must not run while it is removed. */

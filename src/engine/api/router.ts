@@ -2,6 +2,7 @@ import { observable } from '@trpc/server/observable';
 import type { Topic } from '../../model/topic';
 import { billingRouter } from './billing';
 import { deviceRouter } from './device';
+import { findingsRouter } from './findings';
 import { locationsRouter } from './locations';
 import { overviewRouter } from './overview';
 import { permissionsRouter } from './permissions';
@@ -13,6 +14,7 @@ import { procedure, router } from './procedure';
 export const apiRouter = router({
   billing: billingRouter,
   device: deviceRouter,
+  findings: findingsRouter,
   locations: locationsRouter,
   overview: overviewRouter,
   permissions: permissionsRouter,

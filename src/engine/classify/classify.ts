@@ -1,13 +1,87 @@
 import * as v from 'valibot';
-import { Count } from '../../model/basics';
+import { CATEGORIES } from '../../model/category';
+import { Finding } from '../../model/finding';
+import { isWithin, joinPath, RawPath, rawPath } from '../../model/path';
+import { pacer } from '../pace';
 import type { ScanPorts } from '../ports';
-import type { Tree } from '../tree/tree';
+import { TOP, type Tree } from '../tree/tree';
+import { isRealAnchor } from './conditions';
+import { nearestIn } from './findings';
+import { isLack, Lookups } from './lookups';
+import { Mark } from './marks';
+import { findMatches } from './matches';
+import type { Search } from './search';
+import { Survey } from './survey';
 
 /** What a scan learned about its nodes. It is saved with the snapshot. */
-export const Classification = v.object({ homes: v.array(Count) });
+export const Classification = v.object({
+  findings: v.array(Finding),
+  /** Each node's `Mark` bits. */
+  marks: v.instance(Uint16Array),
+  /** The folders that `~` stood for. */
+  homes: v.array(RawPath),
+  /** The desktop's standard folders, under the names that the user's language or choice gave them. */
+  standardFolders: v.array(RawPath),
+  liveState: v.array(RawPath),
+});
 export type Classification = v.InferOutput<typeof Classification>;
 
-export function classify(tree: Tree, { device }: ScanPorts): Promise<Classification> {
-  const home = device.home && tree.find(device.home);
-  return Promise.resolve({ homes: home ? [home] : [] });
+export interface ClassifyOptions {
+  /** The paths of granted folders that lie inside the tree's locations. */
+  granted?: readonly RawPath[];
+  signal?: AbortSignal;
+}
+
+export async function classify(
+  tree: Tree,
+  ports: ScanPorts,
+  { granted = [], signal }: ClassifyOptions = {},
+): Promise<Classification> {
+  const marks = new Uint16Array(tree.count);
+  const search: Search = {
+    tree,
+    ports,
+    granted: [...tree.children(TOP).map((location) => tree.name(location)), ...granted],
+    marks,
+    lookups: new Lookups(ports, signal),
+    pace: pacer(ports.clock),
+  };
+  const standardFolders = await markUserFolders(search);
+  const survey = await Survey.of(search);
+  const homes = survey.anchors.filter((anchor) => anchor.prefix === '~' && isRealAnchor(search, anchor));
+  return {
+    findings: await outermost(search, await findMatches(search, survey)),
+    marks,
+    homes: homes.map(({ path }) => path),
+    standardFolders,
+    liveState: [...survey.liveState].map((node) => tree.path(node)),
+  };
+}
+
+/** Leaves out findings that lie inside others. Of two for one node, the earlier category's stays. */
+async function outermost({ tree, pace }: Search, findings: Finding[]): Promise<Finding[]> {
+  const rankOf = ({ category }: Finding) => CATEGORIES.indexOf(category);
+  const kept = new Map<number, Finding>();
+  for (const finding of findings.sort((a, b) => a.node - b.node || rankOf(a) - rankOf(b))) {
+    if (!nearestIn(tree, kept, finding.node)) kept.set(finding.node, finding);
+    await pace();
+  }
+  return [...kept.values()];
+}
+
+/** Reads where a Linux desktop has its standard folders, and marks the two that are for documents. */
+async function markUserFolders({ tree, marks, ports, lookups }: Search): Promise<RawPath[]> {
+  const { home } = ports.device;
+  const file = home ? await lookups.text(joinPath(home, '.config/user-dirs.dirs')) : 'missing';
+  if (!home || isLack(file)) return [];
+  // A folder that is switched off is set to the home itself, which this pattern passes over.
+  return [...file.text.matchAll(/^XDG_(\w+)_DIR="(\$HOME)?(\/.*[^/])\/?"/gm)].map(
+    ([, role, inHome, rest]) => {
+      const path = ((inHome ? home : '') + rawPath(rest)) as RawPath;
+      if (path === home || (role !== 'DOCUMENTS' && role !== 'DESKTOP')) return path;
+      const locationsInside = tree.children(TOP).filter((location) => isWithin(tree.name(location), path));
+      for (const folder of [tree.find(path), ...locationsInside]) if (folder) marks[folder] |= Mark.Documents;
+      return path;
+    },
+  );
 }

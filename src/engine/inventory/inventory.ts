@@ -6,6 +6,7 @@ import { Problem } from '../../model/problem';
 import type { Snapshot } from '../../model/snapshot';
 import { categorize, type Categories } from '../classify/categories';
 import type { Classification } from '../classify/classify';
+import { Findings } from '../classify/findings';
 import { riskOf } from '../classify/risk';
 import type { Clock } from '../ports/clock';
 import { Flag } from '../tree/flags';
@@ -16,6 +17,9 @@ import type { Details, Root } from './details';
 export class Inventory {
   readonly roots: Root[];
   readonly classification: Classification;
+  readonly findings: Findings;
+  /** The duplicates that are not their group's keeper, each with the reason for its risk. */
+  readonly extraCopies = new Map<number, 'extra_copy' | 'copy_on_other_volume'>();
   /** The items that went to the app trash after the scan. */
   readonly removed = new Set<number>();
   categories!: Categories;
@@ -29,6 +33,7 @@ export class Inventory {
   ) {
     this.roots = details.roots;
     this.classification = details.classification;
+    this.findings = new Findings(tree, details.classification.findings);
   }
 
   static async of(
@@ -45,7 +50,7 @@ export class Inventory {
 
   /** Brings the categories and the snapshot's totals in line with the tree and the threshold. */
   async recount(): Promise<void> {
-    this.categories = await Promise.resolve(categorize(this));
+    this.categories = await categorize(this);
     this.snapshot = {
       ...this.snapshot,
       totalBytes: this.tree.size[TOP],
@@ -85,6 +90,7 @@ export class Inventory {
   record(node: number): Node {
     const { tree } = this;
     const path = tree.path(node);
+    const finding = this.findings.at(node);
     return {
       id: this.idOf(node),
       snapshotId: this.snapshot.id,
@@ -96,6 +102,7 @@ export class Inventory {
       lengthBytes: tree.length[node],
       itemCount: tree.fileCount[node],
       category: this.categoryOf(node),
+      ecosystem: finding?.category === 'dev' ? finding.about?.ecosystem : undefined,
       ...riskOf(this, node),
       modifiedAt: dateTime(tree.modified[node] * 1000),
     };

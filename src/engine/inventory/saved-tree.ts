@@ -6,7 +6,11 @@ import { Tree } from '../tree/tree';
 import { Details } from './details';
 
 const FORMAT_VERSION = 1;
-const SavedDetails = v.object({ version: v.literal(FORMAT_VERSION), ...Details.entries });
+const SavedDetails = v.object({
+  version: v.literal(FORMAT_VERSION),
+  ...Details.entries,
+  classification: v.omit(Details.entries.classification, ['marks']),
+});
 
 const COLUMNS = [
   'parent',
@@ -42,9 +46,10 @@ export async function saveTree(
   chunks: Chunks,
   snapshotId: string,
   tree: Tree,
-  { roots, classification }: Details,
+  { roots, classification: { marks, ...classification } }: Details,
 ): Promise<void> {
   for (const name of COLUMNS) await chunks.write(snapshotId, name, bytesOf(tree, name));
+  await chunks.write(snapshotId, 'marks', new Uint8Array(marks.buffer));
   const details = JSON.stringify({ version: FORMAT_VERSION, roots, classification });
   await chunks.write(snapshotId, 'details', new TextEncoder().encode(details));
 }
@@ -55,7 +60,8 @@ export async function loadTree(
   snapshotId: string,
 ): Promise<{ tree: Tree; details: Details } | undefined> {
   const details = await chunks.read(snapshotId, 'details');
-  if (!details) return undefined;
+  const marks = await chunks.read(snapshotId, 'marks');
+  if (!details || !marks) return undefined;
   const tree = new Tree();
   for (const name of COLUMNS) {
     const bytes = await chunks.read(snapshotId, name);
@@ -64,5 +70,7 @@ export async function loadTree(
   }
   tree.count = tree.parent.length;
   tree.sharedCount = tree.shared.length / SHARED_ROW;
-  return { tree, details: v.parse(SavedDetails, JSON.parse(new TextDecoder().decode(details))) };
+  const saved = v.parse(SavedDetails, JSON.parse(new TextDecoder().decode(details)));
+  const classification = { ...saved.classification, marks: new Uint16Array(marks.buffer) };
+  return { tree, details: { ...saved, classification } };
 }

@@ -19,6 +19,8 @@ export interface ScanRequest {
   /** From `newSnapshot`. */
   snapshot: Snapshot;
   roots: Root[];
+  /** The paths of all locations, those that lie inside a root too. */
+  granted?: readonly RawPath[];
   excluded?: ReadonlySet<RawPath>;
   largeThresholdBytes: number;
   findDuplicates: boolean;
@@ -64,7 +66,7 @@ export async function scan(request: ScanRequest, ports: ScanPorts): Promise<Scan
   });
 
   onProgress?.({ stage: 'classify' });
-  const classification = await classify(walked.tree, ports);
+  const classification = await classify(walked.tree, ports, request);
   const inventory = await Inventory.of(
     snapshot,
     walked.tree,

@@ -102,6 +102,7 @@ export class Scans {
           snapshot,
           roots,
           readTree,
+          granted: this.locations.all().flatMap(({ enabled, path }) => (enabled ? [path] : [])),
           excluded: new Set(
             store.pathRules.all().flatMap(({ kind, path }) => (kind === 'exclude' ? [path] : [])),
           ),

@@ -1,0 +1,109 @@
+import * as v from 'valibot';
+import { Bytes, dateTime } from '../../model/basics';
+import { pageOf, PageRequest } from '../../model/page';
+import { pathText } from '../../model/path';
+import { Problem } from '../../model/problem';
+import { ListQuery, outlineOf, removableIn, rowsOf, type Row } from '../classify/listing';
+import { offersOf, totalOf } from '../classify/offers';
+import { runningOwners } from '../classify/owners';
+import { reclaimable, suggest } from '../classify/reclaimable';
+import { unscannedStores } from '../classify/stores';
+import type { Engine } from '../engine';
+import type { Inventory } from '../inventory/inventory';
+import { procedure, router } from './procedure';
+
+/** A row names its largest parts. The plan lists every one. */
+const PARTS_SHOWN = 20;
+
+async function listed(engine: Engine, query: ListQuery) {
+  const inventory = engine.snapshots.require();
+  return { inventory, ...rowsOf(await offersOf(inventory, engine), query, engine.ports.clock.now()) };
+}
+
+function shownRow(inventory: Inventory, { id, about, risk, sizeBytes, touched, offers }: Row) {
+  const { tree } = inventory;
+  const [{ finding, riskReason, riskDetail, refusal, isRemovable }] = offers;
+  const isCommon = (folder: number) => offers.every((offer) => tree.isWithin(offer.finding.node, folder));
+  const holder = tree.lineage(finding.node).reverse().find(isCommon) ?? finding.node;
+  return {
+    id,
+    label: about.label,
+    /** The item's own path, or the folder that holds all the parts. */
+    path: pathText(tree.path(holder)),
+    sizeBytes,
+    /** For a project's outputs, when its sources last changed. */
+    modifiedAt: dateTime(touched * 1000),
+    isProject: finding.project !== undefined,
+    risk,
+    riskReason,
+    riskDetail,
+    refusal,
+    restoreCommand: about.restoreCommand,
+    /** What adding the row to the plan adds. It is empty if the row cannot be removed. */
+    nodeIds: isRemovable ? offers.map((offer) => inventory.idOf(offer.finding.node)) : [],
+    partCount: offers.length,
+    parts: offers.slice(0, PARTS_SHOWN).map((offer) => inventory.record(offer.finding.node)),
+  };
+}
+
+async function stores({ ports, locations }: Engine) {
+  const found = await unscannedStores(
+    ports,
+    locations.all().map(({ path }) => path),
+  );
+  return found.map(({ path, category, names }) => ({
+    id: `${category}:${pathText(path)}`,
+    path: pathText(path),
+    category,
+    names,
+  }));
+}
+
+export const findingsRouter = router({
+  /** Dev Cleanup or Caches, down to the cards. */
+  list: procedure.input(ListQuery).query(async ({ ctx, input }) => {
+    const { shown, hidden } = await listed(ctx, input);
+    return { ...outlineOf(shown, input.sort, () => false), hidden: totalOf(hidden) };
+  }),
+
+  rows: procedure
+    .input(v.object({ ...ListQuery.entries, ...PageRequest.entries }))
+    .query(async ({ ctx, input }) => {
+      const { inventory, shown } = await listed(ctx, input);
+      return pageOf(shown, input, (row) => shownRow(inventory, row));
+    }),
+
+  /** The ids of all that can be removed in some part of a list, such as its low-risk items or one card. */
+  ids: procedure.input(ListQuery).query(async ({ ctx, input }) => {
+    const { inventory, shown } = await listed(ctx, input);
+    return removableIn(shown).map((node) => inventory.idOf(node));
+  }),
+
+  /** The rows whose owner runs now. Nothing announces a change in this, so a screen asks again now and then. */
+  inUse: procedure.input(ListQuery).query(async ({ ctx, input }) => {
+    const [{ shown }, runningAmong] = await Promise.all([listed(ctx, input), runningOwners(ctx.ports)]);
+    return shown.flatMap(({ id, cardId, offers }) => {
+      const program = runningAmong(offers.flatMap(({ finding }) => finding.programs));
+      return program ? [{ rowId: id, cardId, program }] : [];
+    });
+  }),
+
+  reclaimable: procedure.query(({ ctx }) =>
+    ctx.snapshots.current ? reclaimable(ctx.snapshots.current, ctx) : null,
+  ),
+
+  /** Items that come to at least `bytes`, or all that can be suggested. It changes no plan. */
+  suggest: procedure.input(v.object({ bytes: Bytes })).query(async ({ ctx, input }) => {
+    const inventory = ctx.snapshots.require();
+    const picked = suggest(await offersOf(inventory, ctx), input.bytes);
+    return { ...totalOf(picked), ids: picked.map(({ finding }) => inventory.idOf(finding.node)) };
+  }),
+
+  unscannedStores: procedure.query(({ ctx }) => stores(ctx)),
+
+  addStore: procedure.input(v.object({ id: v.string() })).mutation(async ({ ctx, input }) => {
+    const store = (await stores(ctx)).find(({ id }) => id === input.id);
+    if (!store) throw new Problem('unknown_item');
+    await ctx.locations.add(store.path);
+  }),
+});

@@ -1,0 +1,116 @@
+import * as v from 'valibot';
+import { Count, DAY_MS, groupBy } from '../../model/basics';
+import { Ecosystem, ECOSYSTEMS } from '../../model/cleanup-profile';
+import type { About } from '../../model/finding';
+import { Risk, RISKS } from '../../model/risk';
+import { totalOf, type Offer } from './offers';
+
+/** Which findings a screen shows, and in which order. The optional fields narrow it to one part. */
+export const ListQuery = v.object({
+  category: v.picklist(['dev', 'cache']),
+  minAgeDays: v.optional(Count, 0),
+  sort: v.optional(v.picklist(['size', 'age', 'name']), 'size'),
+  ecosystem: v.optional(Ecosystem),
+  risk: v.optional(Risk),
+  cardId: v.optional(v.string()),
+  rowId: v.optional(v.string()),
+});
+export type ListQuery = v.InferOutput<typeof ListQuery>;
+
+/** One line of a card: a finding, or several that belong together. The largest is first. */
+export interface Row {
+  id: string;
+  cardId: string;
+  about: About;
+  risk: Risk;
+  sizeBytes: number;
+  touched: number;
+  offers: Offer[];
+}
+
+const ORDERS: Record<ListQuery['sort'], (a: Row, b: Row) => number> = {
+  size: (a, b) => b.sizeBytes - a.sizeBytes,
+  age: (a, b) => a.touched - b.touched,
+  name: (a, b) => a.about.label.localeCompare(b.about.label),
+};
+
+/** Profiles with the same title and consequence share a card. */
+function cardIdOf({ risk, finding: { about } }: Offer): string {
+  return [about?.ecosystem, risk, about?.name, about?.kind, about?.consequence].join(':');
+}
+
+/** The rows that a query shows, in order, and those that its age filter hides. */
+export function rowsOf(
+  offers: readonly Offer[],
+  query: ListQuery,
+  now: number,
+): { shown: Row[]; hidden: Row[] } {
+  const onScreen = offers.filter(
+    ({ finding }) => (finding.category === 'media' ? 'cache' : finding.category) === query.category,
+  );
+  const groups = groupBy(onScreen, (offer) =>
+    [cardIdOf(offer), offer.finding.groupKey ?? offer.finding.node, offer.isRemovable].join(':'),
+  );
+  const rows = [...groups].flatMap(([id, parts]): Row[] => {
+    const [largest] = parts.sort((a, b) => b.sizeBytes - a.sizeBytes);
+    const { about } = largest.finding;
+    const touched = parts.reduce((newest, part) => Math.max(newest, part.touched), 0);
+    const { risk } = largest;
+    return about
+      ? [
+          {
+            id,
+            cardId: cardIdOf(largest),
+            about,
+            risk,
+            sizeBytes: totalOf(parts).bytes,
+            touched,
+            offers: parts,
+          },
+        ]
+      : [];
+  });
+  const fits = (wanted: string | undefined, actual: string) => wanted === undefined || wanted === actual;
+  const asked = rows
+    .filter((row) => fits(query.ecosystem, row.about.ecosystem) && fits(query.risk, row.risk))
+    .filter((row) => fits(query.cardId, row.cardId) && fits(query.rowId, row.id))
+    .sort(ORDERS[query.sort]);
+  const isOldEnough = (row: Row) =>
+    query.minAgeDays === 0 || now - row.touched * 1000 >= query.minAgeDays * DAY_MS;
+  return { shown: asked.filter(isOldEnough), hidden: asked.filter((row) => !isOldEnough(row)) };
+}
+
+export function removableIn(rows: readonly Row[]): number[] {
+  return rows
+    .flatMap((row) => row.offers)
+    .flatMap(({ isRemovable, finding }) => (isRemovable ? [finding.node] : []));
+}
+
+/** By ecosystem, then by risk, then by card. Every count is of rows. */
+export function outlineOf(
+  rows: readonly Row[],
+  sort: ListQuery['sort'],
+  isPlanned: (node: number) => boolean,
+) {
+  function totals(some: readonly Row[]) {
+    const removable = some.filter((row) => row.offers[0].isRemovable);
+    const planned = removable.filter((row) => row.offers.every(({ finding }) => isPlanned(finding.node)));
+    return { ...totalOf(some), removableCount: removable.length, plannedCount: planned.length };
+  }
+  function cardsOf(some: readonly Row[]) {
+    const cards = [...groupBy(some, (row) => row.cardId)].map(([id, own]) => {
+      const { name, kind, consequence, isReportOnly = false, cleanCommand } = own[0].about;
+      return { id, name, kind, consequence, isReportOnly, cleanCommand, risk: own[0].risk, ...totals(own) };
+    });
+    return sort === 'size' ? cards.sort((a, b) => b.bytes - a.bytes) : cards;
+  }
+  const ecosystems = ECOSYSTEMS.map((ecosystem) => {
+    const own = rows.filter((row) => row.about.ecosystem === ecosystem);
+    const risks = RISKS.map((risk) => {
+      const atRisk = own.filter((row) => row.risk === risk);
+      return { risk, ...totals(atRisk), cards: cardsOf(atRisk) };
+    });
+    return { ecosystem, ...totals(own), risks: risks.filter(({ count }) => count > 0) };
+  });
+  return { ...totals(rows), ecosystems: ecosystems.filter(({ count }) => count > 0) };
+}

@@ -1,0 +1,53 @@
+import { sum } from '../../model/basics';
+import type { Finding } from '../../model/finding';
+import type { Refusal } from '../../model/refusal';
+import type { Core } from '../core';
+import type { Inventory } from '../inventory/inventory';
+import { pacer } from '../pace';
+import { refusalsOf } from './refusals';
+import { riskOf, type Verdict } from './risk';
+
+/** A finding as it stands now. */
+export interface Offer extends Verdict {
+  finding: Finding;
+  sizeBytes: number;
+  /** When it was last used, in seconds. A project's outputs are as old as its sources. */
+  touched: number;
+  refusal?: Refusal;
+  isRemovable: boolean;
+}
+
+export interface Total {
+  count: number;
+  bytes: number;
+}
+
+export function totalOf(items: readonly { sizeBytes: number }[]): Total {
+  return { count: items.length, bytes: sum(items, (item) => item.sizeBytes) };
+}
+
+export async function offersOf(inventory: Inventory, core: Pick<Core, 'ports' | 'store'>): Promise<Offer[]> {
+  const { tree, findings, clock } = inventory;
+  const refusalOf = refusalsOf(inventory, core);
+  const pace = pacer(clock);
+  const offers: Offer[] = [];
+  const refusedWholes = new Map<string | undefined, Refusal>();
+  for (const finding of findings.all()) {
+    const { node, project, whole, about } = finding;
+    const refusal = refusalOf(node);
+    if (whole && refusal) refusedWholes.set(finding.groupKey, refusal);
+    offers.push({
+      finding,
+      ...riskOf(inventory, node),
+      sizeBytes: tree.bytes(node),
+      touched: (project ?? whole)?.modifiedSeconds ?? tree.modified[node],
+      refusal,
+      isRemovable: !refusal && !about?.isReportOnly,
+    });
+    await pace();
+  }
+  return offers.map((offer) => {
+    const refusal = offer.finding.whole && refusedWholes.get(offer.finding.groupKey);
+    return refusal ? { ...offer, refusal, isRemovable: false } : offer;
+  });
+}

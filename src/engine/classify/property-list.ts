@@ -1,0 +1,21 @@
+import { parse } from 'plist';
+import * as v from 'valibot';
+import { MB } from '../../model/basics';
+import type { RawPath } from '../../model/path';
+import { isLack, type Lookups } from './lookups';
+
+const LIMIT = 1 * MB;
+const Dictionary = v.record(v.string(), v.unknown());
+
+/** The top dictionary of an XML or binary property list. Nothing if it is missing, damaged or huge. */
+export async function readPropertyList(
+  lookups: Lookups,
+  path: RawPath,
+): Promise<Record<string, unknown> | undefined> {
+  const bytes = await lookups.bytes(path, LIMIT);
+  try {
+    return isLack(bytes) ? undefined : v.parse(Dictionary, parse(bytes));
+  } catch {
+    return undefined;
+  }
+}

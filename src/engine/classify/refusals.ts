@@ -1,0 +1,89 @@
+import { joinPath, pathText, type RawPath } from '../../model/path';
+import type { Refusal } from '../../model/refusal';
+import { CREDENTIALS, STANDARD_FOLDERS } from '../../rules/refused';
+import type { Core } from '../core';
+import type { Inventory } from '../inventory/inventory';
+import { Flag } from '../tree/flags';
+import { TOP } from '../tree/tree';
+import { expand } from './glob';
+import { ancestorsOf } from './lookups';
+import { Mark } from './marks';
+import { comparable, isRoot, isSystemPath } from './system-paths';
+
+type Code = Refusal['code'];
+
+/** Protected paths, looked up by an item's few ancestors however many of them there are. */
+class Guarded {
+  private readonly themselves = new Map<string, Code>();
+  private readonly withContents = new Map<string, Code>();
+  private readonly holders = new Map<string, Refusal>();
+
+  add(code: Code, reach: 'themselves' | 'withContents', paths: readonly RawPath[]): this {
+    for (const raw of paths) {
+      const path = comparable(raw);
+      this[reach].set(path, code);
+      for (const holder of ancestorsOf(path)) this.holders.set(holder, { code, path: pathText(raw) });
+    }
+    return this;
+  }
+
+  covering(path: string): Refusal | undefined {
+    const folder = [path, ...ancestorsOf(path)].find((above) => this.withContents.has(above));
+    const code = this.themselves.get(path) ?? this.withContents.get(folder ?? path);
+    return code && { code };
+  }
+
+  heldBy(path: string): Refusal | undefined {
+    return this.holders.get(path);
+  }
+}
+
+/**
+ * Gives the one test of what may not be removed. It holds the locations and the "Always keep" paths as they
+ * are now, so make it anew for each request.
+ */
+export function refusalsOf(
+  inventory: Inventory,
+  { ports, store }: Pick<Core, 'ports' | 'store'>,
+): (node: number) => Refusal | undefined {
+  const { tree, classification, findings } = inventory;
+  const { home, dataFolder } = ports.device;
+  const inHome = (patterns: string[]) =>
+    home ? patterns.flatMap(expand).map((name) => joinPath(home, name)) : [];
+  const library = home && comparable(joinPath(home, 'Library'));
+  const keptPaths = store.pathRules.all().flatMap(({ kind, path }) => (kind === 'keep' ? [path] : []));
+  const locationPaths = [...inventory.roots, ...store.locations.all()].map(({ path }) => path);
+
+  const guarded = new Guarded()
+    .add('standard_folder', 'themselves', [...inHome(STANDARD_FOLDERS), ...classification.standardFolders])
+    .add('standard_folder', 'themselves', home ? [home] : [])
+    .add('location', 'themselves', locationPaths)
+    .add('live_state', 'withContents', classification.liveState)
+    .add('app_data', 'withContents', [dataFolder])
+    .add('always_keep', 'withContents', keptPaths);
+  const credentials = new Guarded().add('credentials', 'withContents', inHome(CREDENTIALS));
+  const presentCredentials = inHome(CREDENTIALS).filter((path) => tree.find(path) !== undefined);
+  const heldCredentials = new Guarded().add('credentials', 'withContents', presentCredentials);
+
+  return (node) => {
+    const raw = tree.path(node);
+    if (node === TOP || isRoot(raw)) return { code: 'root' };
+    if (isSystemPath(raw, home)) return { code: 'system' };
+    const path = comparable(raw);
+    const finding = findings.at(node);
+    // A profile may name a tool's logs or cache beside its credentials.
+    const refusal = guarded.covering(path) ?? (finding?.about ? undefined : credentials.covering(path));
+    if (refusal) return refusal;
+    if (tree.isFolder(node) && ancestorsOf(path)[0] === library) return { code: 'standard_folder' };
+    if (classification.marks[node] & Mark.InPackage) return { code: 'inside_package' };
+    if (finding?.category === 'dev' && finding.about?.isReportOnly)
+      return { code: 'tool_managed', command: finding.about.cleanCommand };
+    return guarded.heldBy(path) ?? heldCredentials.heldBy(path) ?? unseen(inventory, node);
+  };
+}
+
+function unseen({ tree }: Inventory, node: number): Refusal | undefined {
+  if (tree.has(node, Flag.Mount)) return { code: 'mount' };
+  if (tree.has(node, Flag.CloudOnly)) return { code: 'cloud_only' };
+  return tree.has(node, Flag.Incomplete) ? { code: 'not_seen_whole' } : undefined;
+}

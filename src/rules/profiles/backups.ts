@@ -1,0 +1,30 @@
+import type { Rule } from '../rule';
+
+export const BACKUP_RULES: Rule[] = [
+  {
+    id: 'device-backups',
+    name: '',
+    kind: 'device_backups',
+    consequence: 'backup_lost',
+    paths: ['~/Library/Application Support/MobileSync/Backup/*'],
+    record: { file: 'Info.plist', names: ['Device Name', 'Product Name'] },
+    programs: ['AppleMobileBackup'],
+    example: [
+      'Library/Application Support/MobileSync/Backup/00008110-0A1B',
+      'Library/Application Support/MobileSync/Notes',
+    ],
+  },
+  {
+    id: 'whatsapp-old-backups',
+    name: 'WhatsApp',
+    kind: 'backups',
+    consequence: 'backup_lost',
+    paths: ['**/WhatsApp/Databases/msgstore-####-##-##.1.db.crypt*'],
+    takes: 'files',
+    keeps: { newest: true },
+    example: [
+      'WhatsApp/Databases/msgstore-2025-02-28.1.db.crypt14',
+      'WhatsApp/Databases/msgstore-2025-03-01.1.db.crypt14',
+    ],
+  },
+];

@@ -1,0 +1,93 @@
+import { CACHE } from '../places';
+import type { Rule } from '../rule';
+
+const DESKTOP = '~/{Library/Containers/com.docker.docker/Data,.docker/desktop}';
+
+export const DOCKER_RULES: Rule[] = [
+  {
+    id: 'docker-desktop-disk',
+    name: 'Docker Desktop',
+    kind: 'disks',
+    consequence: 'holds_user_data',
+    paths: [`${DESKTOP}/vms/0/data/Docker.{raw,qcow2}`],
+    takes: 'files',
+    report: 'docker builder prune && docker image prune',
+    example: ['.docker/desktop/vms/0/data/Docker.raw', '.docker/config.json'],
+  },
+  {
+    id: 'docker-engine-data',
+    name: 'Docker',
+    kind: 'disks',
+    consequence: 'holds_user_data',
+    paths: ['~/.local/share/docker', '/var/lib/{docker,containerd}'],
+    report: 'docker builder prune && docker image prune',
+    example: ['.local/share/docker', '.docker/contexts'],
+  },
+  {
+    id: 'docker-desktop-logs',
+    name: 'Docker Desktop',
+    kind: 'logs',
+    consequence: 'logs_gone',
+    paths: [`${DESKTOP}/log`],
+    programs: ['Docker', 'com.docker.backend'],
+    example: [
+      'Library/Containers/com.docker.docker/Data/log',
+      'Library/Containers/com.docker.docker/Data/vms',
+    ],
+  },
+  {
+    id: 'podman-storage',
+    name: 'Podman',
+    kind: 'disks',
+    consequence: 'holds_user_data',
+    paths: ['~/.local/share/containers/{podman/machine,storage}'],
+    report: 'podman image prune',
+    example: ['.local/share/containers/storage', '.config/containers'],
+  },
+  {
+    id: 'orbstack-data',
+    name: 'OrbStack',
+    kind: 'disks',
+    consequence: 'holds_user_data',
+    paths: ['~/Library/Group Containers/*.dev.orbstack/data'],
+    row: 'shared',
+    report: 'docker builder prune && docker image prune',
+    example: ['Library/Group Containers/AB12.dev.orbstack/data', '.orbstack'],
+  },
+  {
+    id: 'lima-downloads',
+    name: 'Lima',
+    kind: 'images',
+    consequence: 'large_download',
+    paths: [`${CACHE}/lima`],
+    example: ['Library/Caches/lima', '.lima/_config'],
+  },
+  {
+    id: 'colima-downloads',
+    name: 'Colima',
+    kind: 'images',
+    consequence: 'large_download',
+    paths: [`${CACHE}/colima`],
+    example: ['Library/Caches/colima', '.colima/default'],
+  },
+  {
+    id: 'lima-machines',
+    name: 'Lima',
+    kind: 'disks',
+    consequence: 'holds_user_data',
+    paths: ['~/.lima/*', '$LIMA_HOME/*'],
+    inside: ['lima.yaml'],
+    report: 'limactl delete <name>',
+    example: ['.lima/default', '.lima/_config'],
+  },
+  {
+    id: 'colima-machines',
+    name: 'Colima',
+    kind: 'disks',
+    consequence: 'holds_user_data',
+    paths: ['~/{.colima,.config/colima}/_lima', '$COLIMA_HOME/_lima'],
+    row: 'shared',
+    report: 'colima delete <name>',
+    example: ['.colima/_lima', '.colima/default'],
+  },
+];
