@@ -1,22 +1,13 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import net from 'node:net';
-import { text } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
+import { listenHttp } from './http';
 
-/** An HTTP server that records each request. `answer` gives `[status, body]`. */
+/** An HTTP server for the length of one test. */
 export async function httpPeer(answer) {
-  const requests = [];
-  const server = http.createServer(async (request, response) => {
-    const received = { url: request.url, headers: request.headers, body: await text(request) };
-    requests.push(received);
-    const [status, body] = await answer(received);
-    response.writeHead(status).end(typeof body === 'string' ? body : JSON.stringify(body));
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const close = () => server.close().closeAllConnections();
-  onTestFinished(close);
-  return { url: `http://127.0.0.1:${server.address().port}`, requests, close };
+  const peer = await listenHttp(answer);
+  onTestFinished(peer.close);
+  return peer;
 }
 
 /** A line to the service at `url` that a test can cut, at once or when a given text is about to cross it. */

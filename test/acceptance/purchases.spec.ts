@@ -1,0 +1,105 @@
+import { expect } from './support/fixture';
+import { test } from './support/production';
+
+const EMAIL = 'buyer@example.org';
+
+const sheet = (page) => page.getByRole('dialog').last();
+const press = (within, name) => within.getByRole('button', { name, exact: true }).click();
+const type = (page, name, text) => sheet(page).getByRole('textbox', { name }).fill(text);
+
+async function openSettings(page, link) {
+  await page.goto(link);
+  await page.getByRole('navigation').getByLabel('Settings').click();
+}
+
+async function pay(page, price) {
+  await type(page, 'E-mail address', ' Buyer@Example.org ');
+  await press(sheet(page), `Pay ${price}`);
+}
+
+test('offline, Buy shows "Needs connection" and the tier is unchanged', async ({ app, page }) => {
+  await app.open({ tier: 'core', offline: true });
+  await openSettings(page, app.link);
+  await press(page, 'Core tier, Upgrade');
+  await press(sheet(page), /^Buy Developer/);
+
+  await expect(sheet(page).getByRole('alert')).toHaveText('Needs connection');
+  expect((await app.api.billing.entitlement.query()).tier).toBe('core');
+});
+
+test('a production build buys, upgrades, restores on a second install and fills a family', async ({
+  shop,
+  page,
+}) => {
+  test.slow();
+  const [first, second, ...relatives] = await Promise.all(Array.from({ length: 7 }, shop.install));
+  const alert = sheet(page).getByRole('alert');
+
+  await test.step('a decline shows its reason, and the next try buys Core', async () => {
+    shop.verdicts.push([402, { status: 'declined', reason: 'The card has expired.' }]);
+    await openSettings(page, first);
+    await press(page, 'Free tier, Upgrade');
+    await press(sheet(page), 'Buy Core · $14.99');
+    await pay(page, '$14.99');
+    await expect(alert).toHaveText('The payment was declined: The card has expired.');
+    await press(sheet(page), 'Back');
+    await press(sheet(page), 'Buy Core · $14.99');
+    await pay(page, '$14.99');
+  });
+
+  await test.step('an upgrade costs the difference, and can be retried after an outage', async () => {
+    await press(page, 'Core tier, Upgrade');
+    await press(sheet(page), 'Buy Developer · $15.00');
+    shop.verdicts.push([502, 'Bad gateway']);
+    await pay(page, '$15.00');
+    await press(sheet(page), 'Retry');
+    await expect(page.getByText('Developer tier')).toBeVisible();
+    expect(shop.charges.at(-1)).toEqual(shop.charges.at(-2));
+  });
+
+  await test.step('a second install restores with the mailed code', async () => {
+    await openSettings(page, second);
+    await press(page, 'Restore purchase');
+    await type(page, 'E-mail address', EMAIL.toUpperCase());
+    await press(sheet(page), 'Send code');
+    const { code } = await shop.inbox.take(EMAIL);
+    await type(page, 'Restore code', code.toLowerCase().replaceAll('-', ' '));
+    await press(sheet(page), 'Restore');
+    await expect(page.getByText('Developer tier')).toBeVisible();
+  });
+
+  await test.step('four relatives fill the family, and a fifth is turned away', async () => {
+    await press(page, /^Family/);
+    const shown = sheet(page).getByText(/^\w{4}-\w{4}-\w{4}$/);
+    const codes = [];
+    while (codes.length < relatives.length) {
+      await press(sheet(page), 'Invite');
+      await expect(shown).not.toHaveText(codes.at(-1) ?? '');
+      codes.push(await shown.textContent());
+    }
+    for (const [index, link] of relatives.entries()) {
+      await openSettings(page, link);
+      await press(page, /^Family/);
+      await press(sheet(page), 'Join a family');
+      await type(page, 'Invitation code', codes[index]);
+      await type(page, 'Name of this device', `Tablet ${index + 1}`);
+      await press(sheet(page), 'Join');
+      if (index < 4) await expect(sheet(page)).toContainText(`${index + 3} of 6 installs`);
+    }
+    await expect(alert).toHaveText('This purchase is already in use on all of its installs.');
+  });
+
+  await test.step('the buyer removes an install, which then loses the tier', async () => {
+    await openSettings(page, first);
+    await press(page, /^Family/);
+    await expect(sheet(page)).toContainText('6 of 6 installs');
+    await press(sheet(page), 'Remove Tablet 1');
+    await press(sheet(page), 'Remove install');
+    await expect(sheet(page)).toContainText('5 of 6 installs');
+
+    await openSettings(page, relatives[0]);
+    await press(page, 'Family, Shared with you');
+    await expect(sheet(page)).toContainText('This install has no purchase');
+    await expect(page.getByText('Free tier')).toBeVisible();
+  });
+});
