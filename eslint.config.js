@@ -2,6 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import lingui from 'eslint-plugin-lingui';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { noHermesGaps } from './apps/phone/build/hermes-rule.cjs';
 
 const source = ['{apps,bench,dev,scripts,server,src}/**/*.{ts,tsx}'];
 
@@ -21,6 +22,7 @@ export default defineConfig(
     },
   },
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: source,
     extends: [typescript.configs.recommendedTypeChecked],
@@ -62,6 +64,11 @@ export default defineConfig(
         },
       ],
     },
+  },
+  {
+    files: ['src/{engine,model,rules,ui,platform/phone}/**', 'server/client/**'],
+    plugins: { hermes: { rules: { 'no-gaps': noHermesGaps } } },
+    rules: { 'hermes/no-gaps': 'error' },
   },
   { files: ['src/ui/design/tokens.ts'], rules: { 'no-restricted-syntax': 'off' } },
 );

@@ -62,6 +62,14 @@ export function filesContract({ it, expect }, open) {
     expect(parts.map(text)).toEqual(['234', '89', '', '', '']);
   });
 
+  test('hashes a file, and nothing else', { 'box/a': 'abc' }, async ({ files, at }) => {
+    expect(await files.hash(at('box/a'))).toBe(
+      'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+    );
+    await fails(files.hash(at('box')), 'io_error');
+    await fails(files.hash(at('gone')), 'missing');
+  });
+
   test('says that a missing item is missing', { a: 'a' }, async ({ files, at }) => {
     await fails(files.list(at('gone')), 'missing');
     await fails(files.stat(at('gone')), 'missing');

@@ -41,6 +41,8 @@ export interface Files {
   stat(path: RawPath): Promise<Entry>;
   /** Reads a regular file. The result is shorter than `length` only at the end of the file. */
   read(path: RawPath, offset: number, length: number): Promise<Uint8Array>;
+  /** The SHA-256 of a regular file, in hex. Native code works it out, and cannot be interrupted. */
+  hash(path: RawPath): Promise<string>;
   volume(path: RawPath): Promise<Volume>;
   /** Makes one folder that only the user can open. */
   makeFolder(path: RawPath): Promise<void>;

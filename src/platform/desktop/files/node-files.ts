@@ -1,5 +1,6 @@
+import { createHash } from 'node:crypto';
 import { constants } from 'node:fs';
-import { access, lstat, mkdir, open, opendir, readdir, stat } from 'node:fs/promises';
+import { access, lstat, mkdir, open, opendir, readdir, stat, type FileHandle } from 'node:fs/promises';
 import type { Entry, Files } from '../../../engine/ports/files';
 import { baseName, joinPath, parentPath, pathText, rawPath, type RawPath } from '../../../model/path';
 import { Problem } from '../../../model/problem';
@@ -24,6 +25,7 @@ export function nodeFiles(): Files {
     list: (folder) => attempt(folder, () => list(folder)),
     stat: (path) => attempt(path, () => entryAt(path)),
     read: (path, offset, length) => attempt(path, () => read(path, offset, length)),
+    hash: (path) => attempt(path, () => inFile(path, sha256)),
     volume: (path) => attempt(path, () => volumeOf(path)),
     makeFolder: (path) => attempt(path, () => mkdir(diskPath(path), 0o700)),
     rename: (from, to) => attempt(from, () => renameNoReplace(from, to)),
@@ -61,7 +63,10 @@ async function list(folder: RawPath): Promise<Entry[]> {
   return entries;
 }
 
-async function read(path: RawPath, offset: number, length: number): Promise<Uint8Array> {
+async function inFile<Result>(
+  path: RawPath,
+  work: (file: FileHandle, size: number) => Promise<Result>,
+): Promise<Result> {
   const notRegular = () => new Problem('io_error', { path: pathText(path) });
   // Opening a pipe or a device has effects of its own. The flags cover one that is put there after this look.
   if (!(await lstat(diskPath(path))).isFile()) throw notRegular();
@@ -69,7 +74,15 @@ async function read(path: RawPath, offset: number, length: number): Promise<Uint
   try {
     const stats = await file.stat();
     if (!stats.isFile()) throw notRegular();
-    const bytes = new Uint8Array(Math.max(0, Math.min(length, stats.size - offset)));
+    return await work(file, stats.size);
+  } finally {
+    await file.close();
+  }
+}
+
+function read(path: RawPath, offset: number, length: number): Promise<Uint8Array> {
+  return inFile(path, async (file, size) => {
+    const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
     let filled = 0;
     while (filled < bytes.length) {
       const { bytesRead } = await file.read(bytes, filled, bytes.length - filled, offset + filled);
@@ -77,7 +90,11 @@ async function read(path: RawPath, offset: number, length: number): Promise<Uint
       filled += bytesRead;
     }
     return bytes.subarray(0, filled);
-  } finally {
-    await file.close();
-  }
+  });
+}
+
+async function sha256(file: FileHandle): Promise<string> {
+  const digest = createHash('sha256');
+  for await (const chunk of file.createReadStream()) digest.update(chunk as Buffer);
+  return digest.digest('hex');
 }
