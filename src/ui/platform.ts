@@ -21,6 +21,8 @@ export interface KeyPress {
 /** All that differs between a phone and the desktop. An entry point hands it to the app. */
 export interface Platform {
   link: TRPCLink<Api>;
+  /** The engine is in the app's own process, so it may be slow to open, but cannot be lost. */
+  holdsEngine?: boolean;
   /** The system's language tags, the preferred one first. */
   languages(): readonly string[];
   applyLanguage?(language: Language, direction: Direction): void;
@@ -29,6 +31,11 @@ export interface Platform {
   hasPointer: boolean;
   /** The system's typeface, where text does not have it by default. */
   fontFamily?: string;
+  /**
+   * iOS ignores a modal that opens or closes while another one does, and then takes no more touches.
+   * There, sheets are plain views over the app, and only a menu is a modal.
+   */
+  hasOneModal?: boolean;
   /** Gets Skia ready, and says whether it can draw here. */
   canDraw(): Promise<boolean>;
   copy(text: string): Promise<void>;

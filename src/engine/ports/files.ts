@@ -26,6 +26,7 @@ export interface Volume {
   /** Equal for volumes that draw on the same space, such as those of one APFS container. Count it once. */
   spaceId?: string;
   name: string;
+  /** Both are 0 where the system does not tell. */
   totalBytes: number;
   freeBytes: number;
 }

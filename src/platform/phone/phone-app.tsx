@@ -25,6 +25,7 @@ export function phoneApp(servicesFor: ServicesFor) {
   const platform: Platform = {
     ...system.screens,
     link: localLink({ router: apiRouter, createContext: () => engine }),
+    holdsEngine: true,
     languages: () => getLocales().map((locale) => locale.languageTag),
     applyTheme(scheme, background) {
       setStatusBarStyle(scheme === 'dark' ? 'light' : 'dark');

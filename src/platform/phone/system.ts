@@ -6,7 +6,7 @@ import type { Platform } from '../../ui/platform';
 export interface PhoneSystem {
   files: Files;
   device: Pick<Device, 'platform' | 'dataFolder' | 'places' | 'pickFolder'>;
-  screens: Pick<Platform, 'thumbnail' | 'shortPath'>;
+  screens: Pick<Platform, 'thumbnail' | 'shortPath' | 'hasOneModal' | 'onKey'>;
   /** Makes the data folder, keeps it out of backups, and gives its `file:` address. */
   prepareDataFolder(): Promise<string>;
 }

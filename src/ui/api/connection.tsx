@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Column, EmptyState, notify, Spinner, Text, useTheme } from '../design';
 import { Overlay } from '../design/overlay';
 import { useIsLate } from '../design/use-is-late';
+import { usePlatform } from '../platform';
 import { useProblemText } from '../words/use-problem-text';
 import { api } from './client';
 import { refresher } from './refresh';
@@ -33,7 +34,8 @@ export function Connection() {
     [queries],
   );
 
-  return status !== 'pending' && <LostEngine />;
+  const { holdsEngine } = usePlatform();
+  return status !== 'pending' && !holdsEngine && <LostEngine />;
 }
 
 function LostEngine() {

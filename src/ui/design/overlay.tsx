@@ -1,12 +1,13 @@
 import { createContext, type ReactNode, use, useEffect, useId, useSyncExternalStore } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
+import { usePlatform } from '../platform';
 import { Notices } from './notices';
 import { Signal } from './signal';
 import { Directed } from './stack';
 import { useLayout, useTheme } from './theme';
 
-/** The next sheet up. iOS shows a second modal only if it is rendered inside the first. */
-export const SheetAbove = createContext<ReactNode>(null);
+/** For a sheet at the app's root, the next sheet up, or null. A modal goes inside the one that it covers. */
+export const SheetAbove = createContext<ReactNode>(undefined);
 
 const openOverlays = new Signal<readonly string[]>([]);
 
@@ -30,6 +31,7 @@ interface OverlayProps {
 export function Overlay({ label, dims, onClose, children }: OverlayProps) {
   const { colors } = useTheme();
   const { reducesMotion, isTouch } = useLayout();
+  const { hasOneModal } = usePlatform();
   const above = use(SheetAbove);
   const id = useId();
   useEffect(() => {
@@ -37,16 +39,8 @@ export function Overlay({ label, dims, onClose, children }: OverlayProps) {
     return () => openOverlays.set(openOverlays.get().filter((other) => other !== id));
   }, [id]);
 
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      animationType={isTouch && !reducesMotion ? 'fade' : 'none'}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+  const layer = (
+    <>
       <OverlayId value={id}>
         <Directed style={{ flex: 1 }} onAccessibilityEscape={onClose}>
           {/* Not a Pressable, which would take the first focus. */}
@@ -55,11 +49,32 @@ export function Overlay({ label, dims, onClose, children }: OverlayProps) {
             onResponderRelease={onClose}
             style={[StyleSheet.absoluteFill, dims && { backgroundColor: colors.backdrop }]}
           />
-          <SheetAbove value={null}>{children}</SheetAbove>
+          <SheetAbove value={undefined}>{children}</SheetAbove>
           <UncoveredNotices />
         </Directed>
       </OverlayId>
       {above}
+    </>
+  );
+
+  if (hasOneModal && above !== undefined) {
+    return (
+      <View accessibilityViewIsModal aria-label={label} style={StyleSheet.absoluteFill}>
+        {layer}
+      </View>
+    );
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      animationType={isTouch && !reducesMotion && !hasOneModal ? 'fade' : 'none'}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {layer}
     </Modal>
   );
 }

@@ -21,6 +21,9 @@ declare module 'react-native' {
     'aria-level'?: number;
   }
 
+  interface ViewStyle {
+    visibility?: 'visible' | 'hidden';
+  }
   interface ViewProps {
     onKeyDown?: (event: WebKeyEvent) => void;
   }

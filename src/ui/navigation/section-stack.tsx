@@ -24,10 +24,11 @@ export function SectionStack({ title, pages, listed }: (typeof OUTLINE)[number])
 
   return (
     // A browser would let the keyboard reach a section that merely lies behind the current one.
+    // `display` would also take a phone's native stack out of its window.
     <View
       style={{
         flex: 1,
-        display: isFocused ? 'flex' : 'none',
+        visibility: isFocused ? 'visible' : 'hidden',
         paddingStart: isWide ? 0 : start,
         paddingEnd: end,
       }}

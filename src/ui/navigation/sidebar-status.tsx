@@ -11,7 +11,7 @@ export function SidebarStatus({ showsScan }: { showsScan: boolean }) {
   const { t } = useLingui();
   const format = useFormat();
   const progress = api.scan.progress.useQuery().data;
-  const volume = useVolumes().at(0);
+  const volume = useVolumes().find(({ totalBytes }) => totalBytes > 0);
   if (!volume) return null;
   const [free, total] = [format.size(volume.freeBytes), format.size(volume.totalBytes)];
   const percent = progress && format.percent(percentOf(progress) / 100);

@@ -8,10 +8,10 @@ import { ranked, useVolumes, type Volume } from './use-volumes';
 export function Volumes() {
   const { isWide } = useLayout();
   const volumes = useVolumes();
-  const Summary = isWide ? WideVolume : PhoneVolume;
-  return volumes.map((volume) => (
-    <Summary key={volume.id} volume={volume} isOnlyOne={volumes.length === 1} />
-  ));
+  return volumes.map((volume) => {
+    const Summary = volume.totalBytes === 0 ? UnmeasuredVolume : isWide ? WideVolume : PhoneVolume;
+    return <Summary key={volume.id} volume={volume} isOnlyOne={volumes.length === 1} />;
+  });
 }
 
 interface VolumeProps {
@@ -73,6 +73,17 @@ function PhoneVolume({ volume, isOnlyOne }: VolumeProps) {
         <Key usage="not_scanned" label={t`Not scanned`} bytes={volume.notScannedBytes} />
         {!isScanned && <Key usage="free" label={t({ message: 'Free', context: 'disk space' })} />}
       </Row>
+    </Card>
+  );
+}
+
+function UnmeasuredVolume({ volume }: VolumeProps) {
+  const { t } = useLingui();
+  const { scanned, name } = useFigures(volume);
+  return (
+    <Card gap={4}>
+      <Text variant="title" level={2}>{t`${scanned} scanned on ${name}`}</Text>
+      <Text color="text3">{t`The system does not say how much is free there.`}</Text>
     </Card>
   );
 }

@@ -19,6 +19,7 @@ export function iosSystem(deviceName: string): PhoneSystem {
       pickFolder,
     },
     screens: {
+      hasOneModal: true,
       shortPath,
       thumbnail: (path) => (storageOf(rawPath(path)).isLocal ? fileUrl(rawPath(path)) : undefined),
     },
