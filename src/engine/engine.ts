@@ -4,6 +4,7 @@ import { Snapshots } from './inventory/snapshots';
 import { Locations } from './locations/locations';
 import { Permissions } from './locations/permissions';
 import type { Ports } from './ports';
+import { Removal } from './removal/removal';
 import { Scans } from './scan/scans';
 import { Reporter } from './telemetry/reporter';
 
@@ -19,8 +20,11 @@ export async function openEngine(ports: Ports) {
   const permissions = new Permissions(core, locations, snapshots, scans);
   const reporter = new Reporter(core);
   scans.failed.subscribe((error) => void reporter.engineFailed(error));
+  const removal = new Removal(core, snapshots, scans, billing);
+  await removal.open();
 
   async function close(): Promise<void> {
+    await removal.close();
     await scans.stop();
     await snapshots.saveCurrent();
     await billing.close();
@@ -28,5 +32,5 @@ export async function openEngine(ports: Ports) {
     await core.store.close();
   }
 
-  return { ...core, billing, locations, snapshots, scans, permissions, reporter, close };
+  return { ...core, billing, locations, snapshots, scans, permissions, removal, reporter, close };
 }

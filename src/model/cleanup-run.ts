@@ -24,9 +24,15 @@ export const Outcome = v.object({
   category: Category,
   /** The command that brings it back. */
   restoreCommand: v.optional(v.string()),
+  /** The names or bundle ids of the programs that must not run while it is removed. */
+  owners: v.array(v.string()),
   /** Its share of what the plan frees. */
   sizeBytes: Bytes,
   fileCount: Count,
+  /** It holds hard links or clones, so its share depends on what else goes. */
+  isShared: v.optional(v.boolean()),
+  /** The part of its share that is not freed after all, because another name of those files stayed. */
+  heldBytes: v.optional(Bytes),
   /** The item's own stamp, and the fingerprint of all that it holds, as they were reviewed. */
   stamp: Count,
   print: v.string(),

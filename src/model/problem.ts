@@ -45,6 +45,12 @@ export type ProblemCode =
   | 'no_locations'
   | 'scan_running'
   | 'not_scanned'
+  | 'plan_changed'
+  | 'plan_empty'
+  | 'scan_unconfirmed'
+  | 'preflight_required'
+  | 'journal_failed'
+  | 'undo_too_late'
   | 'unknown_item';
 
 /** What a screen needs to make the sentence. Paths here are text. */

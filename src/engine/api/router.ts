@@ -3,9 +3,12 @@ import type { Topic } from '../../model/topic';
 import { billingRouter } from './billing';
 import { deviceRouter } from './device';
 import { findingsRouter } from './findings';
+import { keepRouter } from './keep';
 import { locationsRouter } from './locations';
 import { overviewRouter } from './overview';
 import { permissionsRouter } from './permissions';
+import { planRouter } from './plan';
+import { runsRouter } from './runs';
 import { scanRouter } from './scan';
 import { settingsRouter } from './settings';
 import { telemetryRouter } from './telemetry';
@@ -15,9 +18,12 @@ export const apiRouter = router({
   billing: billingRouter,
   device: deviceRouter,
   findings: findingsRouter,
+  keep: keepRouter,
   locations: locationsRouter,
   overview: overviewRouter,
   permissions: permissionsRouter,
+  plan: planRouter,
+  runs: runsRouter,
   scan: scanRouter,
   settings: settingsRouter,
   telemetry: telemetryRouter,

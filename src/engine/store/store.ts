@@ -4,8 +4,10 @@ import { createRxDatabase, type RxCollection } from 'rxdb/plugins/core';
 import * as v from 'valibot';
 import { Count, groupBy, Id } from '../../model/basics';
 import { BlockedPath } from '../../model/blocked-path';
+import { CleanupRun } from '../../model/cleanup-run';
 import { Location } from '../../model/location';
 import { PathRule } from '../../model/path-rule';
+import { RemovalPlan } from '../../model/removal-plan';
 import { Settings } from '../../model/settings';
 import { Snapshot } from '../../model/snapshot';
 import type { Database } from '../ports/database';
@@ -48,6 +50,8 @@ export async function openStore(sqlite: Database) {
     /** One for each snapshot whose tree is saved, under that snapshot's id. */
     savedTrees: records('savedTree', v.object({ id: Id, removedNodes: v.array(Count) })),
     blockedPaths: records('blockedPath', BlockedPath),
+    plans: records('plan', RemovalPlan),
+    runs: records('run', CleanupRun),
   };
 
   return {

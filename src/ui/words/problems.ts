@@ -28,6 +28,13 @@ export const PROBLEMS: Record<ProblemCode, Sentence> = {
   not_scanned: msg`Nothing has been scanned yet.`,
   unknown_item: msg`This item is no longer part of the scan.`,
 
+  plan_changed: msg`The plan has changed. Look at it again before you go on.`,
+  plan_empty: msg`The plan is empty.`,
+  scan_unconfirmed: msg`The scan did not finish. Confirm that you want to remove from it, or scan again.`,
+  preflight_required: msg`Confirm the medium and high risk items in Guided Preflight first.`,
+  journal_failed: msg`The record that makes Undo possible could not be saved, so nothing was removed. Free a few megabytes and try again.`,
+  undo_too_late: msg`The time to undo has passed.`,
+
   tier_required: msg`Your tier does not include this.`,
   offline: msg`Needs connection`,
   bad_token: msg`The purchase could not be verified. Try Restore purchase.`,

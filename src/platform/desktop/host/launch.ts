@@ -78,6 +78,7 @@ async function start(options: LaunchOptions, unlock: () => void): Promise<Launch
     wasRunning: false,
     async close() {
       await server.close();
+      await engine.removal.runs.finish();
       await engine.close();
       unlock();
       process.off('uncaughtException', crash);

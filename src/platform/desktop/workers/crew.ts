@@ -6,6 +6,9 @@ import type { Answer } from './tasks';
 
 const FIRST_PIPE = 3;
 
+/** The children that are alive, so that the files they read are not taken for another program's. */
+export const crewPids = new Set<number | undefined>();
+
 export interface Call {
   message: Buffer;
   signal?: AbortSignal;
@@ -25,6 +28,8 @@ export class Crew {
       // Loaders, debuggers and extra certificates would only slow its start.
       env: { ...process.env, NODE_OPTIONS: undefined, NODE_EXTRA_CA_CERTS: undefined },
     });
+    crewPids.add(this.child.pid);
+    this.child.on('close', () => crewPids.delete(this.child.pid));
     this.child.on('error', () => events.died()).on('exit', () => events.died());
     this.lanes = pipes.map((descriptor) => {
       const lane = { pipe: this.child.stdio[descriptor] as Socket, calls: [] as Call[] };

@@ -1,0 +1,153 @@
+import * as v from 'valibot';
+import { groupBy, Id, sum } from '../../model/basics';
+import { Category } from '../../model/category';
+import { pageOf, PageRequest } from '../../model/page';
+import { RISKS } from '../../model/risk';
+import { aboutItem } from '../classify/item';
+import type { Engine } from '../engine';
+import { highestRisk, type PlanEntry } from '../removal/plan';
+import { stepIdOf, stepsOf, stepWithId } from '../removal/preflight';
+import { procedure, router } from './procedure';
+
+const NodeIds = v.object({ nodeIds: v.array(Id) });
+const StepId = v.object({ stepId: Id });
+
+const totalsOf = (entries: readonly PlanEntry[]) => ({
+  itemCount: entries.length,
+  totalBytes: sum(entries, ({ sizeBytes }) => sizeBytes),
+  maxRisk: highestRisk(entries),
+  needsReview: entries.some(({ needsReview }) => needsReview),
+});
+
+function itemOf({ snapshots, removal }: Engine, { node, sizeBytes, needsReview }: PlanEntry) {
+  const inventory = snapshots.require();
+  return {
+    ...inventory.record(node),
+    /** Less than its size where hard links or clones stay behind. */
+    freesBytes: sizeBytes,
+    needsReview,
+    about: aboutItem(inventory, node),
+    /** Why the last check says that it will stay. */
+    objection: removal.checked?.blocked.get(inventory.idOf(node)),
+  };
+}
+
+/** Riskiest first, and then largest. */
+function groupsOf({ snapshots }: Engine, entries: readonly PlanEntry[]) {
+  const groups = [...groupBy(entries, ({ node }) => snapshots.require().categoryOf(node))];
+  return groups
+    .map(([category, group]) => {
+      const abouts = group.flatMap(({ node }) => aboutItem(snapshots.require(), node) ?? []);
+      const distinct = groupBy(abouts, ({ consequence, name }) => `${consequence} ${name}`);
+      return { category, ...totalsOf(group), consequences: [...distinct.values()].map(([about]) => about) };
+    })
+    .sort((a, b) => RISKS.indexOf(b.maxRisk) - RISKS.indexOf(a.maxRisk) || b.totalBytes - a.totalBytes);
+}
+
+const stepsIn = ({ snapshots: { current } }: Engine, entries: readonly PlanEntry[]) =>
+  current ? stepsOf(current, entries) : [];
+
+export const planRouter = router({
+  current: procedure.query(({ ctx }) => {
+    const { plan, neededTier, checked } = ctx.removal;
+    const { id, snapshotId, version, state, itemIds } = plan.record;
+    const entries = plan.entries();
+    const steps = stepsIn(ctx, entries);
+    return {
+      id,
+      snapshotId,
+      version,
+      state,
+      itemIds,
+      ...totalsOf(entries),
+      mediumCount: entries.filter(({ risk }) => risk === 'medium').length,
+      highCount: entries.filter(({ risk }) => risk === 'high').length,
+      groups: groupsOf(ctx, entries),
+      stepCount: steps.length,
+      stepsToReview: steps.filter((step) => totalsOf(step).needsReview).length,
+      neededTier,
+      unconfirmedScan: plan.unconfirmedScan,
+      droppedCount: plan.droppedCount,
+      check: checked?.summary,
+    };
+  }),
+
+  /** Largest first. After a check, `will` splits the plan into the final list and what stays. */
+  items: procedure
+    .input(
+      v.object({
+        category: v.optional(Category),
+        will: v.optional(v.picklist(['go', 'stay'])),
+        ...PageRequest.entries,
+      }),
+    )
+    .query(({ ctx, input }) => {
+      const entries = ctx.removal.plan.entries().filter(({ node }) => {
+        const inventory = ctx.snapshots.require();
+        const will = ctx.removal.checked?.blocked.has(inventory.idOf(node)) ? 'stay' : 'go';
+        return (
+          (input.will ?? will) === will && (!input.category || inventory.categoryOf(node) === input.category)
+        );
+      });
+      entries.sort((a, b) => b.sizeBytes - a.sizeBytes);
+      return pageOf(entries, input, (entry) => itemOf(ctx, entry));
+    }),
+
+  add: procedure
+    .input(NodeIds)
+    .mutation(({ ctx, input }) => ctx.removal.edit((plan) => plan.add(input.nodeIds))),
+
+  remove: procedure
+    .input(NodeIds)
+    .mutation(({ ctx, input }) => ctx.removal.edit((plan) => plan.remove(input.nodeIds))),
+
+  clear: procedure.mutation(({ ctx }) => ctx.removal.edit((plan) => plan.clear())),
+
+  confirmScan: procedure
+    .input(v.object({ snapshotId: Id }))
+    .mutation(({ ctx, input }) => ctx.removal.edit((plan) => plan.confirmScan(input.snapshotId))),
+
+  dryRun: procedure.mutation(({ ctx }) => ctx.removal.check('dry_run')),
+
+  preview: procedure.mutation(({ ctx }) => ctx.removal.check('previewed')),
+
+  /** The check before Guided Preflight, which names any program to quit. */
+  startPreflight: procedure.mutation(({ ctx }) => ctx.removal.check()),
+
+  /** The first step of Guided Preflight that is not confirmed yet, if there is one. */
+  nextStep: procedure.query(({ ctx }) => {
+    const steps = stepsIn(ctx, ctx.removal.plan.entries());
+    const open = steps.filter((step) => totalsOf(step).needsReview);
+    const step = open.at(0);
+    return {
+      stepCount: steps.length,
+      confirmedCount: steps.length - open.length,
+      step: step && {
+        id: stepIdOf(ctx.snapshots.require(), step),
+        ...totalsOf(step),
+        items: step.map((entry) => itemOf(ctx, entry)),
+      },
+    };
+  }),
+
+  confirmStep: procedure
+    .input(StepId)
+    .mutation(({ ctx, input }) =>
+      ctx.removal.edit((plan) =>
+        plan.confirm(stepWithId(ctx.snapshots.require(), plan.entries(), input.stepId)),
+      ),
+    ),
+
+  /** Takes the step's items out of the plan. */
+  keepStep: procedure.input(StepId).mutation(({ ctx, input }) =>
+    ctx.removal.edit((plan) => {
+      const inventory = ctx.snapshots.require();
+      const step = stepWithId(inventory, plan.entries(), input.stepId);
+      return plan.remove(step.map(({ node }) => inventory.idOf(node)));
+    }),
+  ),
+
+  run: procedure
+    .input(v.object({ version: Id }))
+    .mutation(async ({ ctx, input }) => ({ runId: (await ctx.removal.run(input.version)).id })),
+});

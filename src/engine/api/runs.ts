@@ -1,0 +1,86 @@
+import * as v from 'valibot';
+import { Id, sum } from '../../model/basics';
+import type { CleanupRun, Outcome } from '../../model/cleanup-run';
+import { pageOf, PageRequest } from '../../model/page';
+import { pathText } from '../../model/path';
+import type { Engine } from '../engine';
+import { obstaclesOf, receiptOf } from '../removal/receipt';
+import { procedure, router } from './procedure';
+
+const RunId = v.object({ runId: Id });
+
+function summaryOf({ removal }: Engine, run: CleanupRun) {
+  const { id, planId, state, startedAt, finishedAt, undoDeadline, freedBytes, freeSpaceChange } = run;
+  const active = removal.runs.active.get(id);
+  return {
+    ...{ id, planId, state, startedAt, finishedAt, undoDeadline, freedBytes, freeSpaceChange },
+    receipt: receiptOf(run.outcomes),
+    obstacles: obstaclesOf(run.outcomes),
+    canUndo: active?.canUndo ?? false,
+    waitsForDisk: active?.waitsForDisk ?? false,
+  };
+}
+
+function shown({ nodeId, path, category, sizeBytes, result, error, program, putAt, ...rest }: Outcome) {
+  return {
+    ...{ nodeId, category, sizeBytes, result, error, program },
+    path: pathText(path),
+    putAt: putAt && putAt !== path ? pathText(putAt) : undefined,
+    leftBytes: rest.leftBytes,
+    restoreCommand: rest.restoreCommand,
+  };
+}
+
+export const runsRouter = router({
+  /** The runs that have not ended, oldest first. */
+  active: procedure.query(({ ctx }) =>
+    [...ctx.removal.runs.active.values()].map(({ record, filesDeleted }) => {
+      const moved = [...record.outcomes.entries()].filter(([, { isAway }]) => isAway);
+      return {
+        ...summaryOf(ctx, record),
+        movedCount: moved.length,
+        movedBytes: sum(moved, ([, { sizeBytes }]) => sizeBytes),
+        filesTotal: sum(moved, ([, { fileCount }]) => fileCount),
+        filesDeleted: sum(moved, ([index, { result, fileCount }]) =>
+          result ? fileCount : Math.min(filesDeleted.get(index) ?? 0, fileCount),
+        ),
+      };
+    }),
+  ),
+
+  undo: procedure.input(RunId).mutation(async ({ ctx, input }) => {
+    await ctx.removal.runs.undo(input.runId);
+    return summaryOf(ctx, ctx.removal.runs.require(input.runId));
+  }),
+
+  /** Newest first, with the runs that have not ended. */
+  history: procedure.input(PageRequest).query(({ ctx, input }) => {
+    const runs = ctx.removal.runs.all();
+    return {
+      ...pageOf(runs, input, (run) => summaryOf(ctx, run)),
+      freedBytes: sum(runs, ({ freedBytes }) => freedBytes),
+    };
+  }),
+
+  /** What did not go as planned comes first, and then the largest. */
+  outcomes: procedure
+    .input(v.object({ ...RunId.entries, ...PageRequest.entries }))
+    .query(({ ctx, input }) => {
+      const isPlain = ({ error, putAt }: Outcome) => Number(!error && !putAt);
+      const outcomes = [...ctx.removal.runs.require(input.runId).outcomes];
+      outcomes.sort((a, b) => isPlain(a) - isPlain(b) || b.sizeBytes - a.sizeBytes);
+      return pageOf(outcomes, input, shown);
+    }),
+
+  reviewAgain: procedure.input(RunId).mutation(({ ctx, input }) => ctx.removal.reviewAgain(input.runId)),
+
+  /** Trash that no run looks after. Each is a task: "Put back". */
+  strays: procedure.query(async ({ ctx }) => {
+    const strays = await ctx.removal.strays.all();
+    return strays.map((stray) => ({ ...stray, name: pathText(stray.name), path: pathText(stray.path) }));
+  }),
+
+  putStrayBack: procedure
+    .input(v.object({ id: Id }))
+    .mutation(async ({ ctx, input }) => ({ path: pathText(await ctx.removal.putStrayBack(input.id)) })),
+});

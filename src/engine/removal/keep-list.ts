@@ -1,0 +1,34 @@
+import { foldPath, type RawPath } from '../../model/path';
+import type { PathRule } from '../../model/path-rule';
+import type { Core } from '../core';
+import { ancestorsOf } from '../classify/lookups';
+
+/** The paths that the user has marked "Always keep". */
+export class KeepList {
+  constructor(private readonly core: Core) {}
+
+  all(): PathRule[] {
+    return this.core.store.pathRules.all().filter(({ kind }) => kind === 'keep');
+  }
+
+  async add(path: RawPath): Promise<void> {
+    if (this.all().some((rule) => rule.path === path)) return;
+    await this.core.store.pathRules.put({ id: this.core.ports.device.newId(), kind: 'keep', path });
+    this.core.changes.next('all');
+  }
+
+  async remove(id: string): Promise<void> {
+    await this.core.store.pathRules.removeWhere((rule) => rule.kind === 'keep' && rule.id === id);
+    this.core.changes.next('all');
+  }
+
+  /** Tells whether a path is kept, lies in a kept folder, or holds something kept. */
+  matcher(): (path: RawPath) => boolean {
+    const paths = this.all().map(({ path }) => path);
+    const kept = new Set(paths.map(foldPath));
+    const holders = new Set(paths.flatMap(ancestorsOf).map(foldPath));
+    return (path) =>
+      kept.size > 0 &&
+      (holders.has(foldPath(path)) || [path, ...ancestorsOf(path)].some((step) => kept.has(foldPath(step))));
+  }
+}

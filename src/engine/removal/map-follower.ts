@@ -1,0 +1,116 @@
+import type { CleanupRun } from '../../model/cleanup-run';
+import type { RawPath } from '../../model/path';
+import type { Core } from '../core';
+import type { Inventory } from '../inventory/inventory';
+import type { Snapshots } from '../inventory/snapshots';
+import type { Scans } from '../scan/scans';
+import { fingerprint } from '../tree/fingerprint';
+import { Turns } from '../turns';
+import { nodeFinder } from './node-finder';
+import { dataTrashFolder, TRASH_PREFIX } from './trash-names';
+
+const isFrom = ({ snapshot }: Inventory, { outcomes }: CleanupRun) =>
+  outcomes[0].nodeId.startsWith(`${snapshot.id}:`);
+
+/** The app trash, as far as a scan came across it. */
+export function trashNodes({ tree }: Inventory, dataFolder: RawPath): number[] {
+  const folder = tree.find(dataTrashFolder(dataFolder));
+  const nodes = folder === undefined ? [] : tree.children(folder);
+  for (let node = 1; node < tree.count; node++) {
+    const start = tree.nameEnd[node - 1];
+    let at = 0;
+    while (tree.names[start + at] === TRASH_PREFIX.charCodeAt(at)) at++;
+    if (at === TRASH_PREFIX.length && start + at <= tree.nameEnd[node]) nodes.push(node);
+  }
+  return nodes;
+}
+
+/** Keeps the current snapshot in line with what the runs do to the disk. */
+export class MapFollower {
+  private readonly turns = new Turns();
+  private isClosed = false;
+
+  constructor(
+    private readonly core: Core,
+    private readonly snapshots: Snapshots,
+    private readonly scans: Scans,
+  ) {}
+
+  /** After a restart, the saved snapshot can be older than the last runs. */
+  async catchUp(): Promise<void> {
+    const since = this.snapshots.current?.snapshot.startedAt;
+    if (!since) return;
+    await this.hideTrash();
+    await this.applyOwnRuns();
+    const later = this.core.store.runs.all().filter(({ finishedAt }) => finishedAt && finishedAt >= since);
+    this.rereadLater((inventory) => stalePaths(inventory, later));
+  }
+
+  async follow(run: CleanupRun): Promise<void> {
+    await this.applyOwnRuns();
+    if (run.finishedAt) this.rereadLater((inventory) => stalePaths(inventory, [run]));
+  }
+
+  /** What waits in the app trash is never offered, and never counted. */
+  async hideTrash(): Promise<void> {
+    const inventory = this.snapshots.require();
+    const nodes = trashNodes(inventory, this.core.ports.device.dataFolder);
+    await this.setRemoved(inventory, new Map(nodes.map((node) => [node, true])));
+  }
+
+  /** Reads paths from the disk again, once no scan runs: one that is running may have seen them half done. */
+  rereadLater(pathsIn: (inventory: Inventory) => RawPath[]): void {
+    void this.turns.take(async () => {
+      while (this.scans.progress) await this.scans.idle();
+      if (!this.snapshots.current || this.isClosed) return;
+      const paths = pathsIn(this.snapshots.current);
+      // A snapshot that a full disk had no room for may fit now.
+      await (paths.length > 0 ? this.scans.refresh(paths) : this.snapshots.saveCurrent());
+    });
+  }
+
+  idle(): Promise<void> {
+    return this.turns.take(() => Promise.resolve());
+  }
+
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await this.scans.stop();
+    await this.idle();
+  }
+
+  private async applyOwnRuns(): Promise<void> {
+    const inventory = this.snapshots.current;
+    if (!inventory) return;
+    const isRemoved = new Map<number, boolean>();
+    for (const run of this.core.store.runs.all().filter((one) => isFrom(inventory, one))) {
+      for (const { nodeId, isAway } of run.outcomes) {
+        const node = Number(nodeId.slice(nodeId.lastIndexOf(':') + 1));
+        isRemoved.set(node, Boolean(isAway || isRemoved.get(node)));
+      }
+    }
+    await this.setRemoved(inventory, isRemoved);
+  }
+
+  private async setRemoved(inventory: Inventory, isRemoved: Map<number, boolean>): Promise<void> {
+    const { removed } = inventory;
+    const changed = [...isRemoved].filter(([node, isGone]) => removed.has(node) !== isGone);
+    for (const [node, isGone] of changed) removed[isGone ? 'add' : 'delete'](node);
+    if (changed.length > 0) await this.snapshots.edit(() => undefined);
+  }
+}
+
+/** Where the snapshot and the outcomes of `runs` disagree. */
+function stalePaths(inventory: Inventory, runs: CleanupRun[]): RawPath[] {
+  const find = nodeFinder(inventory.tree);
+  return runs.flatMap((run) =>
+    run.outcomes.flatMap(({ path, putAt, isAway, print, error }) => {
+      if (isAway === undefined) return [];
+      if (putAt && find(putAt) === undefined) return [putAt];
+      const node = find(path);
+      if (node === undefined) return isAway ? [] : [path];
+      const wasEditedInTrash = error === 'changed' && isFrom(inventory, run);
+      return isAway || wasEditedInTrash || fingerprint(inventory.tree, node) !== print ? [path] : [];
+    }),
+  );
+}

@@ -1,0 +1,196 @@
+import { sum } from '../../model/basics';
+import { pathText } from '../../model/path';
+import { Problem } from '../../model/problem';
+import type { Refusal } from '../../model/refusal';
+import type { PlanItem, RemovalPlan } from '../../model/removal-plan';
+import { higherRisk, type Risk } from '../../model/risk';
+import { refusalsOf } from '../classify/refusals';
+import { riskOf } from '../classify/risk';
+import type { Core } from '../core';
+import type { Snapshots } from '../inventory/snapshots';
+import { fingerprint } from '../tree/fingerprint';
+import { bytesFreed } from '../tree/shared';
+import { digest } from './digest';
+import { nodeFinder } from './node-finder';
+
+export interface PlanEntry {
+  node: number;
+  risk: Risk;
+  /** Its share of what the plan frees. */
+  sizeBytes: number;
+  /** It is of medium or high risk, and the user has not confirmed it as it is now. */
+  needsReview: boolean;
+}
+
+const OPEN_STATES: RemovalPlan['state'][] = ['draft', 'dry_run', 'previewed', 'preflighted'];
+
+/** The one plan that is being put together. No item of it lies inside another, or is refused. */
+export class Plan {
+  record: RemovalPlan;
+  /** How many items a later scan took out, because they are gone or may no longer be removed. */
+  droppedCount = 0;
+  private items = new Map<number, PlanItem>();
+  private sizes: number[] = [];
+
+  constructor(
+    private readonly core: Core,
+    private readonly snapshots: Snapshots,
+  ) {
+    this.record = this.blank();
+  }
+
+  /** Takes up the draft that was saved. A crash can leave one that has in fact been run. */
+  load(): Promise<void> {
+    const { plans, runs } = this.core.store;
+    const ran = new Set(runs.all().map(({ planId }) => planId));
+    this.record =
+      plans.all().find(({ id, state }) => OPEN_STATES.includes(state) && !ran.has(id)) ?? this.record;
+    return this.revise();
+  }
+
+  /** Risk is asked anew each time, since it can rise while the plan stands. */
+  entries(): PlanEntry[] {
+    return [...this.items].map(([node, { confirmation }], index) => {
+      const { risk } = riskOf(this.snapshots.require(), node);
+      const accepted = confirmation?.risk ?? 'low';
+      return {
+        node,
+        risk,
+        sizeBytes: this.sizes[index],
+        needsReview: higherRisk(accepted, risk) !== accepted,
+      };
+    });
+  }
+
+  /** The status of the scan, if it did not reach its end and the user has yet to accept that. */
+  get unconfirmedScan(): 'stopped' | 'failed' | undefined {
+    const status = this.snapshots.current?.snapshot.status;
+    return (status === 'stopped' || status === 'failed') && !this.record.isScanConfirmed ? status : undefined;
+  }
+
+  requireConfirmedScan(): void {
+    const status = this.unconfirmedScan;
+    if (status) throw new Problem('scan_unconfirmed', { status, snapshotId: this.record.snapshotId });
+  }
+
+  confirmScan(snapshotId: string): Promise<void> {
+    if (snapshotId !== this.record.snapshotId) throw new Problem('plan_changed');
+    return this.save({ isScanConfirmed: true });
+  }
+
+  async add(nodeIds: readonly string[]) {
+    const inventory = this.snapshots.require();
+    const nodes = new Set(nodeIds.map((id) => inventory.nodeOf(id)));
+    this.requireConfirmedScan();
+    const refusalOf = refusalsOf(inventory, this.core);
+    const refused: { nodeId: string; path: string; refusal: Refusal }[] = [];
+    const items = new Map(this.items);
+    for (const node of nodes) {
+      const path = inventory.tree.path(node);
+      const refusal = refusalOf(node);
+      if (refusal) refused.push({ nodeId: inventory.idOf(node), path: pathText(path), refusal });
+      else if (!items.has(node)) items.set(node, { path });
+    }
+    for (const node of items.keys()) {
+      if (inventory.tree.lineage(node).some((above) => above !== node && items.has(above)))
+        items.delete(node);
+    }
+    const addedCount = [...items.keys()].filter((node) => !this.items.has(node)).length;
+    if (addedCount > 0) await this.replace(items);
+    return { addedCount, refused };
+  }
+
+  async remove(nodeIds: readonly string[]): Promise<void> {
+    const inventory = this.snapshots.require();
+    const items = new Map(this.items);
+    for (const id of nodeIds) items.delete(inventory.nodeOf(id));
+    if (items.size < this.items.size) await this.replace(items);
+  }
+
+  async clear(): Promise<void> {
+    if (this.snapshots.current) await this.replace(new Map());
+  }
+
+  confirm(entries: readonly PlanEntry[]): Promise<void> {
+    const { tree } = this.snapshots.require();
+    for (const { node, risk } of entries) {
+      this.items.set(node, { path: tree.path(node), confirmation: { risk, print: fingerprint(tree, node) } });
+    }
+    const isReviewed = !this.entries().some(({ needsReview }) => needsReview);
+    return this.save({
+      items: [...this.items.values()],
+      state: isReviewed ? 'preflighted' : this.record.state,
+    });
+  }
+
+  /** Finds the items again, after the snapshot or the rules have changed. */
+  async revise(): Promise<void> {
+    const inventory = this.snapshots.current;
+    if (!inventory) return;
+    const find = nodeFinder(inventory.tree);
+    const refusalOf = refusalsOf(inventory, this.core);
+    const items = new Map<number, PlanItem>();
+    for (const { path, confirmation } of this.record.items) {
+      const node = find(path);
+      if (node === undefined || refusalOf(node)) continue;
+      const isAsSeen = confirmation && confirmation.print === fingerprint(inventory.tree, node);
+      items.set(node, isAsSeen ? { path, confirmation } : { path });
+    }
+    const isRescan = inventory.snapshot.id !== this.record.snapshotId;
+    await this.replace(items, isRescan ? this.record.items.length - items.size : this.droppedCount);
+  }
+
+  mark(state: RemovalPlan['state']): Promise<void> {
+    return this.save({ state });
+  }
+
+  /** Hands the plan over to a run, and begins an empty one. */
+  async handOver(): Promise<void> {
+    const saved = this.save({ state: 'running' });
+    this.record = this.blank();
+    await Promise.all([saved, this.clear()]);
+  }
+
+  private replace(items: Map<number, PlanItem>, droppedCount = 0): Promise<void> {
+    const inventory = this.snapshots.require();
+    const { tree, snapshot } = inventory;
+    const nodes = [...items.keys()];
+    this.items = items;
+    this.droppedCount = droppedCount;
+    this.sizes = bytesFreed(tree, nodes);
+    const itemIds = nodes.map((node) => inventory.idOf(node));
+    // An Undo can put something back into a planned folder, which leaves its id as it was.
+    const version = digest([
+      this.record.id,
+      snapshot.id,
+      nodes,
+      nodes.map((node) => fingerprint(tree, node)),
+    ]);
+    return this.save({
+      snapshotId: snapshot.id,
+      itemIds,
+      items: [...items.values()],
+      totalBytes: sum(this.sizes, (bytes) => bytes),
+      maxRisk: highestRisk(this.entries()),
+      version,
+      state: version === this.record.version ? this.record.state : 'draft',
+      isScanConfirmed: this.record.isScanConfirmed && snapshot.id === this.record.snapshotId,
+    });
+  }
+
+  private save(change: Partial<RemovalPlan>): Promise<void> {
+    this.record = { ...this.record, ...change };
+    this.core.changes.next('plan');
+    return this.core.store.plans.put(this.record);
+  }
+
+  private blank(): RemovalPlan {
+    const id = this.core.ports.device.newId();
+    const contents = { itemIds: [], items: [], totalBytes: 0, isScanConfirmed: false };
+    return { id, snapshotId: 'none', version: id, state: 'draft', maxRisk: 'low', ...contents };
+  }
+}
+
+export function highestRisk(entries: readonly PlanEntry[]): Risk {
+  return entries.reduce<Risk>((highest, { risk }) => higherRisk(highest, risk), 'low');
+}

@@ -1,0 +1,72 @@
+import { dateTime } from '../../model/basics';
+import type { CleanupRun, Outcome, Site } from '../../model/cleanup-run';
+import { pathText } from '../../model/path';
+import { fileProblemOf } from '../../model/problem';
+import { aboutItem, isSynced, programsOf } from '../classify/item';
+import { refusalsOf } from '../classify/refusals';
+import type { Core } from '../core';
+import type { Root } from '../inventory/details';
+import type { Inventory } from '../inventory/inventory';
+import { fingerprint } from '../tree/fingerprint';
+import { Flag } from '../tree/flags';
+import { TOP, type Tree } from '../tree/tree';
+import type { PlanEntry } from './plan';
+import { dataTrashFolder, locationTrashFolder } from './trash-names';
+
+function holdsShared(tree: Tree, item: number): boolean {
+  let isShared = false;
+  tree.visit(item, (node) => !(isShared ||= tree.has(node, Flag.Shared)));
+  return isShared;
+}
+
+/** The plan as a run that needs no snapshot. Dry Run checks this value, and Run carries it out. */
+export async function prepareRun(
+  core: Core,
+  inventory: Inventory,
+  planId: string,
+  entries: readonly PlanEntry[],
+): Promise<CleanupRun> {
+  const { files, device, clock } = core.ports;
+  const { tree } = inventory;
+  const id = device.newId();
+  const roots = [...new Set(entries.map(({ node }) => inventory.rootOf(node)))];
+  const locationAt = ({ path }: Root) =>
+    core.store.locations.all().find((location) => location.path === path);
+  const refusalOf = refusalsOf(inventory, core);
+
+  const outcomes = entries.map(({ node, sizeBytes }): Outcome => {
+    const root = inventory.rootOf(node);
+    return {
+      nodeId: inventory.idOf(node),
+      path: tree.path(node),
+      site: roots.indexOf(root),
+      category: inventory.categoryOf(node),
+      restoreCommand: aboutItem(inventory, node)?.restoreCommand,
+      owners: programsOf(inventory, node),
+      sizeBytes,
+      fileCount: tree.fileCount[node],
+      isShared: holdsShared(tree, node) || undefined,
+      stamp: tree.stamp[node],
+      print: fingerprint(tree, node),
+      ...((refusalOf(node) || !locationAt(root)) && { result: 'skipped', error: 'refused' }),
+    };
+  });
+
+  const dataVolumeId = await files.volume(device.dataFolder).then((volume) => volume.id, fileProblemOf);
+
+  function trashFolderOf({ path, volume }: Root) {
+    if (device.platform === 'android') return undefined;
+    if (volume.id === dataVolumeId) return dataTrashFolder(device.dataFolder);
+    return isSynced(inventory, tree.child(TOP, path) ?? TOP) ? undefined : locationTrashFolder(path, id);
+  }
+
+  const siteOf = (root: Root): Site => ({
+    uri: locationAt(root)?.uri ?? pathText(root.path),
+    path: root.path,
+    volumeId: root.volume.id,
+    trashFolder: trashFolderOf(root),
+  });
+
+  const startedAt = dateTime(clock.now());
+  return { id, planId, state: 'moving', startedAt, freedBytes: 0, sites: roots.map(siteOf), outcomes };
+}

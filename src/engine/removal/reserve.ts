@@ -1,0 +1,55 @@
+import { fileProblemOf } from '../../model/problem';
+import type { Journals } from '../ports/journals';
+import { Turns } from '../turns';
+
+const PIECES = Array.from({ length: 8 }, (_, index) => `reserve-${index}`);
+const PIECE_BYTES = 512 * 1024;
+
+/** Text that a compressing file system cannot shrink to nothing. */
+function noise(): string {
+  const words = Array.from({ length: PIECE_BYTES / 8 }, () => Math.random().toString(36).slice(2, 10));
+  return words.join('');
+}
+
+/**
+ * Space set aside for the day the disk is full, when a journal, a new folder and even a rename can fail.
+ * It is given up a piece at a time, because other writers take whatever is freed.
+ */
+export class Reserve {
+  private pieces: string[] = [];
+  private readonly turns = new Turns();
+
+  constructor(private readonly journals: Journals) {}
+
+  /** Takes as much of the reserve as there is room for. */
+  async fill(): Promise<void> {
+    await this.turns.take(() => this.addMissingPieces()).catch(fileProblemOf);
+  }
+
+  /** Repeats `write` with more room each time that it runs out of space. */
+  async spendOn(write: () => Promise<void>): Promise<void> {
+    try {
+      await write();
+    } catch (error) {
+      const piece = fileProblemOf(error) === 'no_space' && this.pieces.pop();
+      if (!piece) throw error;
+      await this.journals.remove(piece);
+      await this.spendOn(write);
+    }
+  }
+
+  private async addMissingPieces(): Promise<void> {
+    const names = await this.journals.names();
+    this.pieces = PIECES.filter((piece) => names.includes(piece));
+    let text;
+    for (const piece of PIECES.filter((name) => !names.includes(name))) {
+      try {
+        await this.journals.append(piece, (text ??= noise()));
+      } catch (error) {
+        await this.journals.remove(piece);
+        throw error;
+      }
+      this.pieces.push(piece);
+    }
+  }
+}
