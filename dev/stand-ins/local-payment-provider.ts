@@ -7,6 +7,7 @@ import { LIST_PRICES, priceOf } from '../../src/model/purchase';
 import { FIXED_TOKENS } from './fixed-tokens';
 
 const OWN_SEAT = 'own';
+const ANY_CODE = 'TEST-TEST-TEST';
 
 /** Approves every purchase at once. Any code unlocks Developer, and every invitation is taken up. */
 export class LocalPaymentProvider implements PaymentProvider {
@@ -30,6 +31,7 @@ export class LocalPaymentProvider implements PaymentProvider {
   }
 
   sendRestoreCode() {
+    console.log(`No mail is sent in development. Enter the code ${ANY_CODE}.`);
     return Promise.resolve();
   }
 
@@ -49,7 +51,7 @@ export class LocalPaymentProvider implements PaymentProvider {
   invite() {
     if (this.invited.length + 1 >= MAX_INSTALLS) return Promise.reject(new Problem('family_full'));
     this.invited.push(newSeat(`invited-${++this.invitations}`));
-    return Promise.resolve({ code: 'TEST-TEST-TEST', expiresAt: dateTime(Date.now() + DAY_MS) });
+    return Promise.resolve({ code: ANY_CODE, expiresAt: dateTime(Date.now() + DAY_MS) });
   }
 
   removeSeat(_install: Install, seatId: string) {

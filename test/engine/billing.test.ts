@@ -14,7 +14,8 @@ import { setUpShop } from '../support/server/shop';
 const shop = setUpShop();
 const email = 'buyer@example.org';
 const servicesAt = (url) => purchaseServer({ url, publicKey: shop.publicKey });
-const install = (url, options) => openApp({ 'a.txt': 'a' }, { tier: undefined, ...servicesAt(url), ...options });
+const install = (url, options) =>
+  openApp({ 'a.txt': 'a' }, { tier: undefined, ...servicesAt(url), ...options });
 const tierOf = async (app) => (await app.api.billing.entitlement()).tier;
 const tokenFor = (tier, key = shop.privateKey) => new Keys(key).token({ tier, purchaseId: 'p' });
 
@@ -38,7 +39,9 @@ test('a bought tier lasts offline and across a restart, and Buy then asks no ser
   await expectProblem(app.api.billing.order({ tier: 'developer' }), 'offline');
   expect(peer.requests).toEqual([]);
   expect(() => app.engine.billing.requireTier('core')).not.toThrow();
-  expect(() => app.engine.billing.requireTier('developer')).toThrow(expect.objectContaining({ code: 'tier_required', details: { tier: 'developer' } }));
+  expect(() => app.engine.billing.requireTier('developer')).toThrow(
+    expect.objectContaining({ code: 'tier_required', details: { tier: 'developer' } }),
+  );
 });
 
 test('a decline gives its reason and keeps the tier', async () => {
@@ -55,7 +58,11 @@ test("an outage, or a hotel's sign-in page, keeps the tier", async () => {
   let answer;
   const peer = await httpPeer(() => answer);
   await app.restart(servicesAt(peer.url));
-  for (answer of [[200, '<h1>Sign in</h1>'], [200, {}], [404, { token: null, family: null }]])
+  for (answer of [
+    [200, '<h1>Sign in</h1>'],
+    [200, {}],
+    [404, { token: null, family: null }],
+  ])
     await expectProblem(app.api.billing.family(), 'server_unavailable');
   peer.close();
   await expectProblem(app.api.billing.family(), 'server_unavailable');
@@ -86,6 +93,16 @@ test('a payment whose token never arrived is unlocked by the next Buy, not charg
   await app.restart();
   expect(await app.api.billing.order({ tier: 'core' })).toBeNull();
   expect(await tierOf(app)).toBe('core');
+});
+
+test('a restore whose answer was lost succeeds on Retry, and for that install alone', async () => {
+  const { server } = await coreBuyer();
+  const code = await server.restoreCode(email);
+  const app = await install(server.url, { device: { newId: () => 'second' } });
+  await server.post('/restore/verify', { code, installId: 'second' });
+
+  expect(await app.api.billing.restore({ code })).toBe('core');
+  await expectProblem((await install(server.url)).api.billing.restore({ code }), 'wrong_code');
 });
 
 test('opening Family tells a member of an upgrade, and of their removal', async () => {
@@ -129,7 +146,8 @@ test('a token that is altered in any character unlocks nothing', () => {
 });
 
 test('every signature that the server makes is accepted', () => {
-  for (let round = 0; round < 20; round++) expect(verifiedClaims(tokenFor('core'), shop.publicKey)).toBeDefined();
+  for (let round = 0; round < 20; round++)
+    expect(verifiedClaims(tokenFor('core'), shop.publicKey)).toBeDefined();
 });
 
 test('a forged token unlocks nothing, whether it is stored or sent', async () => {

@@ -22,6 +22,16 @@ test('a mailed code restores the purchase, however the address and the code are 
   expect(await server.familyOf('new')).toMatchObject({ role: 'buyer', seats: { length: 2 } });
 });
 
+test.each([
+  ['de', 'Wiederherstellungscode'],
+  ['tlh', 'restore code'],
+])('the mail for language %s speaks of a "%s"', async (language, words) => {
+  const server = await shop.start();
+  const { email } = await server.buy('core');
+  await server.post('/restore', { email, language });
+  expect((await shop.inbox.take(email)).subject).toContain(words);
+});
+
 test('a code works once, even when sent many times at once', async () => {
   const server = await shop.start();
   const code = await server.restoreCode((await server.buy('core')).email);

@@ -1,6 +1,6 @@
 import { dateTime } from '../../model/basics';
 import { tierCovers, type Entitlement, type PaidTier, type Tier } from '../../model/entitlement';
-import type { Family, Invitation } from '../../model/family';
+import type { Family, Invitation, Role } from '../../model/family';
 import { Problem } from '../../model/problem';
 import type { Order } from '../../model/purchase';
 import type { Language } from '../../model/settings';
@@ -62,7 +62,7 @@ export class Billing {
     }
     const token = await this.ports.payments.entitlement(install);
     if (!token) throw new Problem('bad_token');
-    return this.adopt(token, false);
+    return this.adopt(token, 'buyer');
   }
 
   async sendRestoreCode(email: string, language: Language): Promise<void> {
@@ -70,12 +70,12 @@ export class Billing {
     await this.ports.payments.sendRestoreCode(email, language);
   }
 
-  async restore(code: string): Promise<Tier> {
-    return this.adopt(await this.ports.payments.restore(await this.connect(), code), false);
+  restore(code: string): Promise<Tier> {
+    return this.redeem((install) => this.ports.payments.restore(install, code), 'buyer');
   }
 
-  async join(code: string, name?: string): Promise<Tier> {
-    return this.adopt(await this.ports.payments.join(await this.connect(), code, name), true);
+  join(code: string, name?: string): Promise<Tier> {
+    return this.redeem((install) => this.ports.payments.join(install, code, name), 'member');
   }
 
   /** Also brings the tier up to date: the buyer may have upgraded, or removed this install. */
@@ -83,7 +83,7 @@ export class Billing {
     const install = await this.connect();
     const { payments } = this.ports;
     const [family, token] = await Promise.all([payments.family(install), payments.entitlement(install)]);
-    await this.adopt(token, family?.role === 'member');
+    await this.adopt(token, family?.role);
     return family;
   }
 
@@ -105,13 +105,26 @@ export class Billing {
     return { installId: await this.wallet.installId(() => device.newId()), platform: device.platform };
   }
 
+  private async redeem(sendCode: (install: Install) => Promise<string>, role: Role): Promise<Tier> {
+    const before = this.current.tier;
+    try {
+      return await this.adopt(await sendCode(await this.connect()), role);
+    } catch (error) {
+      // The code may have been used up by an earlier try whose answer was lost.
+      if (error instanceof Problem && error.code === 'wrong_code') await this.family();
+      if (tierCovers(before, this.current.tier)) throw error;
+      return this.current.tier;
+    }
+  }
+
   private async adoptIfOwned(error: unknown): Promise<Tier> {
     if (!(error instanceof Problem && error.code === 'already_owned')) throw error;
     await this.family();
     return this.current.tier;
   }
 
-  private async adopt(signedToken: string | null, familyShared: boolean): Promise<Tier> {
+  private async adopt(signedToken: string | null, role?: Role): Promise<Tier> {
+    const familyShared = role === 'member';
     const verifiedAt = dateTime(this.ports.clock.now());
     const kept = signedToken === null ? undefined : { signedToken, familyShared, verifiedAt };
     const entitlement = kept ? this.entitlementOf(kept) : FREE;

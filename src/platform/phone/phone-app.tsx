@@ -11,12 +11,17 @@ import { openEngine } from '../../engine/engine';
 import { App } from '../../ui/app';
 import type { Platform } from '../../ui/platform';
 import { phonePorts, thisSystem, type ServicesFor } from './phone-ports';
+import { keepInformed } from './reporting';
 import { shareExport } from './share-export';
 
 /** The engine opens once, outside React: Android mounts the root anew whenever it remakes the activity. */
 export function phoneApp(servicesFor: ServicesFor) {
   const system = thisSystem();
-  const engine = phonePorts(system, servicesFor).then(openEngine);
+  const engine = phonePorts(system, servicesFor).then(async (ports) => {
+    const opened = await openEngine(ports);
+    keepInformed(opened.reporter);
+    return opened;
+  });
   AppState.addEventListener('change', (state) => {
     // While the app was away, the user may have freed space, revoked a folder or taken a card out.
     focusManager.setFocused(state === 'active');

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { sum } from '../../model/basics';
 import type { PaidTier } from '../../model/entitlement';
 import { LIST_PRICES, priceOf } from '../../model/purchase';
 import { api } from '../api/client';
@@ -21,6 +22,7 @@ export function useOffers(): Record<PaidTier, Offer> {
   const { t } = useLingui();
   const owned = useTier();
   const priceText = usePriceText();
+  const reclaimable = api.findings.reclaimable.useQuery().data?.categories ?? [];
   const platform = api.device.info.useQuery().data?.platform;
   const canUninstall = platform === 'macos' || platform === 'linux';
 
@@ -33,7 +35,9 @@ export function useOffers(): Record<PaidTier, Offer> {
       isOwned: owned.has(tier),
       isUpgrade,
       features,
-      reclaimableBytes: 0,
+      reclaimableBytes: sum(reclaimable, ({ category, bytes }) =>
+        category !== 'dev' || tier === 'developer' ? bytes : 0,
+      ),
     };
   }
 
