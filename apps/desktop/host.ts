@@ -4,7 +4,7 @@ import { showApp } from '../../src/platform/desktop/host/app-window';
 import { desktopPorts } from '../../src/platform/desktop/host/desktop-ports';
 import { launch } from '../../src/platform/desktop/host/launch';
 import { exitWith } from '../../src/platform/desktop/host/launch-error';
-import { launchSettings } from '../../src/platform/desktop/host/launch-settings';
+import { APP_NAME, launchSettings } from '../../src/platform/desktop/host/launch-settings';
 import { closeOnQuit } from '../../src/platform/desktop/host/quit';
 
 /** Fixed by the build. */
@@ -12,7 +12,7 @@ declare const PURCHASE_SERVER: Parameters<typeof purchaseServer>[0];
 
 try {
   const host = await launch({
-    ...launchSettings('mac-storage-cleaner', 47_810),
+    ...launchSettings(APP_NAME, 47_810),
     screens: path.join(import.meta.dirname, 'screens'),
     enginePorts: async (dataFolder) => ({
       ...(await desktopPorts(dataFolder)),

@@ -18,3 +18,20 @@ export interface ScanProgress extends WalkProgress {
   /** The duplicates stage's own percentage. */
   duplicatesPercent: number;
 }
+
+export const NO_PROGRESS: ScanProgress = {
+  stage: 'enumerate',
+  percent: 0,
+  duplicatesPercent: 0,
+  filesSized: 0,
+  filesTotal: 0,
+  isEstimate: true,
+  bytesSized: 0,
+  currentPath: '',
+};
+
+export function advanced(before: ScanProgress, change: Partial<ScanProgress>): ScanProgress {
+  const next = { ...before, ...change };
+  const percent = next.filesTotal > 0 ? Math.floor((100 * next.filesSized) / next.filesTotal) : 0;
+  return { ...next, percent: Math.max(before.percent, percent) };
+}

@@ -26,9 +26,6 @@ export const overviewRouter = router({
   /** Other volumes, mounted inside the locations, that the scan did not enter. */
   skippedMounts: procedure.query(({ ctx }) => {
     const tree = ctx.snapshots.current?.tree;
-    const paths: string[] = [];
-    for (let node = 0; tree && node < tree.count; node++)
-      if (tree.flags[node] & Flag.Mount) paths.push(pathText(tree.path(node)));
-    return paths.sort();
+    return (tree?.flagged(Flag.Mount).map((node) => pathText(tree.path(node))) ?? []).sort();
   }),
 });

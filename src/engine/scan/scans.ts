@@ -2,7 +2,7 @@ import { Subject } from 'rxjs';
 import { dateTime } from '../../model/basics';
 import type { RawPath } from '../../model/path';
 import { Problem } from '../../model/problem';
-import type { ScanProgress } from '../../model/scan-progress';
+import { advanced, NO_PROGRESS, type ScanProgress } from '../../model/scan-progress';
 import type { Core } from '../core';
 import type { Root } from '../inventory/details';
 import type { Inventory } from '../inventory/inventory';
@@ -13,17 +13,6 @@ import { rootsOf } from './roots';
 import { newSnapshot, scan, type ScanRequest } from './scan';
 
 const PROGRESS_INTERVAL_MS = 100;
-
-const NO_PROGRESS: ScanProgress = {
-  stage: 'enumerate',
-  percent: 0,
-  duplicatesPercent: 0,
-  filesSized: 0,
-  filesTotal: 0,
-  isEstimate: true,
-  bytesSized: 0,
-  currentPath: '',
-};
 
 /** Runs one scan at a time, and makes its result the current snapshot. */
 export class Scans {
@@ -135,9 +124,7 @@ export class Scans {
   private advance(change: Partial<ScanProgress>): void {
     const before = this.progress;
     if (!before) return;
-    const next = { ...before, ...change };
-    const percent = next.filesTotal > 0 ? Math.floor((100 * next.filesSized) / next.filesTotal) : 0;
-    this.progress = { ...next, percent: Math.max(before.percent, percent) };
+    const next = (this.progress = advanced(before, change));
     const now = this.core.ports.clock.now();
     if (next.stage === before.stage && now - this.toldAt < PROGRESS_INTERVAL_MS) return;
     this.toldAt = now;

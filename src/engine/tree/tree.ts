@@ -24,6 +24,14 @@ export class Tree extends Columns {
     return this.has(node, Flag.Folder);
   }
 
+  /** Every node that has one of `flags`. */
+  flagged(flags: number): number[] {
+    const nodes = [];
+    for (let node = 0; node < this.count; node++)
+      if (this.has(node, flags) && !this.has(node, Flag.Removed)) nodes.push(node);
+    return nodes;
+  }
+
   /** The bytes that the node adds to its parent. */
   bytes(node: number): number {
     return this.has(node, Flag.Uncounted | Flag.Removed) ? 0 : this.size[node];

@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import open from 'open';
 import { parentPath, pathText, type RawPath } from '../../../model/path';
 import type { System } from './device';
 import { hasDisplay } from './display';
@@ -15,9 +14,15 @@ export function linux(home: string): System {
     places: async () =>
       volumesIn(await readFile('/proc/self/mounts', 'utf8')).map((folder) => place('volume', folder)),
     ...(picker && { pickFolder: (startAt) => pickFolder(picker, startAt ? pathText(startAt) : home) }),
-    // Opening the item itself would run it, or the program that it belongs to.
-    ...(hasDisplay() && { reveal: async (path) => void (await open(folderUrl(parentPath(path)))) }),
+    ...(hasDisplay() && { reveal }),
   };
+}
+
+/** Opening the item itself would run it, or the program that it belongs to. */
+async function reveal(path: RawPath): Promise<void> {
+  // Loaded only now, since the scan command starts sooner without it.
+  const { default: open } = await import('open');
+  await open(folderUrl(parentPath(path)));
 }
 
 /** The disks in a mount table, less those of the system. */

@@ -3,12 +3,18 @@ import path from 'node:path';
 import envPaths from 'env-paths';
 import { LaunchError } from './launch-error';
 
+export const APP_NAME = 'mac-storage-cleaner';
+
+export function dataFolderOf(appName: string): string {
+  const folder = process.env.MSC_DATA_DIR?.replace(/^~(?=$|\/)/, homedir);
+  return path.resolve(folder || envPaths(appName, { suffix: '' }).data);
+}
+
 /** Where an entry keeps its data and listens, unless `MSC_DATA_DIR` or `MSC_PORT` says otherwise. */
 export function launchSettings(appName: string, usualPort: number) {
-  const folder = process.env.MSC_DATA_DIR?.replace(/^~(?=$|\/)/, homedir);
   const port = process.env.MSC_PORT?.trim();
   return {
-    dataFolder: path.resolve(folder || envPaths(appName, { suffix: '' }).data),
+    dataFolder: dataFolderOf(appName),
     ports: port ? [portNumber(port)] : [usualPort, 0],
   };
 }

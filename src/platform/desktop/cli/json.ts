@@ -1,0 +1,30 @@
+import { riskOf } from '../../../engine/classify/risk';
+import type { ScanResult } from '../../../engine/scan/scan';
+import { pathText } from '../../../model/path';
+
+const byPath = (a: { path: string }, b: { path: string }) => (a.path < b.path ? -1 : 1);
+
+/** The result as plain data, in an order that does not depend on which worker was first. */
+export function reportOf({ inventory, blocked }: ScanResult) {
+  const { snapshot, categorySums, tree } = inventory;
+  const findings = inventory.findings.all().map(({ node, about }) => ({
+    path: pathText(tree.path(node)),
+    sizeBytes: tree.bytes(node),
+    category: inventory.categoryOf(node),
+    risk: riskOf(inventory, node).risk,
+    ecosystem: about?.ecosystem ?? null,
+    profileId: about?.profileId ?? null,
+  }));
+  return {
+    snapshot,
+    categorySums,
+    findings: findings.sort((a, b) => b.sizeBytes - a.sizeBytes || byPath(a, b)),
+    blocked: blocked.map(({ path, reason }) => ({ path: pathText(path), reason })).sort(byPath),
+  };
+}
+
+/** JSON leaves some control characters as they are, and a terminal would obey them. */
+export function jsonOf(result: ScanResult): string {
+  const escaped = (character: string) => `\\u00${character.charCodeAt(0).toString(16)}`;
+  return `${JSON.stringify(reportOf(result), undefined, 2).replace(/[\x7f-\x9f]/g, escaped)}\n`;
+}

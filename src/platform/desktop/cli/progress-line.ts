@@ -1,0 +1,39 @@
+import { advanced, NO_PROGRESS, type ScanProgress } from '../../../model/scan-progress';
+import { countText, sizeText } from './amounts';
+
+const REDRAW_MS = 100;
+
+/** One line that is redrawn in place. There is none unless a person is watching. */
+export function progressLine(output = process.stderr) {
+  if (!output.isTTY) return undefined;
+  let progress = NO_PROGRESS;
+  let drawnAt = 0;
+  const draw = (text: string) => {
+    output.cursorTo(0);
+    output.write(text.slice(0, (output.columns || Infinity) - 1));
+    output.clearLine(1);
+  };
+  return {
+    show: (change: Partial<ScanProgress>) => {
+      progress = advanced(progress, change);
+      if (Date.now() - drawnAt < REDRAW_MS) return;
+      drawnAt = Date.now();
+      draw(textOf(progress));
+    },
+    clear: () => draw(''),
+  };
+}
+
+function textOf({
+  stage,
+  percent,
+  duplicatesPercent,
+  filesSized,
+  filesTotal,
+  isEstimate,
+  bytesSized,
+}: ScanProgress): string {
+  if (stage === 'duplicates') return `Comparing files: ${duplicatesPercent}%`;
+  const total = `${isEstimate ? 'about ' : ''}${countText(filesTotal, 'file')}`;
+  return `Scanning: ${percent}% · ${countText(filesSized)} of ${total} · ${sizeText(bytesSized)}`;
+}

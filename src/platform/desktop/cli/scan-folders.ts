@@ -1,0 +1,53 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { resolveTyped } from '../../../engine/locations/typed-path';
+import { systemClock as clock } from '../../../engine/ports/clock';
+import { rootsOf } from '../../../engine/scan/roots';
+import { newSnapshot, scan, type ScanResult } from '../../../engine/scan/scan';
+import { DEFAULT_SETTINGS } from '../../../model/settings';
+import { desktopDevice } from '../device/device';
+import { nodeFiles } from '../files/node-files';
+import { APP_NAME, dataFolderOf } from '../host/launch-settings';
+import { bulkReader } from '../readers/bulk-reader';
+import type { WorkerPool } from '../workers/pool';
+import { progressLine } from './progress-line';
+
+/** Ctrl+C arrives twice, from the terminal and through npm. Only a later one means "quit now". */
+const INSIST_AFTER_MS = 1000;
+
+/** Runs the engine's scan on folders as they were typed. Ctrl+C stops it, and keeps what was read. */
+export async function scanFolders(
+  typed: string[],
+  findDuplicates: boolean,
+  pool: WorkerPool,
+): Promise<ScanResult> {
+  const files = nodeFiles();
+  const device = await desktopDevice(dataFolderOf(APP_NAME));
+  // npm runs a script in the project's folder, and tells where the command was typed.
+  const workingFolder = (process.env.npm_lifecycle_event === 'scan' && process.env.INIT_CWD) || process.cwd();
+  const locations = [];
+  for (const folder of typed) {
+    const { path } = await resolveTyped(folder, { files, home: device.home, workingFolder });
+    locations.push({ id: device.newId(), path });
+  }
+  const roots = await rootsOf(locations, files);
+
+  const line = progressLine();
+  const request = {
+    snapshot: newSnapshot(device.newId(), clock.now(), roots),
+    roots,
+    largeThresholdBytes: DEFAULT_SETTINGS.largeThresholdBytes,
+    findDuplicates,
+    signal: interruption(),
+    onProgress: line?.show,
+  };
+  return scan(request, { files, folderReader: bulkReader(pool), clock, device }).finally(line?.clear);
+}
+
+function interruption(): AbortSignal {
+  const stopper = new AbortController();
+  process.on('SIGINT', function stop() {
+    stopper.abort();
+    void delay(INSIST_AFTER_MS).then(() => process.off('SIGINT', stop));
+  });
+  return stopper.signal;
+}
