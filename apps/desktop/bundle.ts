@@ -1,4 +1,4 @@
-import { copyFile, rename, rm } from 'node:fs/promises';
+import { copyFile, rename, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { run } from '../../src/platform/desktop/device/run';
@@ -33,7 +33,10 @@ export async function bundleHost(
   folder: string,
   define?: Record<string, string>,
 ): Promise<void> {
-  await Promise.all([bundleForNode(entry, path.resolve(folder, 'host.js'), define), bundleWorkers()]);
+  const [workers] = await Promise.all([bundleWorkers(), bundleForNode(entry, path.resolve(folder, 'host.js'), define)]);
+  // A host keeps the workers that it was built with, whatever is built later.
+  await copyFile(workers, path.join(folder, 'workers.cjs'));
+  await writeFile(path.join(folder, 'package.json'), JSON.stringify({ type: 'module', imports: { '#workers': './workers.cjs' } }));
 }
 
 export function bundleProductionHost(folder: string, purchaseServer = {}): Promise<void> {

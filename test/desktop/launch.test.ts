@@ -12,8 +12,10 @@ import { bundleDevHost, startDevHost } from '../../dev/desktop/host-process';
 import { FIXED_TOKENS, LOCAL_PUBLIC_KEY } from '../../dev/stand-ins/fixed-tokens';
 import { findRunning, launch } from '../../src/platform/desktop/host/launch';
 import { scratch } from '../support/app';
+import { MB } from '../support/folder';
 import { hostClient } from '../support/host-client';
 import { hostEnv } from '../support/host-env';
+import { canMount, mountTmpfs } from '../support/mounts';
 import { testPorts } from '../support/ports';
 
 const DEV = 'dist/launch-test/dev';
@@ -105,6 +107,25 @@ describe('launching', () => {
     expect(['.', 'open.html', 'secrets.json'].map((name) => modeOf(join(dataFolder, name)))).toEqual([
       0o700, 0o600, 0o600,
     ]);
+  });
+
+  it.runIf(canMount)('starts and scans on a full disk, the first time and later', async () => {
+    const env = hostEnv(scratch({ 'home/notes.txt': 'text' }));
+    mountTmpfs(env.MSC_DATA_DIR, { size: '32m' });
+    const filler = join(env.MSC_DATA_DIR, 'filler');
+    for (const knownLocations of [0, 1]) {
+      expect(() => fs.writeFileSync(filler, Buffer.alloc(40 * MB))).toThrow('ENOSPC');
+      const host = await startDev(env, '--tier', 'core');
+      await ask(host, async (api) => {
+        expect(await api.locations.list.query()).toHaveLength(knownLocations);
+        await api.locations.addTyped.mutate({ text: '~' });
+        await api.scan.start.mutate();
+        await expect.poll(() => api.overview.lastScan.query(), PATIENTLY).toMatchObject({ status: 'completed', fileCount: 1 });
+      });
+      expect(await tierOf(host)).toBe('core');
+      fs.rmSync(filler);
+      await host.stop();
+    }
   });
 
   it('takes another port when its usual one is in use', async () => {

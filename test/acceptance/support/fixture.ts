@@ -12,7 +12,7 @@ export { expect };
 
 /** `app` is the real host on a scratch home, shown in `page`. A page error or an outside request fails the test. */
 export const test = base.extend({
-  async app({ page, context }, provide) {
+  async app({ page, context }, provide, info) {
     const folder = makeScratch();
     const env = hostEnv(folder);
     const hosts = new Set();
@@ -27,7 +27,7 @@ export const test = base.extend({
       path: (name) => resolve(env.HOME, name),
       has: (name) => existsSync(app.path(name)),
       /** `files` are those of `writeFiles`. */
-      async open({ files = {}, sampleHome = false, tier, offline = false, variables } = {}) {
+      async start({ files = {}, sampleHome = false, tier, offline = false, variables } = {}) {
         writeFiles(env.HOME, files);
         if (sampleHome) await writeSampleHome(env.HOME);
         const args = [...(tier ? ['--tier', tier] : []), ...(offline ? ['--offline'] : [])];
@@ -35,7 +35,11 @@ export const test = base.extend({
         client = hostClient(host.link);
         Object.assign(app, { link: host.link, api: client.api });
         hosts.add(new URL(host.link).host);
-        await page.goto(host.link);
+      },
+      /** Starts the host, and opens its link. */
+      async open(options) {
+        await app.start(options);
+        await page.goto(app.link);
       },
       /** Scans folders of the home, or all of it, without going through the screens. */
       async scan(...names) {
@@ -50,7 +54,8 @@ export const test = base.extend({
       },
     };
     await provide(app);
-    await app.quit('SIGKILL');
+    // A normal quit would wait for a countdown. Only a failed test can have a scan left to end.
+    await app.quit(info.status === 'passed' ? 'SIGKILL' : 'SIGTERM');
     removeScratch(folder);
     expect(faults).toEqual([]);
   },
