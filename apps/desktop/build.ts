@@ -1,6 +1,7 @@
 import { exitWith } from '../../src/platform/desktop/host/launch-error';
 import { purchaseSettings } from '../purchase-settings';
-import { bundleProductionHost, bundleScreens } from './bundle';
+import { bundleProductionHost } from './bundle-host';
+import { bundleScreens } from './bundle-screens';
 
 const OUTPUT = 'dist/desktop';
 

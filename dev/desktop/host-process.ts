@@ -1,7 +1,8 @@
 import { fork, type ForkOptions } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { bundleHost } from '../../apps/desktop/bundle';
+import { bundleHost } from '../../apps/desktop/bundle-host';
+import { bundleScreens } from '../../apps/desktop/bundle-screens';
 import type { Running } from '../../src/platform/desktop/host/launch';
 import { LaunchError } from '../../src/platform/desktop/host/launch-error';
 
@@ -9,6 +10,11 @@ export type HostProcess = Awaited<ReturnType<typeof startDevHost>>;
 
 export function bundleDevHost(folder: string): Promise<void> {
   return bundleHost(path.join(import.meta.dirname, 'host.ts'), folder);
+}
+
+export async function bundleDevEntry(folder: string): Promise<void> {
+  await bundleDevHost(folder);
+  await bundleScreens(folder);
 }
 
 /** Starts the host that was bundled to the folder, and waits until it listens. */

@@ -1,18 +1,15 @@
 import path from 'node:path';
-import { bundleScreens } from '../../apps/desktop/bundle';
 import { showApp } from '../../src/platform/desktop/host/app-window';
 import { newToken } from '../../src/platform/desktop/host/guard';
 import { findRunning } from '../../src/platform/desktop/host/launch';
 import { exitWith, LaunchError } from '../../src/platform/desktop/host/launch-error';
 import { closeOnQuit } from '../../src/platform/desktop/host/quit';
 import { watchEdits } from './edits';
-import { bundleDevHost, startDevHost, type HostProcess } from './host-process';
+import { bundleDevEntry, startDevHost, type HostProcess } from './host-process';
 import { devOptions, devSettings, USAGE } from './options';
 
 const ROOT = path.resolve(import.meta.dirname, '../..');
 const OUTPUT = path.join(ROOT, 'dist/dev');
-/** Edits here leave the screens as they are. */
-const HOST_SOURCES = /^(dev|src\/(engine|rules))\/|^src\/platform\/desktop\/(?!window|protocol)/;
 
 let host: HostProcess | undefined;
 
@@ -33,7 +30,7 @@ async function develop(offline?: boolean) {
     'dev/sample-home',
   ]);
   console.log('Bundling the app. The first time takes about a minute.');
-  await Promise.all([bundleScreens(OUTPUT), bundleDevHost(OUTPUT)]);
+  await bundleDevEntry(OUTPUT);
   const first = await start(process.argv.slice(2), env);
   if (first.wasRunning) return showApp(first);
   showApp(first).catch(console.error);
@@ -41,8 +38,7 @@ async function develop(offline?: boolean) {
   for (;;) {
     const edited = await nextEdits();
     try {
-      if (!edited.every((file) => HOST_SOURCES.test(file))) await bundleScreens(OUTPUT);
-      await bundleDevHost(OUTPUT);
+      await bundleDevEntry(OUTPUT);
       await host?.stop();
       await start(offline ? ['--offline'] : [], { ...env, MSC_PORT: new URL(first.link).port });
       console.log(`Reloaded for ${edited.length === 1 ? edited[0] : `${edited.length} files`}.`);

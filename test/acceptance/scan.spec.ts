@@ -8,18 +8,26 @@ test('a fresh install asks for a location', async ({ app, page }) => {
   await expect(button(page, 'Add a location and scan')).toBeVisible();
 });
 
-test('three files of 300 MB show as 300 MB in Overview, the map and the categories', async ({ app, page }) => {
+test('three files of 300 MB show as 300 MB in Overview, the map and the categories', async ({
+  app,
+  page,
+}) => {
   await app.open({ files: { 'box/backup.zip': 150 * MB, 'box/trip.mov': 90 * MB, 'box/data.bin': 60 * MB } });
   await startFirstScan(page, app.path('box'));
 
   await expect(text(page, /300\sMB of it scanned|^Scanned\s*300\sMB$/)).toBeVisible();
-  for (const name of ['Large files, 150 MB', 'Media, 90 MB', 'Other, 60 MB']) await expect(button(page, name)).toBeVisible();
+  for (const name of ['Large files, 150 MB', 'Media, 90 MB', 'Other, 60 MB'])
+    await expect(button(page, name)).toBeVisible();
 
   await goTo(page, 'Explore', 'Disk Map');
   await expect(page.getByRole('navigation', { name: 'Breadcrumbs' }).locator('..')).toContainText('300 MB');
-  await expect(page.getByRole('group', { name: 'Legend' })).toHaveText('Large files 150 MB Media 90 MB Other 60 MB', { useInnerText: true });
+  await expect(page.getByRole('group', { name: 'Legend' })).toHaveText(
+    'Large files 150 MB Media 90 MB Other 60 MB',
+    { useInnerText: true },
+  );
   const shares = { '#E8BB4E': 0.5, '#11917A': 0.3, '#4D535E': 0.2 };
-  for (const [color, share] of Object.entries(shares)) await expect.poll(() => shareOfMap(page, color)).toBeCloseTo(share, 1);
+  for (const [color, share] of Object.entries(shares))
+    await expect.poll(() => shareOfMap(page, color)).toBeCloseTo(share, 1);
 });
 
 test('Stop halts a scan within a second, and the snapshot is stopped', async ({ app, page }) => {
@@ -46,5 +54,6 @@ test('an unreadable folder makes the scan partial, and becomes a task', async ({
   await button(page, /^Permissions/).click();
   await expect(page.getByRole('heading', { name: 'Blocked Paths' })).toBeVisible();
   const task = page.getByRole('group', { name: 'box/closed' });
-  for (const choice of [/^Grant access/, /^Exclude from target/]) await expect(button(task, choice)).toBeVisible();
+  for (const choice of [/^Grant access/, /^Exclude from target/])
+    await expect(button(task, choice)).toBeVisible();
 });

@@ -1,20 +1,24 @@
 import { expect, test } from './support/fixture';
 import { button, goTo, text } from './support/steps';
 
-test('a window needs the link once, and finds the next launch by itself', { tag: '@desktop' }, async ({ app, page, context }) => {
-  await app.open();
-  const { origin, port } = new URL(app.link);
-  await goTo(page, 'Settings');
-  await page.reload();
-  await expect(button(page, /^Permissions/)).toBeVisible();
-  expect(page.url()).toBe(`${origin}/settings`);
-  expect(await context.cookies()).toEqual([]);
+test(
+  'a window needs the link once, and finds the next launch by itself',
+  { tag: '@desktop' },
+  async ({ app, page, context }) => {
+    await app.open();
+    const { origin, port } = new URL(app.link);
+    await goTo(page, 'Settings');
+    await page.reload();
+    await expect(button(page, /^Permissions/)).toBeVisible();
+    expect(page.url()).toBe(`${origin}/settings`);
+    expect(await context.cookies()).toEqual([]);
 
-  await app.quit();
-  await expect(text(page, 'Mac Storage Cleaner is not running')).toBeVisible();
-  await app.start({ variables: { MSC_PORT: port } });
-  await expect(text(page, 'The link is in the terminal')).toBeVisible();
+    await app.quit();
+    await expect(text(page, 'Mac Storage Cleaner is not running')).toBeVisible();
+    await app.start({ variables: { MSC_PORT: port } });
+    await expect(text(page, 'The link is in the terminal')).toBeVisible();
 
-  await (await context.newPage()).goto(app.link);
-  await expect(button(page, /^Permissions/)).toBeVisible();
-});
+    await (await context.newPage()).goto(app.link);
+    await expect(button(page, /^Permissions/)).toBeVisible();
+  },
+);

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { bundleProductionHost } from '../../apps/desktop/bundle';
+import { bundleProductionHost } from '../../apps/desktop/bundle-host';
 import { bundleDevHost, startDevHost } from '../../dev/desktop/host-process';
 import { FIXED_TOKENS, LOCAL_PUBLIC_KEY } from '../../dev/stand-ins/fixed-tokens';
 import { findRunning, launch } from '../../src/platform/desktop/host/launch';
@@ -120,7 +120,9 @@ describe('launching', () => {
         expect(await api.locations.list.query()).toHaveLength(knownLocations);
         await api.locations.addTyped.mutate({ text: '~' });
         await api.scan.start.mutate();
-        await expect.poll(() => api.overview.lastScan.query(), PATIENTLY).toMatchObject({ status: 'completed', fileCount: 1 });
+        await expect
+          .poll(() => api.overview.lastScan.query(), PATIENTLY)
+          .toMatchObject({ status: 'completed', fileCount: 1 });
       });
       expect(await tierOf(host)).toBe('core');
       fs.rmSync(filler);

@@ -3,8 +3,10 @@ import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import type { Database, SqlValue } from '../../engine/ports/database';
 
+export const DATABASE_FILE = 'cleaner.sqlite';
+
 export function openDatabase(dataFolder: string): Database {
-  const connection = new Sqlite(join(dataFolder, 'cleaner.sqlite'));
+  const connection = new Sqlite(join(dataFolder, DATABASE_FILE));
   const statements = new Map<string, Statement<SqlValue[]>>();
   return {
     async query<Row>(sql: string, values: SqlValue[] = []) {

@@ -1,8 +1,7 @@
-import { bundleScreens } from '../../../apps/desktop/bundle';
-import { bundleDevHost } from '../../../dev/desktop/host-process';
+import { bundleDevEntry } from '../../../dev/desktop/host-process';
 
 export const BUNDLE = 'dist/acceptance';
 
-export default async function bundle() {
-  await Promise.all([bundleDevHost(BUNDLE), process.env.KEEP_SCREENS || bundleScreens(BUNDLE)]);
+export default function bundle() {
+  return bundleDevEntry(BUNDLE);
 }

@@ -35,8 +35,12 @@ export async function shareOfMap(page, color) {
   const picture = await page.locator('canvas').screenshot();
   return page.evaluate(
     async ([base64, rgb]) => {
-      const image = await createImageBitmap(new Blob([Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0))]));
-      const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d', { willReadFrequently: true });
+      const image = await createImageBitmap(
+        new Blob([Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0))]),
+      );
+      const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d', {
+        willReadFrequently: true,
+      });
       canvas.drawImage(image, 0, 0);
       const pixels = new DataView(canvas.getImageData(0, 0, image.width, image.height).data.buffer);
       let matches = 0;

@@ -6,6 +6,8 @@ import { Problem } from '../../../model/problem';
 import { errnoOf, problemOfErrno } from '../files/errors';
 import { LaunchError } from '../host/launch-error';
 
+export const SECRETS_FILE = 'secrets.json';
+
 const VERSION = 1;
 const SecretsFile = v.pipe(
   v.string(),
@@ -15,7 +17,7 @@ const SecretsFile = v.pipe(
 
 /** Secrets in a file that only the user can read. It is replaced whole, so a crash never tears it. */
 export function fileSecrets(dataFolder: string): Secrets {
-  const file = path.join(dataFolder, 'secrets.json');
+  const file = path.join(dataFolder, SECRETS_FILE);
   const secrets = new Map(Object.entries(read(file)));
 
   function save(): Promise<void> {

@@ -1,5 +1,6 @@
 import { chmod, mkdir, readdir, realpath, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { DATABASE_FILE } from '../database';
 import { run } from '../device/run';
 import { LaunchError } from './launch-error';
 import { LOCK_FILE } from './lock';
@@ -24,7 +25,7 @@ export async function prepareDataFolder(wanted: string): Promise<string> {
 async function ownFolder(folder: string): Promise<string> {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const names = await readdir(folder);
-  const isOwn = names.length === 0 || names.includes(LOCK_FILE);
+  const isOwn = names.length === 0 || names.includes(LOCK_FILE) || names.includes(DATABASE_FILE);
   return isOwn ? folder : ownFolder(path.join(folder, 'mac-storage-cleaner-data'));
 }
 
