@@ -28,6 +28,10 @@ declare module 'react-native' {
     onKeyDown?: (event: WebKeyEvent) => void;
   }
 
+  interface ViewStyle {
+    userSelect?: 'auto' | 'none' | 'text' | 'contain' | 'all';
+  }
+
   interface PressableStateCallbackType {
     readonly hovered?: boolean;
   }

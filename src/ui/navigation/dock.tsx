@@ -1,10 +1,19 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../design';
+import { useFindShortcut } from '../explore/find-sheet';
+import { UndoToast } from '../history/undo-toast';
+import { PlanBar } from '../plan/plan-bar';
 
 /** What stays under every page, above a phone's tabs: the Undo countdown and the plan bar. */
 export function Dock() {
   const { isWide } = useLayout();
   const { bottom } = useSafeAreaInsets();
-  return <View style={{ paddingBottom: isWide ? bottom : 0 }} />;
+  useFindShortcut();
+  return (
+    <View style={{ paddingBottom: isWide ? bottom : 0 }}>
+      <UndoToast />
+      <PlanBar />
+    </View>
+  );
 }

@@ -1,6 +1,9 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { ComponentType } from 'react';
+import { DiskMapScreen } from '../explore/disk-map-screen';
+import { LargeFilesScreen } from '../explore/large-files-screen';
+import { HistoryScreen } from '../history/history-screen';
 import { OverviewScreen } from '../overview/overview-screen';
 import { PermissionsScreen } from '../permissions/permissions-screen';
 import { SettingsScreen } from '../settings/settings-screen';
@@ -19,6 +22,11 @@ function detail(...page: Parameters<typeof listed>) {
 /** Every page, in the order of the sidebar. A section opens on its first page. */
 export const PAGES = {
   overview: listed('Overview', '', msg`Overview`, OverviewScreen),
+
+  diskMap: listed('Explore', 'explore/map', msg`Disk Map`, DiskMapScreen),
+  largeFiles: listed('Explore', 'explore/large-files', msg`Large Files`, LargeFilesScreen),
+
+  history: listed('Reports', 'reports/history', msg`History`, HistoryScreen),
 
   settings: listed('Settings', 'settings', msg`Settings`, SettingsScreen),
   permissions: detail('Settings', 'settings/permissions', msg`Permissions`, PermissionsScreen),

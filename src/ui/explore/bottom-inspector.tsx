@@ -1,0 +1,102 @@
+import { useLingui } from '@lingui/react/macro';
+import X from 'lucide-react-native/icons/x';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import {
+  Button,
+  Column,
+  IconButton,
+  NameText,
+  PathText,
+  RiskBadge,
+  Row,
+  Scroll,
+  Text,
+  useLayout,
+} from '../design';
+import { BottomPanel } from '../design/bottom-panel';
+import { useFormat } from '../language/use-format';
+import { Caveats } from './caveats';
+import { CategoryName, Fact } from './fact';
+import { ItemMenu } from './item-menu';
+import { Thumbnail } from './node-icon';
+import type { Browsing } from './use-disk-map';
+import { type Inspected, useInspected, useInspector } from './use-inspector';
+
+/** The page around it already keeps clear of the screen's edges. */
+const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
+
+/** The inspector of a narrow window. It covers nothing: the map stays in use above it. */
+export function BottomInspector({ nodeId, browsing }: { nodeId: string; browsing: Browsing }) {
+  const { t } = useLingui();
+  const node = useInspected(nodeId).data;
+  if (!node) return null;
+  return (
+    <Column role="region" aria-label={t`Inspector`} style={{ maxHeight: '60%', overflow: 'hidden' }}>
+      <SafeAreaInsetsContext value={NO_INSETS}>
+        <Panel node={node} browsing={browsing} />
+      </SafeAreaInsetsContext>
+    </Column>
+  );
+}
+
+function Panel({ node, browsing }: { node: Inspected; browsing: Browsing }) {
+  const { t } = useLingui();
+  const { margin } = useLayout();
+  const format = useFormat();
+  const { size, length, reason, toggle } = useInspector(node);
+  const close = () => browsing.select(undefined);
+
+  const title = (
+    <Row gap={10} style={{ paddingStart: margin, paddingEnd: margin - 12 }}>
+      <Thumbnail node={node} size={56} />
+      <Column grow>
+        <Row gap={12}>
+          <NameText name={node.name} variant="heading" level={2} grow />
+          <Text variant="title">{size}</Text>
+        </Row>
+        <PathText path={node.path} variant="caption" muted wraps />
+      </Column>
+      <IconButton
+        icon={X}
+        label={t`Close`}
+        onPress={close}
+        style={{ alignSelf: 'flex-start', marginStart: -8, marginTop: -9 }}
+      />
+    </Row>
+  );
+
+  return (
+    <BottomPanel handle={title} onClose={close}>
+      <Scroll contentContainerStyle={{ gap: 12, paddingHorizontal: margin, paddingTop: 12 }}>
+        <Row wrap gap={8} align="flex-start">
+          <Fact stacked label={t`Items`}>
+            {format.count(node.itemCount)}
+          </Fact>
+          <Fact stacked label={t`Category`}>
+            <CategoryName category={node.category} />
+          </Fact>
+          <Fact stacked label={t`Modified`}>
+            {format.ago(node.modifiedAt)}
+          </Fact>
+          {length && (
+            <Fact stacked label={t`Length`}>
+              {format.size(node.lengthBytes)}
+            </Fact>
+          )}
+        </Row>
+        <Row gap={10}>
+          <RiskBadge risk={node.risk} />
+          <Text variant="caption" color="text2" grow>
+            {reason}
+          </Text>
+        </Row>
+        <Caveats gap={node.gap} refusal={node.refusal} />
+      </Scroll>
+      <Row gap={8} style={{ paddingVertical: 12, paddingStart: margin, paddingEnd: margin - 12 }}>
+        {node.isDir && <Button label={t`Open`} onPress={() => browsing.open(node.id)} />}
+        <Button {...toggle} style={{ flex: 1, marginEnd: -4 }} />
+        <ItemMenu node={node} />
+      </Row>
+    </BottomPanel>
+  );
+}

@@ -1,0 +1,68 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { Button, type Glyph, Icon, NameText, Pressable, RADIUS, Row, SizeText, useLayout } from '../design';
+import { displayName } from '../words/names';
+import { Fact } from './fact';
+import { glyphOf } from './node-icon';
+import type { Browsing } from './use-disk-map';
+import type { Inspected } from './use-inspector';
+
+interface LargestInsideProps {
+  node: Inspected;
+  /** It is the folder on the map. */
+  isOpen: boolean;
+  browsing: Browsing;
+}
+
+export function LargestInside({ node: { id, largest, rest }, isOpen, browsing }: LargestInsideProps) {
+  const { t } = useLingui();
+  const { isTouch, target } = useLayout();
+  const { count } = rest;
+  const row = {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: isTouch ? target : 26,
+  } as const;
+  if (largest.length === 0) return null;
+  return (
+    <>
+      <Fact label={t`Largest inside`}>
+        {!isOpen && <Button kind="link" chevron label={t`Open`} onPress={() => browsing.open(id)} />}
+      </Fact>
+      {largest.map((child) => {
+        const name = displayName(child.name);
+        return (
+          <Pressable
+            key={child.id}
+            label={t`Inspect ${name}`}
+            onPress={() => (isOpen ? browsing.select(child.id) : browsing.open(id, child.id))}
+            style={[row, { marginHorizontal: -6, paddingHorizontal: 6, borderRadius: RADIUS.badge }]}
+          >
+            <Line icon={glyphOf(child)} name={name} bytes={child.sizeBytes} />
+          </Pressable>
+        );
+      })}
+      {count > 0 && (
+        <Row style={row}>
+          <Line
+            icon={Ellipsis}
+            name={t`${plural(count, { one: '# more', other: '# more' })}`}
+            bytes={rest.sizeBytes}
+          />
+        </Row>
+      )}
+    </>
+  );
+}
+
+function Line({ icon, name, bytes }: { icon: Glyph; name: string; bytes: number }) {
+  return (
+    <>
+      <Icon icon={icon} size={14} />
+      <NameText name={name} color="text2" grow />
+      {bytes > 0 && <SizeText bytes={bytes} width={0} />}
+    </>
+  );
+}

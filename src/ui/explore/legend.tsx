@@ -1,0 +1,43 @@
+import { useLingui } from '@lingui/react/macro';
+import type { CategorySums } from '../../model/category';
+import { Row, Swatch, Text, useLayout } from '../design';
+import { useFormat } from '../language/use-format';
+import { ranked } from '../overview/use-volumes';
+import { CATEGORY_NAMES } from '../words/categories';
+import { UnreadLink } from './unread-link';
+
+const COLUMN_GAP = 28;
+
+/** The categories of the folder on the map. They add up to its size. */
+export function Legend({ sums }: { sums: CategorySums }) {
+  const { t } = useLingui();
+  const { isWide } = useLayout();
+  const format = useFormat();
+  const cell = isWide
+    ? ({ minWidth: '25%', minHeight: 24, paddingEnd: COLUMN_GAP } as const)
+    : { minHeight: 20, paddingEnd: 14 };
+
+  return (
+    <Row
+      wrap
+      role="group"
+      aria-label={t`Legend`}
+      style={
+        isWide ? { paddingVertical: 12, marginEnd: -COLUMN_GAP } : { paddingVertical: 10, marginStart: 4 }
+      }
+    >
+      {ranked(sums).map(({ category, bytes }) => (
+        <Row key={category} accessible gap={6} style={cell}>
+          <Swatch category={category} />
+          <Text variant="caption" color="text2" style={{ flexGrow: 1 }}>
+            {t(CATEGORY_NAMES[category])}
+          </Text>
+          <Text variant="caption" color={isWide ? 'text' : 'text3'} tabular>
+            {format.size(bytes)}
+          </Text>
+        </Row>
+      ))}
+      <UnreadLink />
+    </Row>
+  );
+}

@@ -1,0 +1,46 @@
+import { useLingui } from '@lingui/react/macro';
+import Copy from 'lucide-react-native/icons/copy';
+import Eye from 'lucide-react-native/icons/eye';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Lock from 'lucide-react-native/icons/lock';
+import type { Node } from '../../model/node';
+import { api } from '../api/client';
+import { useDevice } from '../api/use-device';
+import { notify } from '../design';
+import { usePlatform } from '../platform';
+import { displayName } from '../words/names';
+
+export type Item = Pick<Node, 'id' | 'name' | 'path'>;
+
+export function useCopy() {
+  const { t } = useLingui();
+  const platform = usePlatform();
+  return (text: string) =>
+    void platform.copy(text).then(
+      () => notify(t`Copied`),
+      () => notify(t`The system did not allow copying.`),
+    );
+}
+
+/** What can be done with any file or folder. An action is missing where the system has no such thing. */
+export function useItemActions({ id: nodeId, name: rawName, path }: Item) {
+  const { t } = useLingui();
+  const copy = useCopy();
+  const name = displayName(rawName);
+  const device = useDevice();
+  const reveal = api.device.reveal.useMutation();
+  const quickLook = api.device.quickLook.useMutation();
+  const keep = api.keep.add.useMutation({
+    onSuccess: () => notify(t`“${name}” will always be kept. You can change that in Settings.`),
+  });
+  return {
+    reveal: device.canReveal
+      ? { label: t`Reveal`, icon: FolderOpen, onPress: () => reveal.mutate({ nodeId }) }
+      : undefined,
+    quickLook: device.canQuickLook
+      ? { label: t`Quick Look`, icon: Eye, onPress: () => quickLook.mutate({ nodeId }) }
+      : undefined,
+    copyPath: { label: t`Copy path`, icon: Copy, onPress: () => copy(path) },
+    keep: { label: t`Always keep`, icon: Lock, onPress: () => keep.mutate({ nodeId }) },
+  };
+}

@@ -1,0 +1,69 @@
+import { useLingui } from '@lingui/react/macro';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { api } from '../api/client';
+import { Button, Icon, Pressable, Row, Text, useLayout, useOpenSheet, useTheme } from '../design';
+import { PlanSheet } from './plan-sheet';
+import { useSummary } from './use-summary';
+
+export function PlanBar() {
+  const { t } = useLingui();
+  const { colors } = useTheme();
+  const { isWide, isRoomy, margin } = useLayout();
+  const openSheet = useOpenSheet();
+  const summary = useSummary(api.plan.current.useQuery().data);
+  const clear = api.plan.clear.useMutation();
+  if (!summary) return null;
+
+  const review = () => openSheet(PlanSheet, {});
+  const bar = {
+    paddingHorizontal: margin,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  };
+  const line = (
+    <>
+      <Icon icon={ListChecks} size={18} color="link" mirrors />
+      <Text weight={600} grow={!isRoomy} aria-live="polite">
+        {summary}
+      </Text>
+    </>
+  );
+
+  return isWide ? (
+    <Row
+      role="region"
+      aria-label={t`Removal Plan`}
+      gap={10}
+      style={[bar, { minHeight: 56, backgroundColor: colors.subtle }]}
+    >
+      {line}
+      {isRoomy && (
+        <Text color="text3" grow style={{ marginStart: 4 }}>
+          {t`Nothing is removed until you run the plan.`}
+        </Text>
+      )}
+      <Button kind="quiet" label={t`Clear`} onPress={() => clear.mutate()} />
+      <Button kind="primary" label={t`Review plan`} onPress={review} />
+    </Row>
+  ) : (
+    <Pressable
+      label={t`Review plan: ${summary}`}
+      onPress={review}
+      style={[
+        bar,
+        {
+          flexDirection: 'row',
+          alignItems: 'center',
+          gap: 8,
+          minHeight: 52,
+          backgroundColor: colors.surface,
+        },
+      ]}
+    >
+      {line}
+      <Icon icon={ChevronUp} size={20} color="link" />
+    </Pressable>
+  );
+}

@@ -1,0 +1,70 @@
+import { useLingui } from '@lingui/react/macro';
+import X from 'lucide-react-native/icons/x';
+import { api, type Inputs } from '../api/client';
+import { Column, IconButton, PathText, Row, SizeText, Text, useLayout } from '../design';
+import { Thumbnail } from '../explore/node-icon';
+import { dotted } from '../words/counts';
+import { displayName } from '../words/names';
+import { obstacleText } from '../words/obstacles';
+import { RISK_NAMES } from '../words/risks';
+import { useProblemText } from '../words/use-problem-text';
+import { STATUS_WIDTH } from './plan-group';
+
+const PAGE_ROWS = 100;
+
+export type ItemFilter = Pick<Inputs['plan']['items'], 'category' | 'will'>;
+
+interface PlanRowProps {
+  filter: ItemFilter;
+  /** Its index among the items that pass the filter. */
+  place: number;
+  isLast: boolean;
+}
+
+export function PlanRow({ filter, place, isLast }: PlanRowProps) {
+  const { t } = useLingui();
+  const { isWide, target } = useLayout();
+  const problemText = useProblemText();
+  const remove = api.plan.remove.useMutation();
+  const page = api.plan.items.useQuery({ ...filter, cursor: place - (place % PAGE_ROWS), limit: PAGE_ROWS });
+  const item = page.data?.items.at(place % PAGE_ROWS);
+  const isFinalList = filter.will !== undefined;
+  const frame = {
+    minHeight: target,
+    marginBottom: isLast ? 8 : 0,
+    paddingStart: isWide && !isFinalList ? 54 : 12,
+    paddingEnd: 4,
+  };
+  if (!item)
+    return <Row style={frame}>{page.error && <Text color="text2">{problemText(page.error)}</Text>}</Row>;
+
+  const { id, risk, objection } = item;
+  const name = displayName(item.name);
+  const review = risk !== 'low' && (item.needsReview ? t`Not reviewed` : t`Confirmed`);
+  const words = objection
+    ? t(obstacleText(objection))
+    : dotted((isFinalList || risk === 'high') && t(RISK_NAMES[risk]), review);
+  const status = words !== '' && (
+    <Text variant="caption" color={objection ? 'medium' : 'text3'} style={{ minWidth: STATUS_WIDTH }}>
+      {words}
+    </Text>
+  );
+
+  return (
+    <Row gap={8} style={frame}>
+      <Thumbnail node={item} size={36} />
+      <Column grow style={{ paddingVertical: 4 }}>
+        <PathText path={item.path} wraps={isFinalList} />
+        {!isWide && status}
+      </Column>
+      {isWide && status}
+      <SizeText bytes={item.freesBytes} width={60} color="text2" />
+      <IconButton
+        icon={X}
+        color="text3"
+        label={t`Take ${name} out of the plan`}
+        onPress={() => remove.mutate({ nodeIds: [id] })}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,98 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import Eye from 'lucide-react-native/icons/eye';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { api } from '../api/client';
+import { useDevice } from '../api/use-device';
+import { Button, EmptyState, Note, Pending, Row, Sheet, Text, useLayout } from '../design';
+import { CheckResult } from './check-result';
+import { PlanList } from './plan-list';
+import { type PlanActions, usePlanActions } from './use-plan-actions';
+import { useSummary } from './use-summary';
+
+export function PlanSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useLingui();
+  const query = api.plan.current.useQuery();
+  const plan = query.data;
+  const summary = useSummary(plan);
+  const actions = usePlanActions(plan, onClose);
+  const { isPreview } = actions;
+  const droppedCount = plan?.droppedCount ?? 0;
+
+  return (
+    <Sheet
+      title={isPreview ? t`Preview Removal` : t`Removal Plan`}
+      headline={summary}
+      width={800}
+      scroll={false}
+      onClose={onClose}
+      back={isPreview ? { label: t`Back to the plan`, onPress: actions.leavePreview } : undefined}
+      footer={plan && summary && <Actions {...actions} stepsToReview={plan.stepsToReview} />}
+    >
+      {!plan && <Pending query={query} />}
+      {droppedCount > 0 && (
+        <Note>
+          {t`${plural(droppedCount, {
+            one: 'The last scan took # item out of the plan: it is gone, or is now protected.',
+            other: 'The last scan took # items out of the plan: they are gone, or are now protected.',
+          })}`}
+        </Note>
+      )}
+      {plan && !summary && (
+        <EmptyState
+          icon={ListChecks}
+          title={t`The plan is empty`}
+          message={t`Choose what to remove in Explore or Clean.`}
+        />
+      )}
+      {plan && summary && (
+        <>
+          {plan.check && <CheckResult check={plan.check} />}
+          <PlanList plan={plan} isPreview={isPreview} />
+          <UndoNote />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+function UndoNote() {
+  const { t } = useLingui();
+  const { isPhone } = useDevice();
+  return (
+    <Note icon={Undo}>
+      {isPhone
+        ? t`Run moves these items to the app trash. You have 10 seconds to undo; then they are removed for good. Nothing goes to the gallery’s bin or Recently Deleted.`
+        : t`Run moves these items to the app trash. You have 10 seconds to undo; then they are removed for good.`}
+    </Note>
+  );
+}
+
+function Actions({
+  isPreview,
+  dryRun,
+  preview,
+  preflight,
+  run,
+  stepsToReview,
+}: PlanActions & { stepsToReview: number }) {
+  const { t } = useLingui();
+  const { isWide } = useLayout();
+  const style = !isWide && { flexGrow: 1 };
+  const toReview = t`${plural(stepsToReview, { one: '# to review', other: '# to review' })}`;
+  return (
+    <>
+      <Row wrap gap={8} grow={isWide}>
+        <Button {...dryRun} icon={FlaskConical} label={t`Dry Run`} style={style} />
+        {!isPreview && <Button {...preview} icon={Eye} label={t`Preview Removal`} style={style} />}
+        <Button {...preflight} icon={ListChecks} label={t`Guided Preflight`} style={style}>
+          {stepsToReview > 0 && <Text color="text3">· {toReview}</Text>}
+        </Button>
+      </Row>
+      <Button {...run} kind="run" icon={Trash} label={t`Run`} style={{ paddingHorizontal: 20 }} />
+    </>
+  );
+}

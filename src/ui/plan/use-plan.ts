@@ -1,0 +1,59 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { api, type Outputs, problemOf } from '../api/client';
+import { notify, useOpenSheet } from '../design';
+import { refusalText } from '../words/refusals';
+import { useProblemText } from '../words/use-problem-text';
+import { UnfinishedScanSheet } from './unfinished-scan-sheet';
+
+export type Plan = Outputs['plan']['current'];
+export type PlanItem = Outputs['plan']['items']['items'][number];
+
+const NO_IDS: readonly string[] = [];
+
+// Every row of a list may ask, and a plan can hold many thousands of items.
+const sets = new WeakMap<readonly string[], Set<string>>();
+
+/** Whether a node is in the plan, and the way to put nodes in or take them out. */
+export function usePlan() {
+  const { t } = useLingui();
+  const itemIds = api.plan.current.useQuery(undefined, { select: (plan) => plan.itemIds }).data ?? NO_IDS;
+  const planned = sets.get(itemIds) ?? new Set(itemIds);
+  sets.set(itemIds, planned);
+
+  const askOrTell = useScanConfirmation();
+  const remove = api.plan.remove.useMutation();
+  const add = api.plan.add.useMutation({
+    onError: (error, input): void => askOrTell(error, () => add.mutate(input)),
+    onSuccess: ({ refused, addedCount }, { nodeIds }) => {
+      const count = refused.length;
+      if (count > 0 && nodeIds.length === 1) notify(t(refusalText(refused[0].refusal)));
+      else if (count > 0)
+        notify(
+          t`${plural(count, { one: '# protected item was left out.', other: '# protected items were left out.' })}`,
+        );
+      else if (addedCount === 0 && nodeIds.length > 0) notify(t`Already in the plan.`);
+    },
+  });
+
+  return {
+    has: (id: string) => planned.has(id),
+    set: (nodeIds: string[], isPlanned: boolean) => (isPlanned ? add : remove).mutate({ nodeIds }),
+  };
+}
+
+/** Handles a refused change to the plan: it asks about an unfinished scan and tries again, or tells the cause. */
+export function useScanConfirmation() {
+  const openSheet = useOpenSheet();
+  const problemText = useProblemText();
+  return (error: unknown, retry: () => void) => {
+    const problem = problemOf(error);
+    if (problem?.code !== 'scan_unconfirmed') return notify(problemText(error));
+    const { snapshotId, status } = problem.details;
+    openSheet(UnfinishedScanSheet, {
+      snapshotId: String(snapshotId),
+      hasFailed: status === 'failed',
+      onConfirmed: retry,
+    });
+  };
+}
