@@ -1,5 +1,4 @@
 import { ANY_CACHE, CONFIG } from './places';
-import { CREDENTIALS } from './refused';
 
 const MAC_APP_DATA = '~/Library/{Caches,Containers,Application Support,Logs}';
 
@@ -45,7 +44,6 @@ export const KEPT = [
   ...STATEFUL_APPS.map(
     (names) => `~/{Library/{Caches,Containers,Application Support},.cache,.config,.var/app,snap}/${names}`,
   ),
-  ...CREDENTIALS.map((path) => `~/${path}`),
   '~/Library/{Mail,Messages,Calendars,Contacts,Reminders,Safari,Thunderbird,Fonts,Preferences}',
   '~/Library/{Autosave Information,Developer/Xcode/UserData,Application Support/{AddressBook,MobileSync,Postgres}}',
   '~/Library/Containers/{com.tencent.xinWeChat,net.whatsapp.WhatsApp}',
@@ -54,7 +52,6 @@ export const KEPT = [
   '~/{.thunderbird,.claude,.codex,.gemini,.cursor,.wine,.config/dconf,VirtualBox VMs}',
   '**/Library/{Mobile Documents,CloudStorage}',
   '~/{Dropbox,OneDrive,Nextcloud}',
-  '**/Android/{data,obb}',
 ];
 
 /** Live files of running programs, and other people's homes. A location in one of these lifts the rule. */
@@ -64,8 +61,9 @@ export const KEPT_UNLESS_GRANTED = ['{,/private}/{tmp,var/tmp,var/folders}', '/{
 export const SEALED = [
   '**/.{git,hg,svn,jj,ipynb_checkpoints,dvc}',
   '**/{?*.sparsebundle,?*.backupbundle,Backups.backupdb,.timemachine,.snapshots,timeshift/snapshots/..}',
+  '**/####-##-##-######.{backup,previous,inprogress,interrupted}',
   // The repositories of restic and Borg.
-  '**/{keys/????????????????????????????????????????????????????????????????/../..,hints.#*/..}',
+  '**/{keys/????????????????????????????????????????????????????????????????/../..,hints.{#,#*#}/..}',
   '**/{.DocumentRevisions-V100,lost+found,LocalHistory}',
   '**/{PG_VERSION,ibdata1}/..',
   '**/{docker,containers/storage}/volumes',

@@ -46,23 +46,21 @@ export const PACKAGES = [
 export const TOOL_FOLDERS = [
   '**/{node_modules,bower_components,site-packages,dist-packages,steamapps,app.asar.unpacked}',
   '**/{pyvenv.cfg,conda-meta,resources.pak}/..',
-  '**/{resources/app/package.json/..,resources/app.asar/../..,bin/flutter/../..,pkg/mod/cache/..}',
+  '**/{resources/app/package.json/..,resources/app.asar/../..,bin/internal/engine.version/../../..,pkg/mod/cache/..}',
   '~/{Library/{Developer,Android,pnpm,Unity,Arduino15},Android/Sdk,fvm,Applications}',
   '/Applications',
+  '**/Android/{data,obb}',
 ];
 
-/** Where apps keep their own files. So do hidden folders. */
-export const APP_DATA = ['~/{Library,snap}'];
+/** Where apps keep their own files. So does any hidden folder in a location. */
+export const APP_DATA = ['~/{Library,snap,.?*}'];
 
 export const TRASH = ['**/{.Trash,.Trashes,.Trash-#*,$RECYCLE.BIN,.trashed-#*}', '~/.local/share/Trash'];
 
 export const REPOSITORIES = ['**/.{git,hg,svn,jj}/..'];
 
-export const PROJECTS = [
-  '**/{package.json,Cargo.toml,go.mod,pom.xml,{build,settings}.gradle{,.kts},build.sbt,Package.swift}/..',
-  '**/{pyproject.toml,setup.py,requirements.txt,composer.json,Gemfile,pubspec.yaml,mix.exs,Podfile}/..',
-  '**/{CMakeLists.txt,Makefile,meson.build,build.zig,project.godot,*.{xcodeproj,sln,csproj,uproject,cabal}}/..',
-];
+/** Files that make a folder a project, beyond those that the profiles of project outputs ask for first. */
+export const PROJECT_MARKERS = ['{go.mod,setup.py,Gemfile,Makefile,meson.build,*.sln}'];
 
 export const MEDIA = [...KIND_OF_EXTENSION]
   .filter(([, kind]) => kind === 'picture' || kind === 'video' || kind === 'audio')

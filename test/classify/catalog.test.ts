@@ -65,7 +65,7 @@ describe('the catalog', () => {
   });
 
   it('takes all of a moved store only if nothing else is in its folder', () => {
-    const wholesale = PROFILES.flatMap(({ paths }) =>
+    const wholesale = PROFILES.filter(({ inside }) => !inside).flatMap(({ paths }) =>
       paths.flatMap((path) => /^\$(\w+)(\/\*)?$/.exec(path)?.[1] ?? []),
     );
     expect(wholesale.filter((name) => !VARIABLES[name].only)).toEqual([]);

@@ -4,6 +4,7 @@ import type { Device } from '../ports/device';
 import { TOP } from '../tree/tree';
 import type { Search } from './search';
 import { holds, holdsOnly } from './select';
+import { comparable } from './system-paths';
 
 /** A folder from which anchored patterns start. */
 export interface Anchor {
@@ -32,6 +33,7 @@ export function anchorsOf(search: Search, found: readonly RawPath[]): Anchor[] {
   ]);
   // The root has a `Library` too, which is the system's.
   homes.delete(rawPath('/'));
+  const isOwn = (path: RawPath) => home && comparable(path) === comparable(home);
   const realHomes = home ? [home, ...found] : found;
   const moved = Object.entries(VARIABLES).flatMap(([name, layout]): Anchor[] => {
     const path = variableFolder(search.ports.device, name);
@@ -41,7 +43,7 @@ export function anchorsOf(search: Search, found: readonly RawPath[]): Anchor[] {
   });
   return [
     { path: rawPath('/'), prefix: '', kind: 'own' },
-    ...[...homes].map(([path, kind]) => ({ path, prefix: '~', kind })),
+    ...[...homes].map(([path, kind]) => ({ path, prefix: '~', kind: isOwn(path) ? 'own' : kind })),
     ...moved,
   ];
 }

@@ -23,6 +23,8 @@ export const Classification = v.object({
   /** The desktop's standard folders, under the names that the user's language or choice gave them. */
   standardFolders: v.array(RawPath),
   liveState: v.array(RawPath),
+  /** Those that the user's own home has. */
+  credentials: v.array(RawPath),
 });
 export type Classification = v.InferOutput<typeof Classification>;
 
@@ -49,12 +51,15 @@ export async function classify(
   const standardFolders = await markUserFolders(search);
   const survey = await Survey.of(search);
   const homes = survey.anchors.filter((anchor) => anchor.prefix === '~' && isRealAnchor(search, anchor));
+  const guardedAs = (wanted: string) =>
+    [...survey.guarded].flatMap(([node, role]) => (role === wanted ? [tree.path(node)] : []));
   return {
     findings: await outermost(search, await findMatches(search, survey)),
     marks,
     homes: homes.map(({ path }) => path),
     standardFolders,
-    liveState: [...survey.liveState].map((node) => tree.path(node)),
+    liveState: guardedAs('live_state'),
+    credentials: guardedAs('credentials'),
   };
 }
 

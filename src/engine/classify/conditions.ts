@@ -20,7 +20,7 @@ const NOT_A_PERSONS = Mark.Kept | Mark.ToolFolder | Mark.AppData | Mark.Trash;
 const NO_ANCHOR_IN: Record<Anchor['kind'], number> = {
   own: 0,
   granted: Mark.Kept | Mark.ToolFolder,
-  found: NOT_A_PERSONS | Mark.Project,
+  found: NOT_A_PERSONS,
   variable: Mark.Kept | Mark.Trash,
 };
 

@@ -21,7 +21,9 @@ export async function describe(search: Search, projects: Projects, candidate: Ca
     linkedThrough && holds(tree, node, linkedThrough) ? 'linked_projects_break' : profile.consequence;
   const precious = preciousIn(tree, candidate);
   const programs = anchor && owner ? [owner] : (profile.programs ?? []);
-  const rowLabel = project ? nameOf(tree, project.node) : (owner ?? (profile.row && name));
+  const rowLabel = project
+    ? nameOf(tree, project.node)
+    : (owner ?? (profile.row && (name || nameOf(tree, tree.parent[node]))));
 
   return {
     node,

@@ -4,8 +4,7 @@ import type { About } from '../../model/finding';
 import type { Inventory } from '../inventory/inventory';
 import { Mark } from './marks';
 
-const DEPENDED_ON =
-  Mark.InPackage | Mark.Repository | Mark.Project | Mark.ToolFolder | Mark.Trash | Mark.Sealed;
+const DEPENDED_ON = Mark.InPackage | Mark.Repository | Mark.ToolFolder | Mark.Trash | Mark.Sealed;
 
 /**
  * Developer, for a `dev` finding or a part of one, and for a folder that is a tool's store of them or holds

@@ -1,8 +1,8 @@
 import { baseName, pathText } from '../../model/path';
 import type { Tree } from '../tree/tree';
-import { WILDCARD } from './glob';
+import { expand, WILDCARD } from './glob';
 import { isLack, resolvePath } from './lookups';
-import { readPropertyList } from './property-list';
+import { readPropertyList, valueAt } from './property-list';
 import type { Search } from './search';
 import type { Candidate } from './survey';
 
@@ -33,14 +33,19 @@ async function recordedNames(
   { tree, lookups }: Search,
   { node, profile: { record } }: Candidate,
 ): Promise<string[]> {
-  if (!record) return [];
-  const path = resolvePath(tree.path(node), record.file);
-  if (!record.names) {
-    const file = await lookups.text(path);
-    return isLack(file) ? [] : [file.text.trim()];
+  for (const file of record ? expand(record.file) : []) {
+    const path = resolvePath(tree.path(node), file);
+    if (!record?.names) {
+      const answer = await lookups.text(path);
+      return isLack(answer) ? [] : [answer.text.trim()];
+    }
+    const values = await readPropertyList(lookups, path);
+    const names = record.names
+      .map((key) => valueAt(values, key))
+      .filter((value) => typeof value === 'string');
+    if (names.length > 0) return names;
   }
-  const values = await readPropertyList(lookups, path);
-  return record.names.map((key) => values?.[key]).filter((value) => typeof value === 'string');
+  return [];
 }
 
 function readable(value: string): string {

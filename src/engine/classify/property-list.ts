@@ -19,3 +19,8 @@ export async function readPropertyList(
     return undefined;
   }
 }
+
+/** `keys` leads through nested dictionaries, as `Lockdown/DeviceName` does. */
+export function valueAt(list: unknown, keys: string): unknown {
+  return keys.split('/').reduce((value, key) => (v.is(Dictionary, value) ? value[key] : undefined), list);
+}

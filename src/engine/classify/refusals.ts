@@ -1,6 +1,6 @@
 import { joinPath, pathText, type RawPath } from '../../model/path';
 import type { Refusal } from '../../model/refusal';
-import { CREDENTIALS, STANDARD_FOLDERS } from '../../rules/refused';
+import { STANDARD_FOLDERS } from '../../rules/refused';
 import type { Core } from '../core';
 import type { Inventory } from '../inventory/inventory';
 import { Flag } from '../tree/flags';
@@ -48,22 +48,20 @@ export function refusalsOf(
 ): (node: number) => Refusal | undefined {
   const { tree, classification, findings } = inventory;
   const { home, dataFolder } = ports.device;
-  const inHome = (patterns: string[]) =>
-    home ? patterns.flatMap(expand).map((name) => joinPath(home, name)) : [];
+  const ownFolders = home
+    ? [home, ...STANDARD_FOLDERS.flatMap(expand).map((name) => joinPath(home, name))]
+    : [];
   const library = home && comparable(joinPath(home, 'Library'));
   const keptPaths = store.pathRules.all().flatMap(({ kind, path }) => (kind === 'keep' ? [path] : []));
   const locationPaths = [...inventory.roots, ...store.locations.all()].map(({ path }) => path);
 
   const guarded = new Guarded()
-    .add('standard_folder', 'themselves', [...inHome(STANDARD_FOLDERS), ...classification.standardFolders])
-    .add('standard_folder', 'themselves', home ? [home] : [])
+    .add('standard_folder', 'themselves', [...ownFolders, ...classification.standardFolders])
     .add('location', 'themselves', locationPaths)
     .add('live_state', 'withContents', classification.liveState)
     .add('app_data', 'withContents', [dataFolder])
     .add('always_keep', 'withContents', keptPaths);
-  const credentials = new Guarded().add('credentials', 'withContents', inHome(CREDENTIALS));
-  const presentCredentials = inHome(CREDENTIALS).filter((path) => tree.find(path) !== undefined);
-  const heldCredentials = new Guarded().add('credentials', 'withContents', presentCredentials);
+  const credentials = new Guarded().add('credentials', 'withContents', classification.credentials);
 
   return (node) => {
     const raw = tree.path(node);
@@ -78,7 +76,7 @@ export function refusalsOf(
     if (classification.marks[node] & Mark.InPackage) return { code: 'inside_package' };
     if (finding?.category === 'dev' && finding.about?.isReportOnly)
       return { code: 'tool_managed', command: finding.about.cleanCommand };
-    return guarded.heldBy(path) ?? heldCredentials.heldBy(path) ?? unseen(inventory, node);
+    return guarded.heldBy(path) ?? credentials.heldBy(path) ?? unseen(inventory, node);
   };
 }
 

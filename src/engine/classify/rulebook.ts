@@ -1,5 +1,6 @@
 import { PROFILES, type Profile } from '../../rules/catalog';
 import { KEPT, KEPT_UNLESS_GRANTED, LIVE_STATE, SEALED, SEALED_FILES } from '../../rules/never-offer';
+import { CREDENTIALS } from '../../rules/refused';
 import * as zones from '../../rules/zones';
 import type { Pace } from '../pace';
 import type { Device } from '../ports/device';
@@ -13,7 +14,7 @@ export interface Zone {
   takes?: 'files' | 'folders';
   /** Rules that protect ignore letter case, unless the name is also a common word in source trees. */
   isCaseExact?: boolean;
-  role?: 'home' | 'live_state' | 'unless_granted';
+  role?: 'home' | 'live_state' | 'credentials' | 'unless_granted';
 }
 
 /** What a pattern stands for. */
@@ -42,6 +43,7 @@ const ZONES: Zone[] = [
   { marks: Mark.Synced, paths: zones.SYNC_MARKER_FILES.map(holding), takes: 'files' },
   { marks: Mark.Kept, paths: KEPT },
   { marks: Mark.Kept, paths: LIVE_STATE, role: 'live_state' },
+  { marks: Mark.Kept, paths: CREDENTIALS.map((path) => `~/${path}`), role: 'credentials' },
   { marks: Mark.Kept, paths: KEPT_UNLESS_GRANTED, role: 'unless_granted' },
   { marks: Mark.Sealed, paths: SEALED },
   { marks: Mark.Sealed, paths: SEALED_FILES, takes: 'files' },
@@ -50,7 +52,6 @@ const ZONES: Zone[] = [
   { marks: Mark.AppData, paths: zones.APP_DATA, isCaseExact: true },
   { marks: Mark.Trash, paths: zones.TRASH },
   { marks: Mark.WorkTree | Mark.Repository | Mark.Project, paths: zones.REPOSITORIES },
-  { marks: Mark.Project, paths: zones.PROJECTS },
   { marks: Mark.Media, paths: zones.MEDIA, takes: 'files' },
 ];
 
@@ -68,10 +69,20 @@ function toolFolders(profiles: Profile[]): Zone {
   return { marks: Mark.ToolFolder, paths: [...new Set(paths)] };
 }
 
+function projects(profiles: Profile[]): Zone {
+  const markers = profiles.flatMap(({ paths, beside }) =>
+    beside && isProjectPath(paths[0]) ? [beside[0]] : [],
+  );
+  return {
+    marks: Mark.Project,
+    paths: [...new Set([...markers, ...zones.PROJECT_MARKERS].flatMap(expand))].map(holding),
+  };
+}
+
 async function compile(platform: Device['platform'], pace: Pace): Promise<Rulebook> {
   const rulebook = { anywhere: new Patterns<Meaning>(), anchored: new Patterns<Meaning>() };
   const profiles = PROFILES.filter((profile) => (profile.platform ?? platform) === platform);
-  for (const meaning of [toolFolders(profiles), ...ZONES, ...profiles]) {
+  for (const meaning of [toolFolders(profiles), projects(profiles), ...ZONES, ...profiles]) {
     const ignoresCase = 'marks' in meaning && !meaning.isCaseExact;
     for (const path of meaning.paths) {
       if (path.startsWith('**/')) rulebook.anywhere.add(path.slice('**/'.length), meaning, ignoresCase);

@@ -28,7 +28,8 @@ export interface Candidate {
 /** Matches all the rules' paths against a tree: it marks the nodes, and gathers the profiles' candidates. */
 export class Survey {
   readonly candidates: Candidate[] = [];
-  readonly liveState = new Set<number>();
+  /** What is refused with all that is in it. */
+  readonly guarded = new Map<number, 'live_state' | 'credentials'>();
   anchors: Anchor[] = [];
   private readonly macHomes = new Set<number>();
 
@@ -45,6 +46,7 @@ export class Survey {
     const matchRows = (from: number, to: number) =>
       anywhere.matchRows(tree, Math.max(from, firstInside), to, onMatch);
     await takeSteps(inSteps(tree.count, matchRows), pace);
+    survey.clearHomes();
     for (const location of locations) {
       for (const folder of ancestorsOf(tree.name(location))) survey.descend([anywhere], folder, location);
       await survey.lookForSyncAbove(location);
@@ -58,7 +60,6 @@ export class Survey {
       survey.matchFrom(anchor, anchored);
       await pace();
     }
-    survey.clearHomes();
     await takeSteps(
       inSteps(tree.count, (from, to) => survey.passMarksDown(Math.max(from, firstInside), to)),
       pace,
@@ -95,7 +96,7 @@ export class Survey {
       places = places.flatMap((place) => place.after(name));
       for (const { value: zone } of places.flatMap((place) => place.endings)) {
         if (!('marks' in zone) || zone.takes === 'files' || zone.role === 'unless_granted') continue;
-        if (zone.role === 'live_state') this.liveState.add(location);
+        this.guard(zone, location, anchor);
         if (zone.marks !== Mark.Package) marks[location] |= zone.marks;
         else if (index === names.length - 1) this.enter(zone, location, name);
         else if (!APP_ID.test(name)) marks[location] |= Mark.InPackage;
@@ -111,6 +112,7 @@ export class Survey {
       if (!('marks' in value)) {
         this.candidates.push({ node, profile: value, globs: up ? globs.slice(0, -up) : globs, anchor });
       } else if (!value.takes || tree.isFolder(matched) === (value.takes === 'folders')) {
+        this.guard(value, node, anchor);
         if (node !== TOP) this.enter(value, node);
         else this.mark(tree.lineage(matched)[0], value.marks);
       }
@@ -119,9 +121,13 @@ export class Survey {
 
   private enter({ marks, role }: Zone, node: number, name?: string): void {
     if (role === 'home') this.macHomes.add(node);
-    if (role === 'live_state') this.liveState.add(node);
     if (role === 'unless_granted' && this.holdsGranted(node)) return;
     if (marks !== Mark.Package || this.isPackage(node, name)) this.mark(node, marks);
+  }
+
+  private guard({ role }: Zone, node: number, anchor?: Anchor): void {
+    if (role === 'live_state' || (role === 'credentials' && anchor?.kind === 'own'))
+      this.guarded.set(node, role);
   }
 
   private mark(node: number, bits: number): void {
@@ -166,7 +172,7 @@ export class Survey {
     const { tree, marks, ports } = this.search;
     const own = ports.device.home && tree.find(ports.device.home);
     for (const home of [...this.macHomes, ...(own ? [own] : [])])
-      marks[home] &= ~(Mark.Project | Mark.Repository);
+      marks[home] &= ~(Mark.Project | Mark.Repository | Mark.ToolFolder);
   }
 
   private passMarksDown(from: number, to: number): void {

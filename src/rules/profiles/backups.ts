@@ -7,7 +7,8 @@ export const BACKUP_RULES: Rule[] = [
     kind: 'device_backups',
     consequence: 'backup_lost',
     paths: ['~/Library/Application Support/MobileSync/Backup/*'],
-    record: { file: 'Info.plist', names: ['Device Name', 'Product Name'] },
+    // With every app's icon in it, `Info.plist` is often too large to read.
+    record: { file: '{Info,Manifest}.plist', names: ['Device Name', 'Product Name', 'Lockdown/DeviceName'] },
     programs: ['AppleMobileBackup'],
     example: [
       'Library/Application Support/MobileSync/Backup/00008110-0A1B',

@@ -168,7 +168,7 @@ export const OTHER_OUTPUT_RULES = outputs([
     id: 'unity-library',
     name: 'Unity',
     paths: ['{Library,Temp,obj,Logs}'],
-    beside: ['Assets', 'ProjectSettings/ProjectVersion.txt'],
+    beside: ['ProjectSettings/ProjectVersion.txt', 'Assets'],
     precious: ['__Backupscenes'],
     programs: ['Unity'],
     example: ['shop/Library', 'shop/Builds'],

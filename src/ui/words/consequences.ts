@@ -32,7 +32,6 @@ const SENTENCES: Record<Consequence, (tool: string) => MessageDescriptor> = {
   devices_made_again: (tool) =>
     msg`${tool} makes these simulators again. Less space may come back than is shown.`,
   devices_need_image: () => msg`Virtual devices that use an image cannot start until it is downloaded again.`,
-  saved_state_lost: () => msg`The saved state is lost; the device starts afresh with its data.`,
   may_be_withdrawn: () => msg`These can be downloaded again only while they are still published.`,
   games_stutter: () => msg`Games and apps may stutter while their shaders are compiled again.`,
   installer_gone: () => msg`Installed apps stay. To install one again, you need a new download.`,
