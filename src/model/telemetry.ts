@@ -23,6 +23,7 @@ export const ScreenName = oneOf([
   'history',
   'settings',
   'permissions',
+  'alwaysKeep',
 ]);
 export type ScreenName = v.InferOutput<typeof ScreenName>;
 

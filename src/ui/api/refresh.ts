@@ -1,6 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Topic } from '../../model/topic';
 
+const PROCEDURES: Record<Topic, RegExp> = {
+  scan: /^scan\./,
+  // A list of findings counts those that are in the plan.
+  plan: /^plan\.|^findings\.list$/,
+  runs: /^runs\./,
+  all: /./,
+};
+
 /**
  * Gives the function that refetches a topic's queries. A query that is under way is asked once more when it
  * ends, however many changes come meanwhile, so requests never pile up and the last answer is never stale.
@@ -16,9 +24,9 @@ export function refresher(client: QueryClient): (topic: Topic) => void {
 
   return (topic) =>
     void client.invalidateQueries({
-      // tRPC keys a query by its procedure's path.
-      queryKey: topic === 'all' ? undefined : [[topic]],
       predicate: (query) => {
+        // tRPC keys a query by its procedure's path.
+        if (!PROCEDURES[topic].test((query.queryKey[0] as string[]).join('.'))) return false;
         if (query.state.fetchStatus !== 'idle') overtaken.add(query);
         return !overtaken.has(query);
       },

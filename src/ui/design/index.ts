@@ -13,7 +13,7 @@ export { Badge, RISK_ICONS, RiskBadge } from './risk-badge';
 export { Screen } from './screen';
 export { Scroll } from './scroll';
 export { Segmented } from './segmented';
-export { Select, SelectRow } from './select';
+export { Select, SelectIcon, SelectRow } from './select';
 export { Sheet } from './sheet';
 export { useOpenSheet } from './sheets';
 export { SizeText } from './size-text';
@@ -24,5 +24,14 @@ export { TaskCard, TaskLink } from './task-card';
 export { Text } from './text';
 export { TextField } from './text-field';
 export { useLayout, useTheme } from './theme';
-export { Checkbox, type Checked, CheckMark, Radio, RadioMark, Switch, SwitchMark } from './toggles';
+export {
+  Checkbox,
+  type Checked,
+  checkedOf,
+  CheckMark,
+  Radio,
+  RadioMark,
+  Switch,
+  SwitchMark,
+} from './toggles';
 export { type Color, RADIUS, SHADOW, SIZE } from './tokens';

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { Button } from './button';
+import { Button, IconButton } from './button';
 import { type Glyph, Icon } from './icon';
 import { ListRow } from './list-row';
 import { Menu } from './menu';
@@ -32,6 +32,23 @@ export function SelectRow<Value>({ label, icon, ...choice }: SelectProps<Value>)
   return (
     <Menu title={label} items={items}>
       {(trigger) => <ListRow {...trigger} icon={icon} title={label} value={chosen} />}
+    </Menu>
+  );
+}
+
+/** The same as an icon alone, which is tinted unless the first option is chosen. */
+export function SelectIcon<Value>({ label, icon, ...choice }: Required<SelectProps<Value>>) {
+  const { items, chosen = '' } = menuOf(choice);
+  return (
+    <Menu title={label} items={items}>
+      {(trigger) => (
+        <IconButton
+          {...trigger}
+          icon={icon}
+          color={items[0].checked ? 'text2' : 'link'}
+          label={`${label}, ${chosen}`}
+        />
+      )}
     </Menu>
   );
 }

@@ -9,6 +9,11 @@ import { RADIUS } from './tokens';
 
 export type Checked = boolean | 'mixed';
 
+/** The state of a checkbox that stands for several items. */
+export function checkedOf(checkedCount: number, count: number): Checked {
+  return checkedCount > 0 && (checkedCount === count || 'mixed');
+}
+
 interface ToggleProps<State = boolean> {
   label: string;
   checked: State;

@@ -1,9 +1,10 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { api, type Inputs, type Outputs, PAGED } from '../api/client';
-import { type Checked, itemsOf, type Press } from '../design';
+import { checkedOf, itemsOf, type Press } from '../design';
 import { useKeys } from '../navigation/use-keys';
 import { usePlan } from '../plan/use-plan';
+import { useRange } from '../plan/use-range';
 
 export type LargeFile = Outputs['explore']['largeFiles']['items'][number];
 export type LargeFilter = Inputs['explore']['largeFileIds'];
@@ -17,19 +18,13 @@ export function useLargeFiles() {
     placeholderData: keepPreviousData,
   });
   const allIds = api.explore.largeFileIds.useQuery(filter).data ?? [];
-  const checkedCount = allIds.filter(plan.has).length;
-  const allChecked: Checked = checkedCount > 0 && (checkedCount === allIds.length || 'mixed');
+  const allChecked = checkedOf(allIds.filter(plan.has).length, allIds.length);
   const checkAll = (isChecked: boolean) => plan.set(allIds, isChecked);
-  const anchorId = useRef<string>(undefined);
+  const rangeTo = useRange(itemsOf(files));
 
-  function check(file: LargeFile, isChecked: boolean, { shift }: Press) {
-    const listed = itemsOf(files);
-    const at = listed.findIndex(({ id }) => id === file.id);
-    const from = shift ? listed.findIndex(({ id }) => id === anchorId.current) : -1;
-    const range = from < 0 ? [file] : listed.slice(Math.min(at, from), Math.max(at, from) + 1);
-    anchorId.current = file.id;
+  function check(file: LargeFile, isChecked: boolean, press: Press) {
     plan.set(
-      range.flatMap(({ id, refusal }) => (refusal ? [] : id)),
+      rangeTo(file, press).flatMap(({ id, refusal }) => (refusal ? [] : id)),
       isChecked,
     );
   }

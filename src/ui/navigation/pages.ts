@@ -1,11 +1,13 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { ComponentType } from 'react';
+import { CachesScreen, DevCleanupScreen } from '../clean/findings-screen';
 import { DiskMapScreen } from '../explore/disk-map-screen';
 import { LargeFilesScreen } from '../explore/large-files-screen';
 import { HistoryScreen } from '../history/history-screen';
 import { OverviewScreen } from '../overview/overview-screen';
 import { PermissionsScreen } from '../permissions/permissions-screen';
+import { AlwaysKeepScreen } from '../settings/always-keep-screen';
 import { SettingsScreen } from '../settings/settings-screen';
 import type { Section } from './sections';
 
@@ -26,10 +28,14 @@ export const PAGES = {
   diskMap: listed('Explore', 'explore/map', msg`Disk Map`, DiskMapScreen),
   largeFiles: listed('Explore', 'explore/large-files', msg`Large Files`, LargeFilesScreen),
 
+  devCleanup: listed('Clean', 'clean/dev', msg`Dev Cleanup`, DevCleanupScreen),
+  caches: listed('Clean', 'clean/caches', msg`Caches`, CachesScreen),
+
   history: listed('Reports', 'reports/history', msg`History`, HistoryScreen),
 
   settings: listed('Settings', 'settings', msg`Settings`, SettingsScreen),
   permissions: detail('Settings', 'settings/permissions', msg`Permissions`, PermissionsScreen),
+  alwaysKeep: detail('Settings', 'settings/always-keep', msg`Always keep`, AlwaysKeepScreen),
 };
 
 export type PageName = keyof typeof PAGES;

@@ -1,7 +1,13 @@
-import { perCategory } from '../../model/category';
+import type { Category } from '../../model/category';
 import type { PageName } from '../navigation/pages';
 
 /** Where each category is best looked at. */
-export const CATEGORY_PAGES = perCategory((category): PageName =>
-  category === 'large' ? 'largeFiles' : 'diskMap',
-);
+export const CATEGORY_PAGES: Record<Category, PageName> = {
+  dev: 'devCleanup',
+  leftover: 'diskMap',
+  cache: 'caches',
+  duplicate: 'diskMap',
+  large: 'largeFiles',
+  media: 'diskMap',
+  other: 'diskMap',
+};

@@ -25,8 +25,7 @@ import { useTasks } from '../permissions/use-tasks';
 import { percentOf } from '../scan/stages';
 import { StopButton } from '../scan/stop-button';
 import { useInlinePath } from '../words/use-inline-path';
-
-const PATHS_NAMED = 2;
+import { useShortList } from '../words/use-short-list';
 
 /** The stages that go on while the result can be browsed. */
 export function LastStages() {
@@ -81,8 +80,9 @@ export function BlockedPaths() {
   const { isWide } = useLayout();
   const go = useGo();
   const { tasks, total } = useTasks();
-  const paths = usePathList(
-    tasks.map((task) => task.path),
+  const inlinePath = useInlinePath();
+  const paths = useShortList()(
+    tasks.map((task) => inlinePath(task.path)),
     total,
   );
   const grant = useGrant();
@@ -126,7 +126,7 @@ export function SkippedMounts() {
   const openSheet = useOpenSheet();
   const mounts = api.overview.skippedMounts.useQuery().data ?? [];
   const count = mounts.length;
-  const paths = usePathList(mounts, count);
+  const paths = useShortList()(mounts.map(useInlinePath()));
   if (count === 0) return null;
   const title = t`${plural(count, { one: '# other volume was skipped', other: '# other volumes were skipped' })}`;
   return (
@@ -151,13 +151,4 @@ function MountsSheet({ title, mounts, onClose }: { title: string; mounts: string
       </Column>
     </Sheet>
   );
-}
-
-/** Names the first paths and counts the rest. */
-function usePathList(paths: readonly string[], total: number): string {
-  const { t } = useLingui();
-  const format = useFormat();
-  const named = paths.slice(0, PATHS_NAMED).map(useInlinePath());
-  const rest = total - named.length;
-  return format.list(rest > 0 ? [...named, t`${plural(rest, { one: '# more', other: '# more' })}`] : named);
 }

@@ -9,6 +9,7 @@ import { useScan } from '../scan/use-scan';
 import { useScanTime } from '../scan/use-scan-time';
 import { dotted, filesText } from '../words/counts';
 import { SNAPSHOT_STATUSES } from '../words/snapshot-statuses';
+import { Reclaimable } from './reclaimable';
 import { BlockedPaths, LastStages, SkippedMounts, UnfinishedScan } from './scan-notes';
 import { TopCategories } from './top-categories';
 import { Volumes } from './volumes';
@@ -40,6 +41,7 @@ export function ScanResult({
       <Volumes />
       <LastStages />
       <UnfinishedScan />
+      <Reclaimable snapshot={snapshot} />
       <TopCategories snapshot={snapshot} sums={categorySums} />
       <BlockedPaths />
       <SkippedMounts />

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
 import { api } from '../api/client';
 import { useDevice } from '../api/use-device';
 import { Button, Note, Sheet, useLayout } from '../design';
@@ -11,7 +12,13 @@ import { PathField, useTypedPath } from './path-field';
 import { PhoneLimits } from './phone-limits';
 import { SuggestedPlaces } from './suggested-places';
 
-export function ScanSetupSheet({ onClose }: { onClose: () => void }) {
+interface ScanSetupSheetProps {
+  /** More to offer than the usual places. */
+  suggestions?: ReactNode;
+  onClose: () => void;
+}
+
+export function ScanSetupSheet({ suggestions, onClose }: ScanSetupSheetProps) {
   const { t } = useLingui();
   const { isWide } = useLayout();
   const device = useDevice();
@@ -55,6 +62,7 @@ export function ScanSetupSheet({ onClose }: { onClose: () => void }) {
     >
       <FullDiskAccess />
       <LocationList />
+      {suggestions}
       <SuggestedPlaces />
       {device.isPhone ? <PhoneLimits /> : <PathField typed={typed} />}
       <Note icon={Lock}>{t`The scan only reads. Your files are not changed.`}</Note>

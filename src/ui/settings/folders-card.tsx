@@ -2,6 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Folder from 'lucide-react-native/icons/folder';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
 import { api } from '../api/client';
 import { ListCard, ListRow } from '../design';
 import { useFormat } from '../language/use-format';
@@ -16,6 +17,7 @@ export function FoldersCard() {
   const scan = useScan();
   const { total } = useTasks();
   const locations = api.locations.list.useQuery().data;
+  const kept = api.keep.list.useQuery().data;
   const countOf = (list?: unknown[]) => (list?.length ? format.count(list.length) : undefined);
   return (
     <ListCard title={t`Folders`}>
@@ -26,6 +28,7 @@ export function FoldersCard() {
         action={total > 0 ? t`${plural(total, { one: '# task', other: '# tasks' })}` : undefined}
         onPress={() => go('permissions')}
       />
+      <ListRow icon={Lock} title={t`Always keep`} value={countOf(kept)} onPress={() => go('alwaysKeep')} />
     </ListCard>
   );
 }

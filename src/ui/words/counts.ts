@@ -7,3 +7,5 @@ export const filesText = (count: number) => msg`${plural(count, { one: '# file',
 export function dotted(...facts: (string | false | undefined)[]): string {
   return facts.filter(Boolean).join(' · ');
 }
+
+export const plannedText = (count: number) => msg`${plural(count, { one: '# in plan', other: '# in plan' })}`;

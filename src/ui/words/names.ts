@@ -19,9 +19,9 @@ export function displayName(name: string): string {
   });
 }
 
-/** Writes the home folder as `~`. */
+/** Writes the home folder as `~`, except where that would be all. */
 export function displayPath(path: string, home: string | undefined): string {
-  const isAtHome = home !== undefined && home !== '/' && isWithin(path, home);
+  const isAtHome = home !== undefined && home !== '/' && path !== home && isWithin(path, home);
   const shown = displayName(isAtHome ? `~${path.slice(home.length)}` : path);
   // Two Arabic or Hebrew names would otherwise change places around their slash.
   return RIGHT_TO_LEFT.test(shown) ? shown.replaceAll('/', `${LEFT_TO_RIGHT_MARK}/`) : shown;

@@ -1,0 +1,153 @@
+import { useLingui } from '@lingui/react/macro';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import type { Snapshot } from '../../model/snapshot';
+import { api, type Outputs } from '../api/client';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  Menu,
+  Pending,
+  RiskBadge,
+  Row,
+  Text,
+  useLayout,
+  useTheme,
+} from '../design';
+import { useFormat } from '../language/use-format';
+import { useGo } from '../navigation/use-go';
+import { CATEGORY_NAMES } from '../words/categories';
+import { dotted } from '../words/counts';
+import { CATEGORY_PAGES } from './category-pages';
+
+type Totals = NonNullable<Outputs['findings']['reclaimable']>;
+
+export function Reclaimable({ snapshot }: { snapshot: Snapshot }) {
+  const { t } = useLingui();
+  const { colors } = useTheme();
+  const { isWide } = useLayout();
+  const format = useFormat();
+  const query = api.findings.reclaimable.useQuery();
+  const totals = query.data;
+  if (!totals) return <Pending query={query} />;
+  // The duplicates stage may still find something.
+  if (totals.count + totals.heldBack.count === 0)
+    return snapshot.status !== 'running' && <NothingToClean snapshot={snapshot} />;
+
+  return (
+    // The gaps between the panes are the lines between them, however they wrap.
+    <Card flush gap={1} style={{ flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.border }}>
+      <Pane title={t`Reclaimable after review`} bytes={totals.bytes} action={<Review totals={totals} />}>
+        {isWide && (
+          <Row wrap style={{ columnGap: 24, rowGap: 6 }}>
+            {(['low', 'medium'] as const).map((risk) => (
+              <Row key={risk} accessible gap={8}>
+                <RiskBadge risk={risk} />
+                <Text weight={500}>{format.size(totals[risk].bytes)}</Text>
+              </Row>
+            ))}
+          </Row>
+        )}
+      </Pane>
+      {totals.heldBack.count > 0 && (
+        <Pane
+          title={t`Held back for a closer look`}
+          bytes={totals.heldBack.bytes}
+          action={<Review totals={totals} heldBack />}
+        >
+          <Text
+            variant={isWide ? 'body' : 'caption'}
+            color="text2"
+          >{t`It can be made again, but it changed lately or lies among documents.`}</Text>
+        </Pane>
+      )}
+    </Card>
+  );
+}
+
+function Pane({
+  title,
+  bytes,
+  action,
+  children,
+}: {
+  title: string;
+  bytes: number;
+  action: ReactNode;
+  children: ReactNode;
+}) {
+  const { colors } = useTheme();
+  const { isWide, padding } = useLayout();
+  const format = useFormat();
+  return (
+    <Column
+      gap={isWide ? 12 : 4}
+      style={{
+        flexGrow: 1,
+        flexShrink: 1,
+        flexBasis: 340,
+        paddingHorizontal: padding,
+        paddingVertical: isWide ? padding : 12,
+        backgroundColor: colors.surface,
+      }}
+    >
+      <Row gap={12}>
+        <Column accessible grow gap={isWide ? 2 : 0}>
+          <Text variant={isWide ? 'body' : 'caption'} weight={isWide ? 500 : 400} color="text2">
+            {title}
+          </Text>
+          <Text variant={isWide ? 'figure' : 'title'}>{format.size(bytes)}</Text>
+        </Column>
+        {action}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+/** Leads to the page that lists the items, and asks which if there are several. */
+function Review({ totals, heldBack }: { totals: Totals; heldBack?: boolean }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const go = useGo();
+  const items = totals.categories
+    .map((source) => ({ category: source.category, total: heldBack ? source.heldBack : source }))
+    .filter(({ total }) => total.count > 0)
+    .map(({ category, total }) => ({
+      label: dotted(t(CATEGORY_NAMES[category]), format.size(total.bytes)),
+      onPress: () => go(CATEGORY_PAGES[category], heldBack ? { risk: 'high' } : undefined),
+    }));
+  const button = {
+    kind: heldBack && totals.count > 0 ? 'secondary' : 'primary',
+    label: t`Review`,
+    spokenLabel: heldBack ? t`Review what is held back` : undefined,
+    style: { paddingHorizontal: 20 },
+  } as const;
+  if (items.length < 2) return items.length > 0 && <Button {...button} onPress={items[0].onPress} />;
+  return (
+    <Menu title={t`Review`} items={items}>
+      {(trigger) => <Button {...button} {...trigger} />}
+    </Menu>
+  );
+}
+
+function NothingToClean({ snapshot }: { snapshot: Snapshot }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const go = useGo();
+  const scannedAt = snapshot.finishedAt ?? snapshot.startedAt;
+  const [day, time] = [format.date(scannedAt), format.time(scannedAt)];
+  return (
+    <Card flush>
+      <EmptyState
+        icon={CircleCheck}
+        title={t`No reclaimable items found`}
+        message={t`Last scan: ${day} at ${time}. You can still look through your largest files.`}
+      >
+        <Button label={t`See large files`} onPress={() => go(CATEGORY_PAGES.large)} />
+      </EmptyState>
+    </Card>
+  );
+}

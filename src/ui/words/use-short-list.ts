@@ -1,0 +1,16 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useFormat } from '../language/use-format';
+
+const NAMED = 2;
+
+/** Names the first few and counts the rest: "A, B and 3 more". */
+export function useShortList() {
+  const { t } = useLingui();
+  const format = useFormat();
+  return (names: readonly string[], total = names.length) => {
+    const named = names.slice(0, total === NAMED + 1 ? total : NAMED);
+    const rest = total - named.length;
+    return format.list(rest > 0 ? [...named, t`${plural(rest, { one: '# more', other: '# more' })}`] : named);
+  };
+}
