@@ -24,7 +24,7 @@ export async function scanDisk(files, { locations = ['.'], keep = [], prepare, s
   const onDisk =
     (method) =>
     (path, ...rest) =>
-      real[method](rawPath(disk) + path, ...rest);
+      real[method](path.startsWith(rawPath(disk)) ? path : rawPath(disk) + path, ...rest);
   const ports = {
     clock: manualClock(),
     files: {

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { readFileSync, renameSync, truncateSync, writeFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { readGitIndex } from '../../src/engine/classify/git-index';
@@ -45,9 +45,9 @@ describe('what Git tracks is not offered', () => {
   });
 
   it('in a linked work tree', async () => {
-    expect(await offeredAfter(['init', ADD, 'commit -m x', 'worktree add ../linked'])).toEqual([
-      'repo/free/node_modules',
-    ]);
+    const after = (repo) => renameSync(`${repo}/free/node_modules`, `${repo}/../linked/free/node_modules`);
+    const commands = ['init', ADD, 'commit -m x', 'worktree add ../linked'];
+    expect(await offeredAfter(commands, { after })).toEqual(['linked/free/node_modules']);
   });
 
   it('in a submodule', async () => {

@@ -10,6 +10,7 @@ import { reclaimable, suggest } from '../classify/reclaimable';
 import { unscannedStores } from '../classify/stores';
 import type { Engine } from '../engine';
 import type { Inventory } from '../inventory/inventory';
+import { pathsInUse } from '../removal/in-use';
 import { procedure, router } from './procedure';
 
 /** A row names its largest parts. The plan lists every one. */
@@ -62,8 +63,12 @@ async function stores({ ports, locations }: Engine) {
 export const findingsRouter = router({
   /** Dev Cleanup or Caches, down to the cards. */
   list: procedure.input(ListQuery).query(async ({ ctx, input }) => {
-    const { shown, hidden } = await listed(ctx, input);
-    return { ...outlineOf(shown, input.sort, () => false), hidden: totalOf(hidden) };
+    const { inventory, shown, hidden } = await listed(ctx, input);
+    const planned = new Set(ctx.removal.plan.record?.itemIds);
+    return {
+      ...outlineOf(shown, input.sort, (node) => planned.has(inventory.idOf(node))),
+      hidden: totalOf(hidden),
+    };
   }),
 
   rows: procedure
@@ -79,11 +84,17 @@ export const findingsRouter = router({
     return removableIn(shown).map((node) => inventory.idOf(node));
   }),
 
-  /** The rows whose owner runs now. Nothing announces a change in this, so a screen asks again now and then. */
+  /** The rows that a program uses now. Nothing announces a change in this, so a screen asks again now and then. */
   inUse: procedure.input(ListQuery).query(async ({ ctx, input }) => {
-    const [{ shown }, runningAmong] = await Promise.all([listed(ctx, input), runningOwners(ctx.ports)]);
+    const [{ inventory, shown }, runningAmong, users] = await Promise.all([
+      listed(ctx, input),
+      runningOwners(ctx.ports),
+      pathsInUse(ctx.ports.programs),
+    ]);
     return shown.flatMap(({ id, cardId, offers }) => {
-      const program = runningAmong(offers.flatMap(({ finding }) => finding.programs));
+      const program = offers
+        .map(({ finding }) => runningAmong(finding.programs) ?? users.get(inventory.tree.path(finding.node)))
+        .find(Boolean);
       return program ? [{ rowId: id, cardId, program }] : [];
     });
   }),

@@ -1,6 +1,7 @@
 import ignore from 'ignore';
-import { MB } from '../../model/basics';
+import { groupBy, MB } from '../../model/basics';
 import { foldPath, joinPath, parentPath, pathFromBytes, pathText, type RawPath } from '../../model/path';
+import type { Pace } from '../pace';
 import { Flag } from '../tree/flags';
 import { TOP } from '../tree/tree';
 import { readGitIndex } from './git-index';
@@ -13,6 +14,23 @@ const PATHS_PER_STEP = 512;
 
 const inside = (path: RawPath, folder: RawPath) => path.slice(joinPath(folder, '').length) as RawPath;
 
+/** Every folder that holds a tracked path. Files are many, and are left out unless one is asked about. */
+async function foldedPaths(paths: RawPath[], withFiles: boolean, pace: Pace): Promise<Set<string>> {
+  const folded = new Set<string>();
+  let lastFolder = '';
+  function add(raw: RawPath): void {
+    const folder = raw.slice(0, raw.lastIndexOf('/') + 1);
+    if (withFiles || folder === raw) folded.add(foldPath(raw));
+    if (folder !== lastFolder) for (const holder of ancestorsOf(foldPath(raw))) folded.add(holder);
+    lastFolder = folder;
+  }
+  for (let from = 0; from < paths.length; from += PATHS_PER_STEP) {
+    paths.slice(from, from + PATHS_PER_STEP).forEach(add);
+    await pace();
+  }
+  return folded;
+}
+
 /** Answers for Git from its files. Git itself is never run: a repository's settings can start programs. */
 export class Repositories {
   private readonly workTrees = new Map<number, RawPath[]>();
@@ -22,29 +40,22 @@ export class Repositories {
   /** Those of `items` that Git tracks or that hold something tracked, or of which that cannot be told. */
   async tracked(items: readonly number[]): Promise<Set<number>> {
     const { tree, pace } = this.search;
-    const itemsIn = new Map<RawPath, Map<string, number[]>>();
+    const memberships = [];
     for (const item of items) {
-      for (const top of await this.around(tree.parent[item])) {
-        const byPath = itemsIn.get(top) ?? new Map<string, number[]>();
-        const path = foldPath(inside(tree.path(item), top));
-        itemsIn.set(top, byPath.set(path, [...(byPath.get(path) ?? []), item]));
-      }
+      for (const top of await this.around(tree.parent[item])) memberships.push({ top, item });
       await pace();
     }
-
     const tracked = new Set<number>();
-    for (const [top, byPath] of itemsIn) {
-      const take = (path: string) => byPath.get(path)?.forEach((item) => tracked.add(item));
+    for (const [top, members] of groupBy(memberships, (membership) => membership.top)) {
       const paths = await this.trackedPaths(top);
-      const sparse = new Set<string>();
-      for (const [count, raw] of paths?.entries() ?? []) {
-        const path = foldPath(raw);
-        if (path.endsWith('/')) sparse.add(path.slice(0, -1));
-        for (const holder of [path, ...ancestorsOf(path)]) take(holder);
-        if (count % PATHS_PER_STEP === 0) await pace();
+      const withFiles = members.some(({ item }) => !tree.isFolder(item));
+      const known = paths && (await foldedPaths(paths, withFiles, pace));
+      for (const { item } of members) {
+        const path = foldPath(inside(tree.path(item), top));
+        const isSparse = ancestorsOf(path).some((folder) => known?.has(`${folder}/`));
+        if (!known || known.has(path) || isSparse) tracked.add(item);
+        await pace();
       }
-      for (const path of byPath.keys())
-        if (!paths || ancestorsOf(path).some((folder) => sparse.has(folder))) take(path);
     }
     return tracked;
   }

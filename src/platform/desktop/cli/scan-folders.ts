@@ -35,6 +35,7 @@ export async function scanFolders(
   const request = {
     snapshot: newSnapshot(device.newId(), clock.now(), roots),
     roots,
+    granted: locations.map(({ path }) => path),
     largeThresholdBytes: DEFAULT_SETTINGS.largeThresholdBytes,
     findDuplicates,
     signal: interruption(),
