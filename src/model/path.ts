@@ -9,6 +9,8 @@ export type RawPath = v.InferOutput<typeof RawPath>;
 
 const encoder = new TextEncoder();
 const decoder = new TextDecoder('utf-8', { ignoreBOM: true });
+/** Most names are the same as bytes and as text. On a phone the decoder is JavaScript, and slow. */
+const NOT_ASCII = /[^\0-\x7f]/;
 
 export function pathFromBytes(bytes: Uint8Array): RawPath {
   return Reflect.apply(String.fromCharCode, undefined, bytes) as RawPath;
@@ -21,11 +23,11 @@ export function pathBytes(path: RawPath): Uint8Array {
 }
 
 export function rawPath(text: string): RawPath {
-  return pathFromBytes(encoder.encode(text));
+  return NOT_ASCII.test(text) ? pathFromBytes(encoder.encode(text)) : (text as RawPath);
 }
 
 export function pathText(path: RawPath): string {
-  return decoder.decode(pathBytes(path));
+  return NOT_ASCII.test(path) ? decoder.decode(pathBytes(path)) : path;
 }
 
 /** The form in which names are compared with rules: letter case and Unicode normal form do not matter. */
