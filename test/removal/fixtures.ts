@@ -5,9 +5,12 @@ import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { TOP } from '../../src/engine/tree/tree';
 import { nodeFiles } from '../../src/platform/desktop/files/node-files';
+import { nodeRemovalPorts } from '../../src/platform/desktop/removal';
 import { readDisk } from '../support/disk';
 
 export const CACHE = 'Library/Caches/org.example.viewer';
+
+export const realPrograms = nodeRemovalPorts('').programs;
 
 /** The real disk, with some calls passed through a function of `(real, ...values)`. */
 export function filesWith(hooks) {

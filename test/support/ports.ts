@@ -20,6 +20,8 @@ export async function testPorts({ home, data, tier, device, secrets = memorySecr
   return {
     files: nodeFiles(),
     ...nodeRemovalPorts(data),
+    // What else runs on this machine must not decide a test.
+    programs: { running: async () => [], openPaths: async () => [] },
     clock: manualClock(),
     database: others.database ?? openDatabase(data),
     secrets,

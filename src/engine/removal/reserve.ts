@@ -4,11 +4,13 @@ import { Turns } from '../turns';
 
 const PIECES = Array.from({ length: 8 }, (_, index) => `reserve-${index}`);
 const PIECE_BYTES = 512 * 1024;
+/** File systems that compress do so in blocks no larger than this. */
+const BLOCK_BYTES = 128 * 1024;
 
 /** Text that a compressing file system cannot shrink to nothing. */
 function noise(): string {
-  const words = Array.from({ length: PIECE_BYTES / 8 }, () => Math.random().toString(36).slice(2, 10));
-  return words.join('');
+  const words = Array.from({ length: BLOCK_BYTES / 8 }, () => Math.random().toString(36).slice(2, 10));
+  return words.join('').repeat(PIECE_BYTES / BLOCK_BYTES);
 }
 
 /**

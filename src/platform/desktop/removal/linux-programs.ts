@@ -1,38 +1,57 @@
-import { readdir, readFile, readlink } from 'node:fs/promises';
+import { readdirSync, readlinkSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import type { ProgramPath, Programs } from '../../../engine/ports/programs';
 import { baseName, pathText, type RawPath } from '../../../model/path';
 
-const PROCESSES_AT_ONCE = 32;
+const PROCESSES_AT_ONCE = 16;
 
-// Processes end while they are read, and other users' are closed to us. Neither is a failure.
-const target = (link: string) => readlink(link, 'latin1').catch(() => '') as Promise<RawPath>;
+/** Processes end while they are read, and other users' are closed to us. Neither is a failure. */
+function orNothing<Item>(read: () => Item[]): Item[] {
+  try {
+    return read();
+  } catch {
+    return [];
+  }
+}
 
-async function pathsOpenIn(folder: string): Promise<string[]> {
-  const [descriptors, maps] = await Promise.all([
-    readdir(`${folder}/fd`).catch(() => []),
-    readFile(`${folder}/maps`, 'latin1').catch(() => ''),
-  ]);
-  const links = ['cwd', ...descriptors.map((descriptor) => `fd/${descriptor}`)];
-  const mapped = (maps.match(/\/[^\n]*/g) ?? []).map((path) => path.replaceAll('\\012', '\n'));
-  return [...(await Promise.all(links.map((link) => target(`${folder}/${link}`)))), ...mapped];
+// The kernel answers these from memory, several times sooner than the thread pool would.
+const targetOf = (link: string) => orNothing(() => [readlinkSync(link, 'latin1') as RawPath]);
+const namesIn = (folder: string) => orNothing(() => readdirSync(folder));
+
+async function pathsOpenIn(folder: string): Promise<RawPath[]> {
+  const maps = await readFile(`${folder}/maps`, 'latin1').catch(() => '');
+  const mapped = [...new Set(maps.match(/\/[^\n]*/g))].map(
+    (path) => path.replaceAll('\\012', '\n') as RawPath,
+  );
+  const links = ['cwd', ...namesIn(`${folder}/fd`).map((descriptor) => `fd/${descriptor}`)];
+  const opened = links.flatMap((link) => targetOf(`${folder}/${link}`));
+  return [...opened.filter((path) => path.startsWith('/')), ...mapped];
 }
 
 export function linuxPrograms(isOwn: (pid: number) => boolean): Programs {
-  async function survey(pathsOf?: (folder: string) => Promise<string[]>): Promise<ProgramPath[]> {
-    async function read(pid: number): Promise<ProgramPath[]> {
-      const executable = await target(`/proc/${pid}/exe`);
-      if (!executable) return [];
-      // That is how the kernel shows a program that was updated while it runs.
-      const program = pathText(baseName(executable)).replace(/ \(deleted\)$/, '');
-      const paths = [...new Set((await pathsOf?.(`/proc/${pid}`)) ?? [executable])] as RawPath[];
-      return paths.filter((path) => path.startsWith('/')).map((path) => ({ program, path }));
-    }
-
-    const pids = (await readdir('/proc')).map(Number).filter((pid) => pid && !isOwn(pid));
-    const found: ProgramPath[][] = [];
-    while (pids.length > 0) found.push(...(await Promise.all(pids.splice(0, PROCESSES_AT_ONCE).map(read))));
-    return found.flat();
+  function processes() {
+    const pids = namesIn('/proc')
+      .map(Number)
+      .filter((pid) => pid && !isOwn(pid));
+    // A program that was updated while it runs is shown as deleted.
+    const nameOf = (path: RawPath) => pathText(baseName(path)).replace(/ \(deleted\)$/, '');
+    return pids.flatMap((pid) =>
+      targetOf(`/proc/${pid}/exe`).map((path) => ({ pid, path, program: nameOf(path) })),
+    );
   }
 
-  return { running: () => survey(), openPaths: () => survey(pathsOpenIn) };
+  async function openPaths(): Promise<ProgramPath[]> {
+    const unread = processes();
+    const found: ProgramPath[] = [];
+    async function work(): Promise<void> {
+      for (let next = unread.pop(); next; next = unread.pop()) {
+        for (const path of await pathsOpenIn(`/proc/${next.pid}`))
+          found.push({ program: next.program, path });
+      }
+    }
+    await Promise.all(Array.from({ length: PROCESSES_AT_ONCE }, work));
+    return found;
+  }
+
+  return { running: () => Promise.resolve(processes()), openPaths };
 }

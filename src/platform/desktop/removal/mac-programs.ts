@@ -12,6 +12,14 @@ function unescaped(field: string): RawPath {
   ) as RawPath;
 }
 
+/** It also writes control characters as ^A, which could as well be part of a name. */
+function readingsOf(field: string): RawPath[] {
+  const withControls = field.replace(/\^([@-_])/g, (_, letter: string) =>
+    String.fromCharCode(letter.charCodeAt(0) - 64),
+  );
+  return [...new Set([field, withControls])].map(unescaped);
+}
+
 /** Each line of `lsof -F` is a letter and a value: p starts a process, c names it, and n is one of its files. */
 export async function openPathsByLsof(lsof: string, isOwn: (pid: number) => boolean): Promise<ProgramPath[]> {
   const paths: ProgramPath[] = [];
@@ -20,7 +28,8 @@ export async function openPathsByLsof(lsof: string, isOwn: (pid: number) => bool
   for (const line of (await systemOutput(lsof, ['-lnPw', '+c0', '-Fpcn'])).split('\n')) {
     if (line.startsWith('p')) pid = Number(line.slice(1));
     else if (line.startsWith('c')) program = pathText(unescaped(line.slice(1)));
-    else if (line.startsWith('n/') && !isOwn(pid)) paths.push({ program, path: unescaped(line.slice(1)) });
+    else if (line.startsWith('n/') && !isOwn(pid))
+      paths.push(...readingsOf(line.slice(1)).map((path) => ({ program, path })));
   }
   return paths;
 }

@@ -1,0 +1,123 @@
+import fs from 'node:fs';
+import { join } from 'node:path';
+import { describe, expect, test } from 'vitest';
+import { openApp } from '../support/app';
+import { addToPlan, clean, historyOf, moveToTrash, pass, undo } from '../support/cleanup';
+import { readDisk } from '../support/disk';
+import { MB, writeFiles } from '../support/folder';
+import { mountVolume } from '../support/volume';
+import { exists, expectMapToMatchDisk, filesWith, inDataTrash } from './fixtures';
+
+async function withSecondVolume(context, files = {}, options = {}) {
+  const volume = mountVolume(context);
+  writeFiles(volume.path, { 'clips/old/a.bin': MB, 'keep.txt': 'keep', ...files });
+  const app = await openApp({ 'b.bin': 9000 }, options);
+  await app.scan('.', volume.path);
+  return { app, volume, item: join(volume.path, 'clips/old') };
+}
+
+describe('across two real volumes', () => {
+  test('each item waits on its own volume, as the same file, and no folder is left behind', async (context) => {
+    const { app, volume, item } = await withSecondVolume(context);
+    const [before, { ino }] = [readDisk(volume.path), fs.statSync(item)];
+    const runId = await moveToTrash(app, item, 'b.bin');
+    const trash = join(volume.path, fs.readdirSync(volume.path)[0]);
+    expect(fs.statSync(trash).mode & 0o777).toBe(0o700);
+    expect(fs.statSync(join(trash, fs.readdirSync(trash)[0])).ino).toBe(ino);
+    expect(inDataTrash(app)).toHaveLength(1);
+    await undo(app, runId);
+    expect(readDisk(volume.path)).toEqual(before);
+    expect((await clean(app, item, 'b.bin')).receipt.freed.count).toBe(2);
+    expect(Object.keys(readDisk(volume.path))).toEqual(['', 'clips', 'keep.txt']);
+  });
+
+  test('no trash folder is made in a synced location', async (context) => {
+    const { app, volume, item } = await withSecondVolume(context, { '.stfolder/': '' });
+    await moveToTrash(app, item);
+    expect(fs.readdirSync(volume.path)).toEqual(['.stfolder', 'clips', 'keep.txt']);
+    expect(exists(app, item)).toBe(false);
+  });
+});
+
+describe('an unplugged disk', () => {
+  test('is not mistaken for items that are already gone', async (context) => {
+    const { app, volume, item } = await withSecondVolume(context);
+    await addToPlan(app, item, 'b.bin');
+    volume.unplug();
+    expect((await clean(app)).outcomes).toMatchObject([{ error: 'disk_absent' }, { result: 'removed' }]);
+  });
+
+  test('makes its run wait, over a restart, and then count down afresh', async (context) => {
+    const { app, volume, item } = await withSecondVolume(context);
+    const runId = await moveToTrash(app, item);
+    volume.unplug();
+    await pass(app);
+    await app.engine.removal.runs.finish();
+    await app.restart();
+    await pass(app);
+    expect(await historyOf(app, runId)).toMatchObject({
+      state: 'waiting',
+      waitsForDisk: true,
+      freedBytes: 0,
+    });
+    volume.plug();
+    await pass(app, 5000);
+    expect(await historyOf(app, runId)).toMatchObject({
+      state: 'waiting',
+      waitsForDisk: false,
+      canUndo: true,
+    });
+    await pass(app);
+    expect((await historyOf(app, runId)).outcomes).toMatchObject([{ result: 'removed' }]);
+  });
+
+  test('gets its items back when it returns after an Undo', async (context) => {
+    const { app, volume, item } = await withSecondVolume(context);
+    const before = readDisk(volume.path);
+    const runId = await moveToTrash(app, item);
+    volume.unplug();
+    expect(await undo(app, runId)).toMatchObject({ state: 'restoring', waitsForDisk: true });
+    volume.plug();
+    await pass(app);
+    expect(readDisk(volume.path)).toEqual(before);
+  });
+
+  test('frees nothing by going away in the middle of a purge', async (context) => {
+    const files = filesWith({ purge: (real, path) => (volume.unplug(), real(path)) });
+    const { app, volume, item } = await withSecondVolume(context, {}, { files });
+    expect(await clean(app, item)).toMatchObject({
+      state: 'purging',
+      waitsForDisk: true,
+      receipt: { freed: { count: 0 } },
+    });
+  });
+});
+
+test('a scan, an Undo and a cleanup succeed on a full volume that also holds the data of the app', async (context) => {
+  const volume = mountVolume(context);
+  const names = Array.from(
+    { length: 200 },
+    (_, at) => `junk/a file with a rather long name, number ${at}.bin`,
+  );
+  const files = { ...Object.fromEntries(names.map((name) => [name, 40_000])), 'keep.txt': 'keep' };
+  const app = await openApp(files, { home: join(volume.path, 'home'), data: join(volume.path, 'data') });
+  await app.close();
+  volume.fill();
+  expect(fs.statfsSync(volume.path).bavail).toBe(0);
+
+  await app.restart();
+  expect(await app.scan()).toMatchObject({ status: 'completed', fileCount: 201 });
+  const runId = await moveToTrash(app, ...names);
+  volume.fill();
+  expect((await undo(app, runId)).receipt.restored.count).toBe(200);
+  volume.fill();
+  const secondId = await moveToTrash(app, ...names);
+  volume.fill();
+  await pass(app);
+  expect(Object.keys(readDisk(app.home))).toEqual(['', 'junk', 'keep.txt']);
+  expectMapToMatchDisk(app);
+
+  await app.restart();
+  expect(await historyOf(app, secondId)).toMatchObject({ state: 'done', receipt: { freed: { count: 200 } } });
+  expect(fs.readdirSync(join(app.data, 'journals'))).toHaveLength(8);
+});
