@@ -1,7 +1,7 @@
 import type { Clock } from './ports/clock';
 
 const SLICE_MS = 10;
-const ROWS_PER_STEP = 4096;
+const ROWS_PER_STEP = 1024;
 
 /** Await it between the steps of long work. It waits only once the work has held the thread for a while. */
 export type Pace = () => Promise<void> | undefined;

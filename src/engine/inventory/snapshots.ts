@@ -3,7 +3,8 @@ import { MB } from '../../model/basics';
 import { Problem } from '../../model/problem';
 import type { Snapshot } from '../../model/snapshot';
 import type { Core } from '../core';
-import { tally } from '../tree/tally';
+import { pacer, takeSteps } from '../pace';
+import { tally, tallySteps } from '../tree/tally';
 import { Turns } from '../turns';
 import { Inventory } from './inventory';
 import { loadTree, savedBytes, saveTree } from './saved-tree';
@@ -51,7 +52,7 @@ export class Snapshots {
     const removedNodes = store.savedTrees.get(id)?.removedNodes;
     const saved = removedNodes && (await loadTree(store.chunks, id));
     if (!snapshot || !saved) return undefined;
-    tally(saved.tree, removedNodes);
+    await takeSteps(tallySteps(saved.tree, removedNodes), pacer(ports.clock));
     const inventory = await Inventory.of(
       snapshot,
       saved.tree,

@@ -16,11 +16,14 @@ const isFrom = ({ snapshot }: Inventory, { outcomes }: CleanupRun) =>
 export function trashNodes({ tree }: Inventory, dataFolder: RawPath): number[] {
   const folder = tree.find(dataTrashFolder(dataFolder));
   const nodes = folder === undefined ? [] : tree.children(folder);
-  for (let node = 1; node < tree.count; node++) {
-    const start = tree.nameEnd[node - 1];
-    let at = 0;
-    while (tree.names[start + at] === TRASH_PREFIX.charCodeAt(at)) at++;
-    if (at === TRASH_PREFIX.length && start + at <= tree.nameEnd[node]) nodes.push(node);
+  const { count, names, nameEnd } = tree;
+  const firstByte = TRASH_PREFIX.charCodeAt(0);
+  for (let node = 1; node < count; node++) {
+    const start = nameEnd[node - 1];
+    if (names[start] !== firstByte) continue;
+    let at = 1;
+    while (names[start + at] === TRASH_PREFIX.charCodeAt(at)) at++;
+    if (at === TRASH_PREFIX.length && start + at <= nameEnd[node]) nodes.push(node);
   }
   return nodes;
 }

@@ -1,4 +1,5 @@
 import { StorageAccessFramework } from 'expo-file-system/legacy';
+import { BackHandler } from 'react-native';
 import { FileSystem } from 'react-native-file-access';
 import type { Place } from '../../../engine/ports/device';
 import { joinPath, pathText, rawPath, type RawPath } from '../../../model/path';
@@ -10,6 +11,9 @@ import { DATA_FOLDER, isLocal, pickerUriOf, SHARED_STORAGE, shortPath } from './
 
 /** Android grants neither the storage root, nor `Download` itself, nor `Android/data` and `Android/obb`. */
 const GRANTABLE = ['DCIM', 'Pictures', 'Movies', 'Music', 'Documents', 'Android/media'];
+
+/** Back first closes what Escape would, such as the inspector. Failing that, navigation takes it. */
+const BACK = { key: 'Escape', command: false, shift: false, alt: false, repeat: false, typing: false };
 
 /** This picker takes lasting access too, and unlike the one used on iOS it can open at a folder. */
 async function pickFolder(startAt?: RawPath): Promise<string | undefined> {
@@ -34,6 +38,10 @@ export function androidSystem(deviceName: string): PhoneSystem {
       pickFolder,
     },
     screens: {
+      onKey(handler) {
+        const listener = BackHandler.addEventListener('hardwareBackPress', () => handler(BACK));
+        return () => listener.remove();
+      },
       shortPath,
       thumbnail: (path) => (isLocal(rawPath(path)) ? documents.find(rawPath(path)) : undefined),
     },
