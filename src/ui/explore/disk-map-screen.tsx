@@ -1,13 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import List from 'lucide-react-native/icons/list';
 import { useSyncExternalStore } from 'react';
 import type { Snapshot } from '../../model/snapshot';
 import { Button, Column, Pending, Row, Screen, Segmented, useLayout } from '../design';
 import { Signal } from '../design/signal';
-import { usePlatform } from '../platform';
 import { useScanTime } from '../scan/use-scan-time';
 import { dotted } from '../words/counts';
 import { SNAPSHOT_STATUSES } from '../words/snapshot-statuses';
@@ -19,6 +17,7 @@ import { FolderList } from './folder-list';
 import { Legend } from './legend';
 import { Scanned } from '../scan/scanned';
 import { Treemap } from './treemap';
+import { useCanDraw } from './use-can-draw';
 import { useDiskMap } from './use-disk-map';
 
 /** Lasts while the app is open, for every visit to the page. */
@@ -32,10 +31,9 @@ export function DiskMapScreen() {
 function DiskMap({ snapshot }: { snapshot: Snapshot }) {
   const { t } = useLingui();
   const { isWide, isRoomy, margin } = useLayout();
-  const platform = usePlatform();
   const { map, browsing } = useDiskMap();
   const scanTime = useScanTime(snapshot);
-  const canDraw = useQuery({ queryKey: ['canDraw'], queryFn: () => platform.canDraw() }).data;
+  const canDraw = useCanDraw();
   const view = useSyncExternalStore(chosenView.subscribe, chosenView.get);
 
   const views = [
