@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { bundleHost } from '../../apps/desktop/bundle-host';
 import { bundleScreens } from '../../apps/desktop/bundle-screens';
-import type { Running } from '../../src/platform/desktop/host/launch';
+import type { Running } from '../../src/platform/desktop/host/running';
 import { LaunchError } from '../../src/platform/desktop/host/launch-error';
 
 export type HostProcess = Awaited<ReturnType<typeof startDevHost>>;

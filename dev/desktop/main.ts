@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { showApp } from '../../src/platform/desktop/host/app-window';
 import { newToken } from '../../src/platform/desktop/host/guard';
-import { findRunning } from '../../src/platform/desktop/host/launch';
+import { findRunning } from '../../src/platform/desktop/host/running';
 import { exitWith, LaunchError } from '../../src/platform/desktop/host/launch-error';
 import { closeOnQuit } from '../../src/platform/desktop/host/quit';
 import { watchEdits } from './edits';

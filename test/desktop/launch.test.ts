@@ -10,7 +10,8 @@ import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { bundleProductionHost } from '../../apps/desktop/bundle-host';
 import { bundleDevHost, startDevHost } from '../../dev/desktop/host-process';
 import { FIXED_TOKENS, LOCAL_PUBLIC_KEY } from '../../dev/stand-ins/fixed-tokens';
-import { findRunning, launch } from '../../src/platform/desktop/host/launch';
+import { launch } from '../../src/platform/desktop/host/launch';
+import { findRunning } from '../../src/platform/desktop/host/running';
 import { scratch } from '../support/app';
 import { MB } from '../support/folder';
 import { hostClient } from '../support/host-client';
@@ -52,6 +53,13 @@ async function ask({ link }, call) {
   return call(api).finally(close);
 }
 
+async function scanHome(api) {
+  await api.locations.addTyped.mutate({ text: '~' });
+  await api.scan.start.mutate();
+  await expect.poll(() => api.scan.progress.query(), PATIENTLY).toBeNull();
+  expect(await api.overview.lastScan.query()).toMatchObject({ status: 'completed', fileCount: 1 });
+}
+
 const tierOf = async (host) => (await ask(host, (api) => api.billing.entitlement.query())).tier;
 
 function expectRefusal(env, message) {
@@ -87,14 +95,23 @@ describe('launching', () => {
     expect(await tierOf(second)).toBe('core');
   });
 
-  it('forgets the locations and the purchase with --fresh', async () => {
-    const env = hostEnv(scratch());
-    const first = await startDev(env, '--tier', 'developer');
-    await ask(first, (api) => api.locations.addTyped.mutate({ text: '~' }));
-    await first.stop();
+  it('lets a run finish on Ctrl+C, and then forgets the whole install with --fresh', async () => {
+    const env = hostEnv(scratch({ 'home/Library/Caches/org.example.viewer/a.bin': MB }));
+    const first = await startDev(env, '--tier', 'core');
+    await ask(first, async (api) => {
+      await scanHome(api);
+      await api.plan.add.mutate({ nodeIds: await api.findings.ids.query({ category: 'cache' }) });
+      await api.plan.run.mutate(await api.plan.current.query());
+    });
+    await first.stop('SIGINT');
+    const left = [env.HOME, first.dataFolder].flatMap((folder) =>
+      fs.readdirSync(folder, { recursive: true }),
+    );
+    expect(left.filter((name) => name.endsWith('a.bin'))).toEqual([]);
 
     const second = await startDev(env, '--fresh');
     expect(await ask(second, (api) => api.locations.list.query())).toEqual([]);
+    expect(await ask(second, (api) => api.runs.history.query({}))).toMatchObject({ total: 0 });
     expect(await tierOf(second)).toBe('free');
   });
 
@@ -118,11 +135,7 @@ describe('launching', () => {
       const host = await startDev(env, '--tier', 'core');
       await ask(host, async (api) => {
         expect(await api.locations.list.query()).toHaveLength(knownLocations);
-        await api.locations.addTyped.mutate({ text: '~' });
-        await api.scan.start.mutate();
-        await expect
-          .poll(() => api.overview.lastScan.query(), PATIENTLY)
-          .toMatchObject({ status: 'completed', fileCount: 1 });
+        await scanHome(api);
       });
       expect(await tierOf(host)).toBe('core');
       fs.rmSync(filler);

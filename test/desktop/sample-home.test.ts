@@ -38,8 +38,14 @@ describe('the sample home', () => {
     ]);
   });
 
-  it('scans to the space that it takes', async () => {
+  it('has something to clean at each risk, for developers and for everyone', async () => {
     const app = await openApp();
     expect(await app.scan(home)).toMatchObject({ status: 'completed', totalBytes: bytesOnDisk(home) });
+    const { categories } = await app.api.findings.reclaimable();
+    const complete = categories.filter(
+      ({ low, medium, heldBack }) => low.count && medium.count && heldBack.count,
+    );
+    expect(complete.map(({ category }) => category)).toEqual(expect.arrayContaining(['dev', 'cache']));
+    expect(app.inventory().categorySums.large).toBeGreaterThan(0);
   });
 });

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { createInterface } from 'node:readline';
-import { bundleProductionHost } from '../../../apps/desktop/bundle';
+import { bundleProductionHost } from '../../../apps/desktop/bundle-host';
 import { purchaseSettings } from '../../../apps/purchase-settings';
 import { makeScratch, removeScratch } from '../../support/folder';
 import { hostEnv } from '../../support/host-env';

@@ -6,8 +6,8 @@ import { pathToFileURL } from 'node:url';
 import open from 'open';
 import { hasDisplay } from '../device/display';
 import { firstInstalled } from '../device/run';
-import type { Running } from './launch';
 import { publishedLink, redirectFile } from './redirect-file';
+import type { Running } from './running';
 
 const MAC_BROWSERS = ['Google Chrome', 'Chromium', 'Microsoft Edge', 'Brave Browser'].flatMap((name) =>
   ['/', homedir()].map((root) => path.join(root, `Applications/${name}.app/Contents/MacOS/${name}`)),

@@ -2,12 +2,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { openEngine } from '../../../engine/engine';
 import type { Ports } from '../../../engine/ports';
 import { Problem } from '../../../model/problem';
-import { askAdmission, tokenOf } from '../protocol';
 import { prepareDataFolder } from './data-folder';
 import { newToken } from './guard';
 import { exitWith, LaunchError } from './launch-error';
 import { lockDataFolder } from './lock';
-import { publishedLink, publishLink } from './redirect-file';
+import { publishLink } from './redirect-file';
+import { findRunning, type Running } from './running';
 import { serve } from './serve';
 
 const PATIENCE_MS = 60_000;
@@ -21,22 +21,9 @@ interface LaunchOptions {
   enginePorts(dataFolder: string): Promise<Ports>;
 }
 
-export interface Running {
-  link: string;
-  dataFolder: string;
-  /** Whether it is the host of an earlier launch. */
-  wasRunning: boolean;
-}
-
 interface Launched extends Running {
   /** Lets a run finish, then stops what this launch started. */
   close: () => Promise<void>;
-}
-
-export async function findRunning(dataFolder: string): Promise<Running | undefined> {
-  const link = await publishedLink(dataFolder);
-  const answers = link && (await askAdmission(link, tokenOf(link) ?? '')) === 'admitted';
-  return answers ? { link, dataFolder, wasRunning: true } : undefined;
 }
 
 /** Starts the host, or finds the one that runs on the same data. */
