@@ -1,10 +1,15 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
 import { LIST_PRICES } from '../src/model/purchase';
 
-function address(schemes: string[], message = `must be an address that starts with ${schemes[0]}://`) {
-  return v.pipe(v.string(), v.regex(new RegExp(`^(${schemes.join('|')})://.`), message));
+function text(isRight: (value: string) => boolean, message: string) {
+  return v.pipe(v.string(), v.check(isRight, message));
+}
+
+function isListOfNetworks(list: string): boolean {
+  return list.split(/\s*,\s*/).every((entry) => ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry));
 }
 
 function wholeNumber(min: number, max: number, fallback: number) {
@@ -41,21 +46,23 @@ const MAX_AMOUNT = 99_999_999;
 const Settings = v.pipe(
   v.object(
     {
-      DATABASE_URL: address(['postgres', 'postgresql']),
-      SMTP_URL: address(['smtp', 'smtps']),
-      MAIL_FROM: v.pipe(v.string(), v.includes('@', 'must be an e-mail address')),
+      DATABASE_URL: text((url) => /^postgres(ql)?:\/\//.test(url), 'must be a postgres:// address'),
+      SMTP_URL: text(
+        (url) => /^smtps?:\/\/./.test(url) && URL.canParse(url),
+        'must be an smtp:// or smtps:// address',
+      ),
+      MAIL_FROM: text((sender) => sender.includes('@'), 'must be an e-mail address'),
       SIGNING_KEY_FILE: SigningKey,
-      SETTLEMENT: v.pipe(
-        v.string(),
-        v.check(
-          (value) => value === 'on-confirm' || (/^https?:/.test(value) && URL.canParse(value)),
-          'must be "on-confirm" or the https:// address of a billing service',
-        ),
+      SETTLEMENT: text(
+        (url) => url === 'on-confirm' || (/^https?:/.test(url) && URL.parse(url)?.username === ''),
+        'must be "on-confirm", or the https:// address of a billing service with no login in it',
       ),
       SETTLEMENT_TOKEN: v.optional(v.string()),
       PORT: wholeNumber(0, 65535, 8080),
       HOST: v.optional(v.string(), '127.0.0.1'),
-      TRUST_PROXY: v.optional(v.string()),
+      TRUST_PROXY: v.optional(
+        text(isListOfNetworks, 'must be IP addresses or CIDR ranges, separated by commas'),
+      ),
       PRICE_CORE: wholeNumber(1, MAX_AMOUNT, LIST_PRICES.core),
       PRICE_DEVELOPER: wholeNumber(1, MAX_AMOUNT, LIST_PRICES.developer),
       CURRENCY: v.optional(

@@ -18,9 +18,11 @@ export async function openEngine(ports: Ports) {
   const [snapshots] = await Promise.all([Snapshots.open(core), locations.regain()]);
   const scans = new Scans(core, locations, snapshots);
   const permissions = new Permissions(core, locations, snapshots, scans);
-  const reporter = new Reporter(core);
-  scans.failed.subscribe((error) => void reporter.engineFailed(error));
   const removal = new Removal(core, snapshots, scans, billing);
+  const reporter = new Reporter(core);
+  scans.finished.subscribe(({ snapshot }) => reporter.scanned(snapshot));
+  removal.runs.finished.subscribe((run) => reporter.cleaned(run));
+  scans.failed.subscribe((error) => void reporter.engineFailed(error));
   await removal.open();
 
   async function close(): Promise<void> {

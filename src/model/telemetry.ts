@@ -66,6 +66,8 @@ export const TelemetryEvent = v.variant('type', [
     scans: Count,
     scannedFiles: Count,
     scannedBytes: Bytes,
+    runs: Count,
+    freedBytes: Bytes,
   }),
   v.object({ type: v.literal('screen_view'), platform: Platform, screen: ScreenName }),
 ]);

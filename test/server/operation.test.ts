@@ -26,6 +26,7 @@ test.each([
   ['SIGNING_KEY_FILE', 'package.json'],
   ['SETTLEMENT', 'yes'],
   ['SMTP_URL', 'localhost:25'],
+  ['TRUST_PROXY', 'true'],
   ['PORT', '70000'],
   ['PRICE_CORE', '14.99'],
   ['PRICE_DEVELOPER', '1499'],

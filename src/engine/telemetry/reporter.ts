@@ -1,11 +1,14 @@
 import * as v from 'valibot';
-import { sum } from '../../model/basics';
+import type { CleanupRun } from '../../model/cleanup-run';
 import { Problem } from '../../model/problem';
+import type { Snapshot } from '../../model/snapshot';
 import { crashOf, TelemetryEvent, type Crash, type ScreenName } from '../../model/telemetry';
 import type { Core } from '../core';
 
 /** The longest that an event can hold up a quit. */
 const PATIENCE_MS = 1000;
+
+const NO_TOTALS = { scans: 0, scannedFiles: 0, scannedBytes: 0, runs: 0, freedBytes: 0 };
 
 const TOGGLES = { crash: 'diagnostics', session: 'analytics', screen_view: 'analytics' } as const;
 
@@ -13,7 +16,7 @@ const TOGGLES = { crash: 'diagnostics', session: 'analytics', screen_view: 'anal
 export class Reporter {
   private screen: ScreenName = 'other';
   /** Set while analytics is on, so a session covers nothing from before the user agreed. */
-  private sessionStart?: number;
+  private session?: { start: number } & typeof NO_TOTALS;
 
   constructor(private readonly core: Core) {
     this.beginSession();
@@ -21,23 +24,32 @@ export class Reporter {
   }
 
   beginSession(): void {
-    const { settings, ports } = this.core;
-    this.sessionStart = settings.value.analytics ? (this.sessionStart ?? ports.clock.now()) : undefined;
+    if (this.core.settings.value.analytics)
+      this.session ??= { start: this.core.ports.clock.now(), ...NO_TOTALS };
+    else this.session = undefined;
   }
 
   async endSession(): Promise<void> {
-    const start = this.sessionStart;
-    if (start === undefined) return;
-    this.sessionStart = undefined;
-    const { store, ports } = this.core;
-    const isInSession = ({ startedAt }: { startedAt: string }) => Date.parse(startedAt) >= start;
-    const scans = store.snapshots.all().filter(isInSession);
+    if (!this.session) return;
+    const { start, ...totals } = this.session;
+    this.session = undefined;
     await this.send('session', {
-      seconds: Math.round((ports.clock.now() - start) / 1000),
-      scans: scans.length,
-      scannedFiles: sum(scans, (scan) => scan.fileCount),
-      scannedBytes: sum(scans, (scan) => scan.totalBytes),
+      ...totals,
+      seconds: Math.round((this.core.ports.clock.now() - start) / 1000),
     });
+  }
+
+  scanned({ fileCount, totalBytes }: Snapshot): void {
+    if (!this.session) return;
+    this.session.scans++;
+    this.session.scannedFiles += fileCount;
+    this.session.scannedBytes += totalBytes;
+  }
+
+  cleaned({ freedBytes }: CleanupRun): void {
+    if (!this.session) return;
+    this.session.runs++;
+    this.session.freedBytes += freedBytes;
   }
 
   screenViewed(screen: ScreenName): Promise<void> {
