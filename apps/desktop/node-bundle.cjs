@@ -22,7 +22,7 @@ const FORMATS = {
 const changedAt = (file) => fs.statSync(path.resolve(ROOT, file), { throwIfNoEntry: false })?.mtimeMs;
 
 /** Bundles an entry, unless none of its sources has changed since the last time. Gives the bundle's path. */
-async function bundleForNode(entry, output, define = {}) {
+async function bundleForNode(entry, output, define = {}, options = {}) {
   const outfile = path.resolve(ROOT, output);
   const recordFile = `${outfile}.inputs.json`;
   const recordOf = (inputs) => JSON.stringify({ entry, define, inputs, times: inputs.map(changedAt) });
@@ -45,6 +45,7 @@ async function bundleForNode(entry, output, define = {}) {
     logLevel: 'silent',
     metafile: true,
     write: false,
+    ...options,
   });
   const inputs = [
     ...ALWAYS_INPUTS,

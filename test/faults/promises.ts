@@ -4,7 +4,6 @@ import { basename, dirname, join, relative } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { rawPath } from '../../src/model/path';
 import { partOf, readDisk, without } from '../support/disk';
-import { bytesOnDisk } from '../support/folder';
 import { NEWCOMER } from './journeys';
 import { DUPLICATES, PLANNED } from './world';
 
@@ -86,7 +85,7 @@ export async function assertHistoryMatchesDisk(world, { api, engine }) {
     if (result === 'removed') assert.equal(place, undefined, claim);
     else if (strays.includes(place)) assert.equal(result, 'failed', claim);
     else assert.equal(place, relative(world.disk, putAt), claim);
-    if (place && !isWhole) assert.equal(leftBytes, bytesOnDisk(join(world.disk, place)), claim);
+    if (place && !isWhole) assert.equal(leftBytes, world.sizeOf(join(world.disk, place)), claim);
 
     const isOnMap = engine.snapshots.require().tree.find(rawPath(path)) !== undefined;
     if (!isTaken) assert.equal(isOnMap, place === name, `The map is wrong about ${name}`);
@@ -94,7 +93,7 @@ export async function assertHistoryMatchesDisk(world, { api, engine }) {
 
   const litter = Object.keys(readDisk(world.disk)).filter((path) => basename(path).startsWith('.msc-trash-'));
   const offered = [...strays, ...strays.map(dirname)];
-  const isEmpty = (path) => bytesOnDisk(join(world.disk, path)) === 0;
+  const isEmpty = (path) => world.sizeOf(join(world.disk, path)) === 0;
   assert.deepEqual(
     litter.filter((path) => !offered.includes(path) && !isEmpty(path)),
     [],

@@ -45,7 +45,7 @@ export class Saboteur {
       folderReader: undefined,
       files: wrapped('files'),
       journals: wrapped('journals'),
-      programs: wrapped('programs'),
+      programs: real.programs && wrapped('programs'),
       database: wrapped('database', ['query']),
     };
   }

@@ -5,10 +5,10 @@ import { assertHistoryMatchesDisk, assertNothingLost } from './promises';
 import { FAULTS } from './saboteur';
 import { World } from './world';
 
-async function inWorld(work) {
+async function inWorld(Kind, work) {
   const folder = makeScratch();
   try {
-    return await work(new World(folder));
+    return await work(new Kind(folder));
   } finally {
     removeScratch(folder);
   }
@@ -21,10 +21,10 @@ export async function travel(world, { journey, kind, at }) {
 }
 
 /** Each operation of each journey, with each kind of fault that can hit it. */
-export async function allPoints() {
+export async function allPoints(Kind = World) {
   const all = [];
   for (const journey of Object.keys(JOURNEYS)) {
-    const { points } = await inWorld((world) => travel(world, { journey, at: Infinity }));
+    const { points } = await inWorld(Kind, (world) => travel(world, { journey, at: Infinity }));
     for (const [kind, count] of Object.entries(points)) {
       for (let at = 1; at <= count; at++) all.push({ journey, kind, at });
     }
@@ -44,8 +44,8 @@ function travelToDeath(world, point, victim) {
  * Fails one operation, checks the promises, starts the app again and checks them again. `victim` is the script
  * that is killed. Gives whether the operation was reached: work in parallel varies their number a little.
  */
-export function tryPoint(point, victim) {
-  return inWorld(async (world) => {
+export function tryPoint(point, victim, Kind = World) {
+  return inWorld(Kind, async (world) => {
     let struck;
     try {
       ({ struck } = await (FAULTS[point.kind].kills

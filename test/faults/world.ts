@@ -7,7 +7,7 @@ import { nodeFiles } from '../../src/platform/desktop/files/node-files';
 import { confirmAll } from '../support/cleanup';
 import { manualClock } from '../support/clock';
 import { isAtOrBelow, readDisk } from '../support/disk';
-import { MB, writeFiles } from '../support/folder';
+import { bytesOnDisk, MB, writeFiles } from '../support/folder';
 import { testPorts } from '../support/ports';
 import { Saboteur } from './saboteur';
 
@@ -48,6 +48,9 @@ export const PLANNED = [
 
 /** One trial's real folders and database. All that it knows is on disk, so it outlives a killed process. */
 export class World {
+  sizeOf = bytesOnDisk;
+  journalFile = (name) => `journals/${name}`;
+
   constructor(folder) {
     this.folder = folder;
     this.disk = join(folder, 'disk');
@@ -63,16 +66,18 @@ export class World {
     return fs.readFileSync(join(this.folder, 'events'), 'utf8').trim().split('\n').map(JSON.parse);
   }
 
-  /** Starts the app. With a `fault`, its operations count from the first one of its recovery. */
-  async open(fault) {
-    const clock = manualClock();
+  async ports(clock) {
     const home = join(this.disk, 'home');
     const ports = await testPorts({ home, data: this.data, tier: 'developer', clock });
     const isOnCard = (path) => isAtOrBelow(path, join(this.disk, 'card'));
     const volume = async (path) => ({ ...(await files.volume(path)), ...(isOnCard(path) && { id: 'card' }) });
-    const saboteur = new Saboteur({ ...ports, files: { ...files, volume } }, (path) =>
-      this.note('purge', { path }),
-    );
+    return { ...ports, files: { ...files, volume } };
+  }
+
+  /** Starts the app. With a `fault`, its operations count from the first one of its recovery. */
+  async open(fault) {
+    const clock = manualClock();
+    const saboteur = new Saboteur(await this.ports(clock), (path) => this.note('purge', { path }));
     if (fault) saboteur.armAt('journals.names', fault);
     const engine = await openEngine(saboteur.ports);
     return { engine, api: apiRouter.createCaller(engine), clock, saboteur };
@@ -84,7 +89,7 @@ export class World {
     // An empty reserve is spent like a real one, and saves writing megabytes in each of thousands of trials.
     writeFiles(
       this.data,
-      Object.fromEntries([...Array(8).keys()].map((at) => [`journals/reserve-${at}`, ''])),
+      Object.fromEntries([...Array(8).keys()].map((at) => [this.journalFile(`reserve-${at}`), ''])),
     );
     for (const folder of ['home/work/sealed', 'home/locked']) fs.chmodSync(join(this.disk, folder), 0o555);
 

@@ -3,8 +3,8 @@ export interface Clock {
   now(): number;
   /** Calls `action` once, later. The result cancels the call. */
   after(milliseconds: number, action: () => void): () => void;
-  /** On a phone, timers stand still while the app is out of sight. This tells for how long, once it is back. */
-  onResume?(listener: (awayMs: number) => void): void;
+  /** On a phone, timers stand still while the app is out of sight. This tells when it is back. */
+  onResume?(listener: () => void): void;
 }
 
 export const systemClock: Clock = {

@@ -10,7 +10,7 @@ interface Timer {
 /** A clock whose timers stand still while the app is out of sight, so that Undo never runs out unseen. */
 export function foregroundClock(): Clock {
   const timers = new Set<Timer>();
-  const listeners: ((awayMs: number) => void)[] = [];
+  const listeners: (() => void)[] = [];
   let leftAt = AppState.currentState === 'background' ? Date.now() : undefined;
 
   function start(timer: Timer): void {
@@ -32,7 +32,7 @@ export function foregroundClock(): Clock {
         timer.dueAt += awayMs;
         start(timer);
       }
-      for (const listener of listeners) listener(awayMs);
+      for (const listener of listeners) listener();
     }
   });
 
