@@ -34,6 +34,10 @@ describe('a path on screen', () => {
     expect(displayPath('/Users/al/Library', '/Users/al')).toBe('~/Library');
   });
 
+  it('spells out the home folder itself', () => {
+    expect(displayPath('/Users/al', '/Users/al')).toBe('/Users/al');
+  });
+
   it('does not take a neighbour with a longer name for the home', () => {
     expect(displayPath('/Users/alma/Library', '/Users/al')).toBe('/Users/alma/Library');
   });

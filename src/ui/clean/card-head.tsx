@@ -5,8 +5,9 @@ import { consequenceText } from '../words/consequences';
 import { itemsText, plannedText } from '../words/counts';
 import { profileTitle } from '../words/profile-titles';
 import { RISK_NAMES } from '../words/risks';
-import { CardSlice, RiskAndSize } from './card-slice';
+import { CardSlice } from './card-slice';
 import { Command } from './command';
+import { Summary } from './summary';
 import type { Line } from './use-lines';
 
 interface CardHeadProps {
@@ -24,6 +25,7 @@ export function CardHead({ line: { card, isOpen, program }, onToggle, onCheck }:
   const items = t(itemsText(card.count));
   const consequence = t(consequenceText(card));
   const label = [title, items, format.size(card.bytes), t(RISK_NAMES[card.risk])].join(', ');
+  const variant = isWide ? 'body' : 'caption';
   const inset = isTouch ? 2 : 8;
   return (
     <CardSlice isFirst isLast={!isOpen}>
@@ -51,22 +53,26 @@ export function CardHead({ line: { card, isOpen, program }, onToggle, onCheck }:
             borderRadius: isOpen ? 0 : cardRadius,
           }}
         >
-          <Column grow gap={2} style={{ marginEnd: 12 }}>
-            <Row wrap style={{ columnGap: 8 }}>
-              <Text weight={600}>{title}</Text>
-              <Text color="text3">{items}</Text>
-              {card.plannedCount > 0 && (
-                <Text color="link" weight={500}>
-                  {t(plannedText(card.plannedCount))}
+          <Summary
+            isTotal
+            title={<Text weight={600}>{title}</Text>}
+            notes={[consequence]}
+            risk={card.risk}
+            bytes={card.bytes}
+            facts={
+              <>
+                <Text variant={variant} color="text3">
+                  {items}
                 </Text>
-              )}
-              {program !== undefined && <Badge label={t`In use`} />}
-            </Row>
-            <Text variant="caption" color="text2">
-              {consequence}
-            </Text>
-          </Column>
-          <RiskAndSize risk={card.risk} bytes={card.bytes} isTotal />
+                {card.plannedCount > 0 && (
+                  <Text variant={variant} color="link" weight={500}>
+                    {t(plannedText(card.plannedCount))}
+                  </Text>
+                )}
+                {program !== undefined && <Badge label={t`In use`} />}
+              </>
+            }
+          />
           <Row justify="center" style={[{ width: target }, isWide && { marginStart: 4, marginEnd: 8 }]}>
             <Chevron expanded={isOpen} />
           </Row>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Risk } from '../../model/risk';
-import { Column, RiskBadge, Row, SizeText, useLayout, useTheme } from '../design';
+import { useLayout, useTheme } from '../design';
 
 interface CardSliceProps {
   isFirst?: boolean;
@@ -32,30 +31,5 @@ export function CardSlice({ isFirst, isLast, isSelected, children }: CardSlicePr
         {children}
       </View>
     </View>
-  );
-}
-
-interface RiskAndSizeProps {
-  risk: Risk;
-  bytes: number;
-  isTotal?: boolean;
-  isSelected?: boolean;
-}
-
-/** The last columns of a card and of its rows, which line up. */
-export function RiskAndSize({ risk, bytes, isTotal, isSelected }: RiskAndSizeProps) {
-  const { isWide } = useLayout();
-  const badge = <RiskBadge risk={risk} short onSelected={isSelected} />;
-  const size = <SizeText bytes={bytes} weight={isTotal ? 600 : 400} />;
-  return isWide ? (
-    <Row>
-      <Row style={{ minWidth: 88 }}>{badge}</Row>
-      {size}
-    </Row>
-  ) : (
-    <Column align="flex-end" gap={2}>
-      {size}
-      {badge}
-    </Column>
   );
 }

@@ -3,7 +3,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {
   Checkbox,
   checkedOf,
-  Column,
   IconButton,
   NameText,
   PathText,
@@ -17,13 +16,15 @@ import {
 import { ItemMenu } from '../explore/item-menu';
 import { Thumbnail } from '../explore/node-icon';
 import { useFormat } from '../language/use-format';
+import { dotted } from '../words/counts';
 import { displayName } from '../words/names';
 import { refusalText } from '../words/refusals';
 import { riskReasonText } from '../words/risk-reasons';
 import { RISK_NAMES } from '../words/risks';
 import { useInlinePath } from '../words/use-inline-path';
 import { useShortList } from '../words/use-short-list';
-import { CardSlice, RiskAndSize } from './card-slice';
+import { CardSlice } from './card-slice';
+import { Summary } from './summary';
 import type { Line } from './use-lines';
 
 type RowLine = Extract<Line, { type: 'row' }>;
@@ -43,7 +44,6 @@ export function FindingLine({ line, plannedParts, onCheck, onOpen }: FindingLine
   const { row, isLast } = line;
   const notes = useNotes(line);
   const name = displayName(row.label);
-  const age = format.age(row.modifiedAt);
   const isSelected = plannedParts > 0;
   const [part] = row.parts;
 
@@ -70,7 +70,7 @@ export function FindingLine({ line, plannedParts, onCheck, onOpen }: FindingLine
             flex: 1,
             flexDirection: 'row',
             alignItems: 'center',
-            gap: isWide ? 16 : 10,
+            gap: 10,
             minHeight: isTouch ? 44 : 39,
             paddingVertical: isTouch ? 10 : 6,
             paddingHorizontal: isWide ? 4 : 0,
@@ -78,34 +78,25 @@ export function FindingLine({ line, plannedParts, onCheck, onOpen }: FindingLine
           }}
         >
           <Thumbnail node={part} size={48} />
-          <Column grow gap={1}>
-            {isWide ? (
-              <Row gap={12}>
-                <NameText
-                  name={row.label}
-                  weight={500}
-                  style={{ minWidth: '20%', maxWidth: '55%', flexShrink: 0 }}
-                />
-                <PathText path={row.path} variant="caption" muted grow />
-              </Row>
-            ) : (
-              <>
-                <NameText name={row.label} weight={500} numberOfLines={2} ellipsizeMode="tail" />
-                <PathText path={row.path} variant="caption" muted />
-              </>
-            )}
-            {[...(isWide || row.isProject ? [] : [age]), ...notes].map((note) => (
-              <Text key={note} variant="caption" color={note === age ? 'text3' : 'text2'}>
-                {note}
+          <Summary
+            isSelected={isSelected}
+            title={
+              <NameText
+                name={row.label}
+                weight={500}
+                style={isWide && { minWidth: '19%', maxWidth: '50%', flexShrink: 0, paddingEnd: 4 }}
+              />
+            }
+            path={<PathText path={row.path} variant="caption" muted grow={isWide} />}
+            facts={
+              <Text variant="caption" color="text2" tabular style={{ flexShrink: 0 }}>
+                {format.age(row.modifiedAt)}
               </Text>
-            ))}
-          </Column>
-          {isWide && (
-            <Text variant="caption" color="text2" tabular>
-              {age}
-            </Text>
-          )}
-          <RiskAndSize risk={row.risk} bytes={row.sizeBytes} isSelected={isSelected} />
+            }
+            notes={notes}
+            risk={row.risk}
+            bytes={row.sizeBytes}
+          />
         </Pressable>
         {row.partCount === 1 ? (
           <ItemMenu node={{ ...part, name: row.label }} />
@@ -128,9 +119,8 @@ function useNotes({ row, card, program }: RowLine): string[] {
   const when = format.ago(row.modifiedAt);
   const app = program && displayName(program);
   return [
-    // Its path is then a folder that stays, so the row has to say what goes.
-    row.partCount > 1 && t`Only ${parts}`,
-    row.isProject && t`Sources last changed: ${when}`,
+    // The path of a row with several parts is a folder that stays, so the row has to say what goes.
+    dotted(row.partCount > 1 && t`Only ${parts}`, row.isProject && t`Sources last changed: ${when}`),
     app && t`In use by ${app}. Quit it before you run the plan.`,
     row.refusal && !card.isReportOnly && t(refusalText(row.refusal)),
     !row.refusal && row.risk === 'high' && t(riskReasonText(row)),

@@ -97,7 +97,7 @@ function GroupHeading({ group, filter }: FindingListProps) {
         columnGap: 10,
         minHeight: target,
         marginTop: isWide ? 10 : 4,
-        marginBottom: -2,
+        marginBottom: isWide ? 2 : -6,
         marginHorizontal: isWide ? 0 : 4,
         alignContent: 'center',
       }}

@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { usePlatform } from '../platform';
 import { displayName, displayPath } from '../words/names';
 import { Directed, Row } from './stack';
@@ -13,6 +14,11 @@ export function useDisplayPath() {
   return (path: string) => displayPath(platform.shortPath?.(path) || path, home);
 }
 
+/** A folder of up to this many characters is never shortened. */
+const SHORT_FOLDER = 7;
+/** A longer one keeps room for its ellipsis, without which the path would read as another. */
+const ELLIPSIS_ROOM = 28;
+
 interface PathTextProps extends Pick<TextProps, 'variant' | 'grow'> {
   path: string;
   /** The last name is as muted as the rest, for a path beside or under its name. */
@@ -26,6 +32,7 @@ export function PathText({ path, variant, grow, muted, wraps }: PathTextProps) {
   const shown = useDisplayPath()(path);
   const cut = shown.lastIndexOf('/');
   const folder = shown.slice(0, Math.max(cut, 0));
+  const isLong = folder.length > SHORT_FOLDER;
   const text = { variant, color: 'text3', dir: 'ltr' } as const;
   const name = (
     <>
@@ -41,16 +48,11 @@ export function PathText({ path, variant, grow, muted, wraps }: PathTextProps) {
           {name}
         </Text>
       ) : (
-        <Directed accessible direction="ltr" style={{ flexDirection: 'row', flexShrink: 1 }}>
-          <Text {...text} numberOfLines={1}>
+        <Directed accessible direction="ltr" style={[styles.line, isLong && styles.reserve]}>
+          <Text {...text} numberOfLines={1} style={isLong ? styles.intoReserve : styles.whole}>
             {folder}
           </Text>
-          <Text
-            {...text}
-            numberOfLines={1}
-            ellipsizeMode="middle"
-            style={{ flexShrink: 0, maxWidth: '100%' }}
-          >
+          <Text {...text} numberOfLines={1} ellipsizeMode="middle" style={isLong && styles.whole}>
             {name}
           </Text>
         </Directed>
@@ -67,3 +69,10 @@ export function NameText({ name, ...props }: Omit<TextProps, 'children'> & { nam
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexShrink: 1 },
+  reserve: { paddingStart: ELLIPSIS_ROOM },
+  intoReserve: { marginStart: -ELLIPSIS_ROOM },
+  whole: { flexShrink: 0, maxWidth: '100%' },
+});

@@ -7,7 +7,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useDevice } from '../api/use-device';
 import { Button, Card, Column, IconTile, Row, Screen, Text, useLayout } from '../design';
 import { useScan } from '../scan/use-scan';
-import { UnfinishedScan } from './scan-notes';
+import { UnfinishedScan } from './unfinished-scan';
 import { Volumes } from './volumes';
 
 const PROMISES = [

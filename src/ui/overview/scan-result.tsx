@@ -5,24 +5,29 @@ import SaveOff from 'lucide-react-native/icons/save-off';
 import type { Snapshot } from '../../model/snapshot';
 import type { Outputs } from '../api/client';
 import { Button, ListCard, ListRow, Screen, TaskCard, useLayout } from '../design';
+import { useSizeWords } from '../explore/use-size-words';
 import { useScan } from '../scan/use-scan';
 import { useScanTime } from '../scan/use-scan-time';
 import { dotted, filesText } from '../words/counts';
 import { SNAPSHOT_STATUSES } from '../words/snapshot-statuses';
+import { BlockedPaths } from './blocked-paths';
+import { LastStages } from './last-stages';
 import { Reclaimable } from './reclaimable';
-import { BlockedPaths, LastStages, SkippedMounts, UnfinishedScan } from './scan-notes';
+import { SkippedMounts } from './skipped-mounts';
 import { TopCategories } from './top-categories';
+import { UnfinishedScan } from './unfinished-scan';
 import { Volumes } from './volumes';
 
 export function ScanResult({
   snapshot,
   categorySums,
+  lengthBytes,
   isUnsaved,
 }: NonNullable<Outputs['overview']['current']>) {
   const { t } = useLingui();
   const { isWide } = useLayout();
   const scan = useScan();
-  const summary = useSummary(snapshot);
+  const summary = useSummary(snapshot, lengthBytes);
   const actions = !scan.isRunning && (
     <>
       {isWide && <Button icon={Folder} label={t`Locations`} onPress={scan.setUp} />}
@@ -61,11 +66,12 @@ export function ScanResult({
   );
 }
 
-function useSummary(snapshot: Snapshot): string {
+function useSummary(snapshot: Snapshot, lengthBytes: number): string {
   const { t } = useLingui();
   return dotted(
     useScanTime(snapshot),
     t(filesText(snapshot.fileCount)),
+    useSizeWords({ sizeBytes: snapshot.totalBytes, lengthBytes }).length,
     t(SNAPSHOT_STATUSES[snapshot.status]),
   );
 }

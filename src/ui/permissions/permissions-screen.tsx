@@ -1,5 +1,4 @@
-import type { MessageDescriptor } from '@lingui/core';
-import { msg, plural } from '@lingui/core/macro';
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import FolderCheck from 'lucide-react-native/icons/folder-check';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
@@ -9,17 +8,10 @@ import { Button, Column, PathText, Pending, Row, Screen, TaskCard, Text } from '
 import { PhoneLimits } from '../scan/phone-limits';
 import { PathRuleList } from '../settings/path-rule-list';
 import { useInlinePath } from '../words/use-inline-path';
+import { useProblemSentence } from '../words/use-problem-text';
 import { FullDiskAccess } from './full-disk-access';
 import { useGrant } from './use-grant';
 import { type Task, useTasks } from './use-tasks';
-
-const REASONS: Record<Task['reason'], MessageDescriptor> = {
-  permission: msg`Your account does not have permission for it.`,
-  sandbox: msg`The system keeps this app out of it until you grant access.`,
-  io_error: msg`The disk did not answer, or reported an error.`,
-  too_large: msg`It holds more items than one scan can take. Add smaller folders instead.`,
-  revoked: msg`Access to this location has ended, or it was moved or disconnected.`,
-};
 
 export function PermissionsScreen() {
   const { t } = useLingui();
@@ -71,6 +63,7 @@ export function PermissionsScreen() {
 function BlockedPath({ task }: { task: Task }) {
   const { t } = useLingui();
   const inlinePath = useInlinePath();
+  const sentenceOf = useProblemSentence();
   const grant = useGrant();
   const exclude = api.permissions.exclude.useMutation();
   return (
@@ -78,7 +71,11 @@ function BlockedPath({ task }: { task: Task }) {
       <TaskCard
         icon={FolderLock}
         title={<PathText path={task.path} wraps />}
-        message={t(REASONS[task.reason])}
+        message={
+          task.reason === 'revoked'
+            ? t`Access to this location has ended, or it was moved or disconnected.`
+            : sentenceOf(task.reason)
+        }
       >
         <Button
           kind="quiet"
