@@ -1,9 +1,9 @@
 import { CATEGORIES, perCategory, type CategorySums } from '../../model/category';
 import { RISK_REASONS, type RiskReason } from '../../model/risk';
 import type { Inventory } from '../inventory/inventory';
-import { pacer } from '../pace';
+import { inSteps, pacer, takeSteps } from '../pace';
 import { Flag } from '../tree/flags';
-import { TOP } from '../tree/tree';
+import { TOP, type Tree } from '../tree/tree';
 import { Mark } from './marks';
 
 const NODES_PER_STEP = 4096;
@@ -31,95 +31,138 @@ export interface Categories {
 }
 
 export async function categorize(inventory: Inventory): Promise<Categories> {
-  const census = new Census(inventory);
-  const pace = pacer(inventory.clock);
-  while (census.step()) await pace();
-  return { column: census.column, gravity: census.gravity, rootSums: census.rootSums };
+  const { tree, findings, extraCopies, clock } = inventory;
+  const pace = pacer(clock);
+  const column = new Uint8Array(tree.count).fill(OTHER);
+  const gravity = new Uint8Array(tree.count);
+  for (const [node, reason] of extraCopies) {
+    column[node] = DUPLICATE;
+    gravity[node] = gravityOf(reason);
+  }
+  for (const { node, category, reason } of findings.all()) {
+    if (category !== 'media') column[node] = CATEGORIES.indexOf(category);
+    gravity[node] = gravityOf(reason);
+  }
+  await takeSteps(
+    inSteps(tree.count, (from, to) => judgeFiles(inventory, column, gravity, from, to)),
+    pace,
+  );
+  const folders = new FolderCensus(tree, inventory.classification.marks, column, gravity);
+  while (folders.step()) await pace();
+  return {
+    column,
+    gravity,
+    rootSums: folders.rootSums.map((sums) => perCategory((_, index) => sums[index])),
+  };
 }
 
-/** One depth-first pass that can pause. It keeps sums only for the folders that it is in. */
-class Census implements Categories {
-  readonly column: Uint8Array;
-  readonly gravity: Uint8Array;
-  readonly rootSums: CategorySums[] = [];
-  private readonly sumsAt = [new Float64Array(CATEGORIES.length)];
-  private readonly gravestAt = [0];
+function judgeFiles(
+  inventory: Inventory,
+  column: Uint8Array,
+  gravity: Uint8Array,
+  from: number,
+  to: number,
+): void {
+  const { parent, flags, size } = inventory.tree;
+  const {
+    classification: { marks },
+    largeThresholdBytes,
+  } = inventory;
+  for (let node = from; node < to; node++) {
+    let category = column[node];
+    if (isOfFinding(column[parent[node]])) category = column[parent[node]];
+    else if (isOfFinding(category) || !(flags[node] & Flag.Folder)) {
+      const isMedia = marks[node] & Mark.Media;
+      if (category === OTHER) category = size[node] >= largeThresholdBytes ? LARGE : isMedia ? MEDIA : OTHER;
+      gravity[node] = weigh(marks[node], gravity[node] || (isMedia && MEDIA_FILE));
+    }
+    column[node] = category;
+  }
+}
+
+/** The categories of findings come first. */
+function isOfFinding(category: number): boolean {
+  return category <= CACHE;
+}
+
+/** The graver of what a node is, if that is known, and of where it lies. */
+function weigh(marks: number, own: number): number {
+  const ofPlace = marks & Mark.Synced ? SYNCED : marks & Mark.Documents ? DOCUMENTS : 0;
+  return Math.max(ofPlace, own || (marks & (Mark.Kept | Mark.Sealed) ? IRREPLACEABLE : UNKNOWN));
+}
+
+/** Judges the folders outside findings, depth first, so that it keeps sums only for those that it is in. */
+class FolderCensus {
+  readonly rootSums: Float64Array[] = [];
+  private readonly levels = [{ sums: new Float64Array(CATEGORIES.length), gravest: 0 }];
   private depth = 0;
   private folder = TOP;
   private next: number;
 
-  constructor(private readonly inventory: Inventory) {
-    const { tree, findings, extraCopies } = inventory;
+  constructor(
+    private readonly tree: Tree,
+    private readonly marks: Uint16Array,
+    private readonly column: Uint8Array,
+    private readonly gravity: Uint8Array,
+  ) {
     this.next = tree.firstChild[TOP];
-    this.column = new Uint8Array(tree.count).fill(OTHER);
-    this.gravity = new Uint8Array(tree.count);
-    for (const [node, reason] of extraCopies) {
-      this.column[node] = DUPLICATE;
-      this.gravity[node] = gravityOf(reason);
-    }
-    for (const { node, category, reason } of findings.all()) {
-      if (category !== 'media') this.column[node] = CATEGORIES.indexOf(category);
-      this.gravity[node] = gravityOf(reason);
-    }
   }
 
   /** Tells whether there is more to do. */
   step(): boolean {
-    const { firstChild, childCount, flags } = this.inventory.tree;
-    const { column } = this;
-    for (let left = NODES_PER_STEP; left > 0; left--) {
-      const { folder } = this;
-      const node = this.next++;
-      if (node >= firstChild[folder] + childCount[folder]) {
-        this.leave(folder);
-        if (folder === TOP) return false;
-      } else if (!(flags[node] & Flag.Removed)) {
-        // Until it is left, a folder has one of the first categories only by being in a finding.
-        if (column[folder] <= CACHE) column[node] = column[folder];
-        if (flags[node] & Flag.Folder) this.enter(node);
-        else this.count(node);
-      }
+    const { firstChild, childCount } = this.tree;
+    for (let left = NODES_PER_STEP; left > 0 && this.depth >= 0; left--) {
+      const { folder, next } = this;
+      const end = firstChild[folder] + childCount[folder];
+      const limit = Math.min(end, next + left);
+      this.next = this.addUp(next, limit);
+      left -= this.next - next;
+      if (this.next < limit) this.enter(this.next);
+      else if (this.next === end) this.leave(folder);
     }
-    return true;
+    return this.depth >= 0;
+  }
+
+  /** Adds rows to the current folder's sums, and gives the first that has to be entered. */
+  private addUp(from: number, to: number): number {
+    const {
+      column,
+      gravity,
+      tree: { flags, size },
+    } = this;
+    const level = this.levels[this.depth];
+    let node = from;
+    for (; node < to; node++) {
+      if (flags[node] & Flag.Removed) continue;
+      if (!isOfFinding(column[node]) && flags[node] & Flag.Folder) break;
+      if (!(flags[node] & Flag.Uncounted)) level.sums[column[node]] += size[node];
+      level.gravest = Math.max(level.gravest, gravity[node]);
+    }
+    return node;
   }
 
   private enter(folder: number): void {
     this.folder = folder;
-    this.next = this.inventory.tree.firstChild[folder];
-    this.sumsAt[++this.depth] ??= new Float64Array(CATEGORIES.length);
-    this.gravestAt[this.depth] = 0;
-  }
-
-  private count(file: number): void {
-    const { tree, classification, largeThresholdBytes } = this.inventory;
-    const marks = classification.marks[file];
-    if (this.column[file] === OTHER && tree.size[file] >= largeThresholdBytes) this.column[file] = LARGE;
-    if (this.column[file] === OTHER && marks & Mark.Media) this.column[file] = MEDIA;
-    this.sumsAt[this.depth][this.column[file]] += tree.bytes(file);
-    this.weigh(file, marks & Mark.Media ? MEDIA_FILE : 0);
+    this.next = this.tree.firstChild[folder];
+    if (++this.depth === this.levels.length)
+      this.levels.push({ sums: new Float64Array(CATEGORIES.length), gravest: 0 });
   }
 
   private leave(folder: number): void {
-    const sums = this.sumsAt[this.depth];
-    const gravest = this.gravestAt[this.depth];
-    if (this.depth === 1) this.rootSums.push(perCategory((_, index) => sums[index]));
-    this.depth = Math.max(this.depth - 1, 0);
+    const { column, gravity } = this;
+    const level = this.levels[this.depth--];
+    const { sums } = level;
+    const outer = this.levels[Math.max(this.depth, 0)];
+    if (this.depth === 0) this.rootSums.push(sums.slice());
+    gravity[folder] = weigh(this.marks[folder], level.gravest);
+    outer.gravest = Math.max(outer.gravest, gravity[folder]);
+    level.gravest = 0;
     for (let category = 0, most = 0; category < sums.length; category++) {
-      if (sums[category] > most) most = sums[(this.column[folder] = category)];
-      this.sumsAt[this.depth][category] += sums[category];
+      if (sums[category] > most) most = sums[(column[folder] = category)];
+      outer.sums[category] += sums[category];
       sums[category] = 0;
     }
-    this.weigh(folder, gravest);
-    this.folder = this.inventory.tree.parent[folder];
+    this.folder = this.tree.parent[folder];
     this.next = folder + 1;
-  }
-
-  private weigh(node: number, ofContents: number): void {
-    const marks = this.inventory.classification.marks[node];
-    const ofPlace = marks & Mark.Synced ? SYNCED : marks & Mark.Documents ? DOCUMENTS : 0;
-    const own =
-      this.gravity[node] || ofContents || (marks & (Mark.Kept | Mark.Sealed) ? IRREPLACEABLE : UNKNOWN);
-    this.gravity[node] = Math.max(ofPlace, own);
-    this.gravestAt[this.depth] = Math.max(this.gravestAt[this.depth], this.gravity[node]);
   }
 }

@@ -28,24 +28,26 @@ export function matchesGlob(
   start: number,
   end: number,
 ): boolean {
-  let sign = 0;
-  let afterStar = -1;
-  let starEnd = start;
-  for (let at = start; at < end;) {
-    const wanted = sign < glob.length ? glob.charCodeAt(sign) : -1;
+  // From the end, since most globs are a star and an extension.
+  let sign = glob.length - 1;
+  let star = 0;
+  let starReach = 0;
+  for (let at = end - 1; at >= start;) {
+    const wanted = sign < 0 ? -1 : glob.charCodeAt(sign);
     const isUpper = bytes[at] >= UPPER_A && bytes[at] <= UPPER_Z;
     const byte = ignoresCase && isUpper ? bytes[at] + TO_LOWER : bytes[at];
     if (wanted === STAR) {
-      afterStar = ++sign;
-      starEnd = at;
+      if (sign === 0) return true;
+      star = sign--;
+      starReach = at;
     } else if (wanted === DIGIT ? byte >= ZERO && byte <= NINE : wanted === byte || wanted === ANY) {
-      sign++;
-      at++;
-    } else if (afterStar >= 0) {
-      sign = afterStar;
-      at = ++starEnd;
+      sign--;
+      at--;
+    } else if (star > 0) {
+      sign = star - 1;
+      at = --starReach;
     } else return false;
   }
-  while (glob[sign] === '*') sign++;
-  return sign === glob.length;
+  while (sign >= 0 && glob.charCodeAt(sign) === STAR) sign--;
+  return sign < 0;
 }

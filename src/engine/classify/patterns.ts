@@ -2,16 +2,18 @@ import { pathBytes, rawPath, type RawPath } from '../../model/path';
 import type { Tree } from '../tree/tree';
 import { expand, matchesGlob } from './glob';
 
-const BUCKETS = 4096;
 /** With fewer globs than this, trying them all is quicker than keeping an index. */
 const WORTH_INDEXING = 16;
 const LITERAL_END = /[^*?#]{3}$/;
 const LITERAL_START = /^[^*?#]{3}/;
 
-/** The low five bits of a letter are the same in both cases. */
-const bucketOf = (a: number, b: number, c: number) => ((a & 31) * 1031 + (b & 31) * 32 + (c & 31)) % BUCKETS;
-const bucketAt = (text: string, at: number) =>
-  bucketOf(text.charCodeAt(at), text.charCodeAt(at + 1), text.charCodeAt(at + 2));
+/** Three bytes as one number. The low five bits of a letter are the same in both cases. */
+function keyAt(bytes: Uint8Array, at: number): number {
+  return ((bytes[at] & 31) << 10) | ((bytes[at + 1] & 31) << 5) | (bytes[at + 2] & 31);
+}
+
+/** Added to the key of a name's start, to keep it apart from that of an end. */
+const AT_START = 1 << 15;
 
 /** One pattern, without braces. */
 export interface Ending<Value> {
@@ -32,13 +34,14 @@ export class Patterns<Value> {
   readonly endings: Ending<Value>[] = [];
   private readonly steps: Patterns<Value>[] = [];
   private byGlob?: Map<string, Patterns<Value>>;
-  private unindexed = this.steps;
-  private byEnd?: (Patterns<Value>[] | undefined)[];
-  private byStart?: (Patterns<Value>[] | undefined)[];
+  /** The steps, by key. Those of the first bucket have none, and are tried for every name. */
+  private buckets = [this.steps];
+  private bucketOfKey?: Uint16Array;
 
   constructor(
     private readonly glob = '',
     private readonly ignoresCase = false,
+    private readonly hasStar = glob.includes('*'),
   ) {}
 
   /** Every pattern is added before the first match. */
@@ -66,24 +69,28 @@ export class Patterns<Value> {
 
   /** Reports each match of a pattern whose first name is that of one of these rows. */
   matchRows(tree: Tree, from: number, to: number, onMatch: OnMatch<Value>): void {
-    if (!this.byEnd && this.steps.length >= WORTH_INDEXING) this.index();
+    if (!this.bucketOfKey && this.steps.length >= WORTH_INDEXING) this.index();
     const { names, nameEnd } = tree;
-    const { unindexed, byEnd, byStart } = this;
-    for (let node = from, start = tree.nameStart(from); node < to; start = nameEnd[node++]) {
-      const end = nameEnd[node];
-      if (unindexed.length > 0) this.follow(unindexed, tree, node, onMatch);
-      if (!byEnd || !byStart || end - start < 3) continue;
-      const ending = byEnd[bucketOf(names[end - 3], names[end - 2], names[end - 1])];
-      if (ending) this.follow(ending, tree, node, onMatch);
-      const starting = byStart[bucketOf(names[start], names[start + 1], names[start + 2])];
-      if (starting) this.follow(starting, tree, node, onMatch);
+    const { buckets, bucketOfKey } = this;
+    const hasKeyless = buckets[0].length > 0;
+    for (let node = from; node < to; node++) {
+      if (hasKeyless) this.follow(buckets[0], tree, node, onMatch);
+      else if (bucketOfKey) node = firstWithKey(bucketOfKey, names, nameEnd, node, to);
+      if (!bucketOfKey || node === to || nameEnd[node] - nameEnd[node - 1] < 3) continue;
+      const byEnd = bucketOfKey[keyAt(names, nameEnd[node] - 3)];
+      const byStart = bucketOfKey[keyAt(names, nameEnd[node - 1]) + AT_START];
+      if (byEnd) this.follow(buckets[byEnd], tree, node, onMatch);
+      if (byStart) this.follow(buckets[byStart], tree, node, onMatch);
     }
   }
 
   private follow(steps: Patterns<Value>[], tree: Tree, node: number, onMatch: OnMatch<Value>): void {
-    for (const step of steps) {
-      if (!matchesGlob(step.glob, step.ignoresCase, tree.names, tree.nameStart(node), tree.nameEnd[node]))
-        continue;
+    const start = tree.nameStart(node);
+    const end = tree.nameEnd[node];
+    for (let index = 0; index < steps.length; index++) {
+      const step = steps[index];
+      if (!step.hasStar && step.glob.length !== end - start) continue;
+      if (!matchesGlob(step.glob, step.ignoresCase, tree.names, start, end)) continue;
       for (const ending of step.endings) onMatch(ending, node);
       step.matchIn(tree, node, onMatch);
     }
@@ -101,15 +108,36 @@ export class Patterns<Value> {
   }
 
   private index(): void {
-    const buckets = () => new Array<Patterns<Value>[] | undefined>(BUCKETS).fill(undefined);
-    [this.byEnd, this.byStart, this.unindexed] = [buckets(), buckets(), []];
+    const bucketOfKey = (this.bucketOfKey = new Uint16Array(2 * AT_START));
+    this.buckets = [[]];
     for (const step of this.steps) {
-      if (LITERAL_END.test(step.glob))
-        (this.byEnd[bucketAt(step.glob, step.glob.length - 3)] ??= []).push(step);
-      else if (LITERAL_START.test(step.glob)) (this.byStart[bucketAt(step.glob, 0)] ??= []).push(step);
-      else this.unindexed.push(step);
+      const key = keyOf(step.glob);
+      this.buckets[key === undefined ? 0 : (bucketOfKey[key] ||= this.buckets.push([]) - 1)].push(step);
     }
   }
+}
+
+/** Nearly every row ends here. It is a function of its own, and small, so that the JIT compiles it at once. */
+function firstWithKey(
+  keys: Uint16Array,
+  names: Uint8Array,
+  nameEnd: Uint32Array,
+  from: number,
+  to: number,
+): number {
+  let node = from;
+  for (; node < to; node++) {
+    const start = nameEnd[node - 1];
+    const last = nameEnd[node] - 3;
+    if (last >= start && keys[keyAt(names, last)] | keys[keyAt(names, start) + AT_START]) break;
+  }
+  return node;
+}
+
+function keyOf(glob: string): number | undefined {
+  const bytes = pathBytes(glob as RawPath);
+  if (LITERAL_END.test(glob)) return keyAt(bytes, bytes.length - 3);
+  return LITERAL_START.test(glob) ? keyAt(bytes, 0) + AT_START : undefined;
 }
 
 /** As bytes. Disks differ in the normal form that they keep names in. */

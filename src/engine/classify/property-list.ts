@@ -1,4 +1,3 @@
-import { parse } from 'plist';
 import * as v from 'valibot';
 import { MB } from '../../model/basics';
 import type { RawPath } from '../../model/path';
@@ -13,8 +12,11 @@ export async function readPropertyList(
   path: RawPath,
 ): Promise<Record<string, unknown> | undefined> {
   const bytes = await lookups.bytes(path, LIMIT);
+  if (isLack(bytes)) return undefined;
+  // Its XML parser is slow to load, and most scans on Linux never need it.
+  const { parse } = await import('plist');
   try {
-    return isLack(bytes) ? undefined : v.parse(Dictionary, parse(bytes));
+    return v.parse(Dictionary, parse(bytes));
   } catch {
     return undefined;
   }

@@ -2,7 +2,8 @@ import { PROFILES, type Profile } from '../../rules/catalog';
 import { KEPT, KEPT_UNLESS_GRANTED, LIVE_STATE, SEALED, SEALED_FILES } from '../../rules/never-offer';
 import { CREDENTIALS } from '../../rules/refused';
 import * as zones from '../../rules/zones';
-import type { Pace } from '../pace';
+import { pacer, type Pace } from '../pace';
+import type { ScanPorts } from '../ports';
 import type { Device } from '../ports/device';
 import { expand } from './glob';
 import { Mark } from './marks';
@@ -93,9 +94,9 @@ async function compile(platform: Device['platform'], pace: Pace): Promise<Rulebo
   return rulebook;
 }
 
-const rulebooks: Partial<Record<Device['platform'], Rulebook>> = {};
+const rulebooks: Partial<Record<Device['platform'], Promise<Rulebook>>> = {};
 
-/** All the rules, ready to match. They are compiled when the first scan needs them. */
-export async function rulebookFor(platform: Device['platform'], pace: Pace): Promise<Rulebook> {
-  return (rulebooks[platform] ??= await compile(platform, pace));
+/** All the rules, ready to match. The first call compiles them. */
+export function rulebookFor({ device, clock }: ScanPorts): Promise<Rulebook> {
+  return (rulebooks[device.platform] ??= compile(device.platform, pacer(clock)));
 }

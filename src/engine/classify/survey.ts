@@ -38,7 +38,7 @@ export class Survey {
   static async of(search: Search): Promise<Survey> {
     const survey = new Survey(search);
     const { tree, ports, pace } = search;
-    const { anywhere, anchored } = await rulebookFor(ports.device.platform, pace);
+    const { anywhere, anchored } = await rulebookFor(ports);
     const locations = tree.children(TOP);
     const firstInside = locations.length + 1;
 

@@ -4,6 +4,7 @@ import type { RawPath } from '../../model/path';
 import type { ScanProgress } from '../../model/scan-progress';
 import type { Snapshot } from '../../model/snapshot';
 import { classify } from '../classify/classify';
+import { rulebookFor } from '../classify/rulebook';
 import type { Root } from '../inventory/details';
 import { Inventory } from '../inventory/inventory';
 import type { ScanPorts } from '../ports';
@@ -58,6 +59,8 @@ export async function scan(request: ScanRequest, ports: ScanPorts): Promise<Scan
       ),
   } = request;
 
+  // The rules are compiled while the disk is read.
+  void rulebookFor(ports);
   const walked = await readTree({
     skipped: request.excluded,
     signal,
