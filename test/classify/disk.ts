@@ -1,11 +1,16 @@
+import { mkdtempSync } from 'node:fs';
+import { afterAll } from 'vitest';
 import { pathText, rawPath } from '../../src/model/path';
 import { refusalsOf } from '../../src/engine/classify/refusals';
 import { riskOf } from '../../src/engine/classify/risk';
 import { rootsOf } from '../../src/engine/scan/roots';
 import { newSnapshot, scan } from '../../src/engine/scan/scan';
 import { nodeFiles } from '../../src/platform/desktop/files/node-files';
-import { scratch } from '../support/app';
 import { manualClock } from '../support/clock';
+import { makeScratch, removeScratch, writeFiles } from '../support/folder';
+
+const disks = makeScratch();
+afterAll(() => removeScratch(disks));
 
 export const HOME = '/Users/me';
 
@@ -16,9 +21,8 @@ const absolute = (name) => (name.startsWith('/') ? name : name === '.' ? HOME : 
  * Names that are not absolute are in the user's home.
  */
 export async function scanDisk(files, { locations = ['.'], keep = [], prepare, signal, ...device } = {}) {
-  const disk = scratch(
-    Object.fromEntries(Object.entries(files).map(([name, value]) => [absolute(name), value])),
-  );
+  const disk = mkdtempSync(`${disks}/`);
+  writeFiles(disk, Object.fromEntries(Object.entries(files).map(([name, value]) => [absolute(name), value])));
   await prepare?.(disk + HOME);
   const real = nodeFiles();
   const onDisk =

@@ -63,12 +63,13 @@ export async function classify(
   };
 }
 
-/** Leaves out findings that lie inside others. Of two for one node, the earlier category's stays. */
+/** Leaves out locations, and findings inside others. Of two for one node, the earlier category's stays. */
 async function outermost({ tree, pace }: Search, findings: Finding[]): Promise<Finding[]> {
   const rankOf = ({ category }: Finding) => CATEGORIES.indexOf(category);
   const kept = new Map<number, Finding>();
   for (const finding of findings.sort((a, b) => a.node - b.node || rankOf(a) - rankOf(b))) {
-    if (!nearestIn(tree, kept, finding.node)) kept.set(finding.node, finding);
+    if (tree.parent[finding.node] !== TOP && !nearestIn(tree, kept, finding.node))
+      kept.set(finding.node, finding);
     await pace();
   }
   return [...kept.values()];

@@ -64,7 +64,7 @@ export class Patterns<Value> {
   /** Reports each match of a pattern that starts in `folder`. */
   matchIn(tree: Tree, folder: number, onMatch: OnMatch<Value>): void {
     const first = tree.firstChild[folder];
-    if (this.steps.length > 0) this.matchRows(tree, first, first + tree.childCount[folder], onMatch);
+    this.matchRows(tree, first, first + tree.childCount[folder], onMatch);
   }
 
   /** Reports each match of a pattern whose first name is that of one of these rows. */
@@ -91,8 +91,8 @@ export class Patterns<Value> {
       const step = steps[index];
       if (!step.hasStar && step.glob.length !== end - start) continue;
       if (!matchesGlob(step.glob, step.ignoresCase, tree.names, start, end)) continue;
-      for (const ending of step.endings) onMatch(ending, node);
-      step.matchIn(tree, node, onMatch);
+      for (let ending = 0; ending < step.endings.length; ending++) onMatch(step.endings[ending], node);
+      if (step.steps.length > 0) step.matchIn(tree, node, onMatch);
     }
   }
 

@@ -1,3 +1,4 @@
+import { parse } from 'plist';
 import * as v from 'valibot';
 import { MB } from '../../model/basics';
 import type { RawPath } from '../../model/path';
@@ -13,8 +14,6 @@ export async function readPropertyList(
 ): Promise<Record<string, unknown> | undefined> {
   const bytes = await lookups.bytes(path, LIMIT);
   if (isLack(bytes)) return undefined;
-  // Its XML parser is slow to load, and most scans on Linux never need it.
-  const { parse } = await import('plist');
   try {
     return v.parse(Dictionary, parse(bytes));
   } catch {

@@ -30,6 +30,8 @@ export interface Rulebook {
 
 const holding = (marker: string) => `**/${marker}${'/..'.repeat(marker.split('/').length)}`;
 
+export const MEDIA_ZONE: Zone = { marks: Mark.Media, paths: zones.MEDIA, takes: 'files' };
+
 const ZONES: Zone[] = [
   {
     marks: 0,
@@ -53,7 +55,7 @@ const ZONES: Zone[] = [
   { marks: Mark.AppData, paths: zones.APP_DATA, isCaseExact: true },
   { marks: Mark.Trash, paths: zones.TRASH },
   { marks: Mark.WorkTree | Mark.Repository | Mark.Project, paths: zones.REPOSITORIES },
-  { marks: Mark.Media, paths: zones.MEDIA, takes: 'files' },
+  MEDIA_ZONE,
 ];
 
 /** The start of a profile's path, as far as the first folder that is one tool's own. */

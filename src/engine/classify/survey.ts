@@ -9,7 +9,7 @@ import { expand, WILDCARD } from './glob';
 import { ancestorsOf, isLack } from './lookups';
 import { Mark, passedDown } from './marks';
 import type { Ending, OnMatch, Patterns } from './patterns';
-import { rulebookFor, type Meaning, type Zone } from './rulebook';
+import { MEDIA_ZONE, rulebookFor, type Meaning, type Zone } from './rulebook';
 import type { Search } from './search';
 import { above, holds } from './select';
 
@@ -106,17 +106,24 @@ export class Survey {
   }
 
   private recorder(anchor?: Anchor): OnMatch<Meaning> {
-    const { tree } = this.search;
-    return ({ value, globs, up }: Ending<Meaning>, matched: number) => {
-      const node = above(tree, matched, up);
-      if (!('marks' in value)) {
-        this.candidates.push({ node, profile: value, globs: up ? globs.slice(0, -up) : globs, anchor });
-      } else if (!value.takes || tree.isFolder(matched) === (value.takes === 'folders')) {
-        this.guard(value, node, anchor);
-        if (node !== TOP) this.enter(value, node);
-        else this.mark(tree.lineage(matched)[0], value.marks);
-      }
+    const { tree, marks } = this.search;
+    return (ending, node) => {
+      // Most matches by far are pictures.
+      if (ending.value !== MEDIA_ZONE) this.record(ending, node, anchor);
+      else if (!tree.isFolder(node)) marks[node] |= Mark.Media;
     };
+  }
+
+  private record({ value, globs, up }: Ending<Meaning>, matched: number, anchor?: Anchor): void {
+    const { tree } = this.search;
+    const node = above(tree, matched, up);
+    if (!('marks' in value)) {
+      this.candidates.push({ node, profile: value, globs: up ? globs.slice(0, -up) : globs, anchor });
+    } else if (!value.takes || tree.isFolder(matched) === (value.takes === 'folders')) {
+      this.guard(value, node, anchor);
+      if (node !== TOP) this.enter(value, node);
+      else this.mark(tree.lineage(matched)[0], value.marks);
+    }
   }
 
   private enter({ marks, role }: Zone, node: number, name?: string): void {
