@@ -27,12 +27,17 @@ async function work() {
     child.send({ point, victim });
     const [{ wasReached, failure }] = await once(child, 'message');
     if (wasReached) tried[point.kind] = (tried[point.kind] ?? 0) + 1;
-    if (failure) console.error(`Broken promise ${++failures}: ${failure}`);
+    if (!failure) continue;
+    console.error(`Broken promise ${++failures}: ${failure}`);
+    // A failed trial can leave its engine open.
+    child.kill();
+    return work();
   }
   child.kill();
 }
 
-await Promise.all(Array.from({ length: availableParallelism() }, work));
+// A trial waits for the disk about half of its time.
+await Promise.all(Array.from({ length: availableParallelism() * 2 }, work));
 console.table(tried);
 const held = Object.values(tried).reduce((total, count) => total + count, 0);
 console.log(`Tried ${held + failures} points. The five promises held at ${held}.`);

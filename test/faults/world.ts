@@ -68,14 +68,14 @@ export class World {
 
   async ports(clock) {
     const home = join(this.disk, 'home');
-    const ports = await testPorts({ home, data: this.data, tier: 'developer', clock });
+    const ports = await testPorts({ home, data: this.data, tier, clock });
     const isOnCard = (path) => isAtOrBelow(path, join(this.disk, 'card'));
     const volume = async (path) => ({ ...(await files.volume(path)), ...(isOnCard(path) && { id: 'card' }) });
     return { ...ports, files: { ...files, volume } };
   }
 
-  /** Starts the app. With a `fault`, its operations count from the first one of its recovery. */
-  async open(fault) {
+  /** Starts the app. With a `fault`, operations count from the first one of its recovery, which needs no tier. */
+  async open(fault, tier) {
     const clock = manualClock();
     const saboteur = new Saboteur(await this.ports(clock), (path) => this.note('purge', { path }));
     if (fault) saboteur.armAt('journals.names', fault);
@@ -93,7 +93,7 @@ export class World {
     );
     for (const folder of ['home/work/sealed', 'home/locked']) fs.chmodSync(join(this.disk, folder), 0o555);
 
-    const app = await this.open();
+    const app = await this.open(undefined, 'core');
     for (const location of ['home', 'card']) await app.engine.locations.add(join(this.disk, location));
     await app.api.scan.start();
     await app.engine.scans.idle();

@@ -9,15 +9,7 @@ import { addToPlan, clean, historyOf, moveToTrash, pass } from '../support/clean
 import { readDisk } from '../support/disk';
 import { bytesOnDisk, MB, writeFiles } from '../support/folder';
 import { mountVolume } from '../support/volume';
-import {
-  CACHE,
-  exists,
-  expectMapToMatchDisk,
-  filesWith,
-  holdOpen,
-  inDataTrash,
-  realPrograms,
-} from './fixtures';
+import { CACHE, exists, expectMapToMatchDisk, holdOpen, inDataTrash, realPrograms } from './fixtures';
 
 const FILES = { 'work/box/deep/a.bin': 5000, 'work/box/b.bin': 5000, 'other.bin': 5000 };
 
@@ -130,15 +122,11 @@ test('nothing goes while the system cannot say which files are open', async () =
   expect(await clean(app)).toMatchObject({ state: 'failed', obstacles: [{ error: 'io_error', count: 2 }] });
 });
 
-test('an item that is replaced while the one before it moves is not touched', async () => {
-  const renamed = [];
-  const rename = (real, from, to) => {
-    if (renamed.push(from) === 1) fs.writeFileSync(app.path('other.bin'), 'new work');
-    return real(from, to);
-  };
-  const app = await planBox({ files: filesWith({ rename }) });
-  await clean(app);
-  expect(renamed).toEqual([app.path('work/box')]);
+test('an item that is rewritten between its check and its move is not touched', async () => {
+  const openPaths = async () => (fs.writeFileSync(app.path('other.bin'), 'new work'), []);
+  const app = await planBox({ programs: { openPaths, running: async () => [] } });
+  await moveToTrash(app);
+  expect([exists(app, 'work/box'), exists(app, 'other.bin')]).toEqual([false, true]);
 });
 
 describe('an item is put back, not purged, when during the countdown', () => {

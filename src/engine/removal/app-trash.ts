@@ -10,6 +10,7 @@ import { Columns } from '../tree/columns';
 import { fingerprint } from '../tree/fingerprint';
 import { bytesFreed } from '../tree/shared';
 import { TOP } from '../tree/tree';
+import { Turns } from '../turns';
 import { placeFor } from './put-back';
 import type { Item, Remover } from './remover';
 import type { Reserve } from './reserve';
@@ -19,6 +20,9 @@ import { isTrashName, trashName } from './trash-names';
 /** Files and folders wait for their purge under a hidden name: in the site's trash folder, or where they lie. */
 export class AppTrash implements Remover {
   private readonly files: Files;
+  private readonly looks = new Map<RawPath, Promise<boolean>>();
+  /** Items that need a new folder or another name go one by one, so that they do not compete for it. */
+  private readonly detours = new Turns();
 
   constructor(
     private readonly ports: ScanPorts,
@@ -49,13 +53,17 @@ export class AppTrash implements Remover {
   }
 
   restore({ outcome, site }: Item, from: RawPath, announce: (to: RawPath) => Promise<void>): Promise<void> {
-    const { path, putAt = path, leftBytes } = outcome;
-    // What a failed purge left never gets the item's own name, under which a program would take it for whole.
-    const firstNumber = leftBytes === undefined ? 1 : 2;
+    const { path, putAt, leftBytes } = outcome;
+    const way = wayTo(site, parentPath(path));
     return this.reserve.spendOn(async () => {
-      const to = await placeFor(this.files, wayTo(site, parentPath(path)), baseName(path), firstNumber);
-      if (to !== putAt) await announce(to);
-      await this.files.rename(from, to);
+      const [isOpen, occupant] = await Promise.all([areFolders(this.files, way), entryAt(this.files, path)]);
+      if (isOpen && !occupant && !putAt && leftBytes === undefined) return this.files.rename(from, path);
+      return this.detours.take(async () => {
+        // What a failed purge left never gets the item's own name, under which a program would take it for whole.
+        const to = await placeFor(this.files, way, baseName(path), leftBytes === undefined ? 1 : 2);
+        if (to !== (outcome.putAt ?? path)) await announce(to);
+        await this.files.rename(from, to);
+      });
     });
   }
 
@@ -101,9 +109,15 @@ export class AppTrash implements Remover {
     await this.reserve.spendOn(() => this.files.rename(path, joinPath(parentPath(path), name)));
   }
 
-  private async isUsable(trashFolder: RawPath): Promise<boolean> {
-    const entry = await entryAt(this.files, trashFolder);
-    if (!entry) await this.files.makeFolder(trashFolder);
-    return !entry || entry.kind === 'folder';
+  /** Items that move at the same time share one look at the folder. */
+  private isUsable(trashFolder: RawPath): Promise<boolean> {
+    const look = async () => {
+      const entry = await entryAt(this.files, trashFolder);
+      if (!entry) await this.files.makeFolder(trashFolder);
+      return !entry || entry.kind === 'folder';
+    };
+    const answer = this.looks.get(trashFolder) ?? look().finally(() => this.looks.delete(trashFolder));
+    this.looks.set(trashFolder, answer);
+    return answer;
   }
 }

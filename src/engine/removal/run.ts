@@ -113,13 +113,14 @@ export class Run {
   private async move(): Promise<void> {
     for (const batch of batchesOf(this.pending)) {
       const objections = await objectionsTo(batch.map(atHome), this.tools.checks);
-      for (const item of batch) {
-        if (this.isUndoAsked) return this.enter('restoring');
+      await inParallel(batch, async (item) => {
+        if (this.isUndoAsked) return;
         const objection = objections.get(item.index);
         if (objection) this.steps.leave(item, objection);
         else await this.steps.stage(item);
         this.tools.onProgress();
-      }
+      });
+      if (this.isUndoAsked) return this.enter('restoring');
     }
     return this.pending.length > 0 ? this.enter('waiting') : this.end();
   }
@@ -169,7 +170,8 @@ export class Run {
   private async settle(): Promise<void> {
     const { record, steps, tools } = this;
     const isPurging = record.state === 'purging';
-    for (const item of this.pending) if (!isPurging || item.outcome.error) await steps.bringBack(item);
+    const returning = this.pending.filter(({ outcome }) => !isPurging || outcome.error);
+    await inParallel(returning, (item) => steps.bringBack(item));
     if (isPurging) {
       const before = await freeBytesAt(tools.ports.files, record.sites);
       const doomed = this.pending.filter(({ outcome }) => !outcome.error);

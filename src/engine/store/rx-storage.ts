@@ -27,14 +27,14 @@ export function sqliteStorage(rows: Rows): RxStorage<Rows, unknown> {
     // RxDB takes two databases with the same name and the same storage name for one.
     name: `sqlite-${randomToken()}`,
     rxdbVersion: RXDB_VERSION,
-    createStorageInstance: (params) => Promise.resolve(storageInstance(rows, params)),
+    createStorageInstance: (params) => storageInstance(rows, params),
   };
 }
 
-function storageInstance<Document>(
+async function storageInstance<Document>(
   rows: Rows,
   { databaseName, collectionName, schema }: RxStorageInstanceCreationParams<Document, unknown>,
-): RxStorageInstance<Document, Rows, unknown> {
+): Promise<RxStorageInstance<Document, Rows, unknown>> {
   type Stored = RxDocumentData<Document>;
   const collection = `${collectionName}-${schema.version}`;
   const primaryKey = getPrimaryFieldOfPrimaryKey(schema.primaryKey);
@@ -48,6 +48,9 @@ function storageInstance<Document>(
     );
   }
 
+  // Held in memory, less their bytes, so that no write has to read first: a failing disk must not stop a cleanup.
+  const stored = new Map((await read()).map((document) => [idOf(document), document]));
+
   const instance: RxStorageInstance<Document, Rows, unknown> = {
     databaseName,
     collectionName,
@@ -56,16 +59,20 @@ function storageInstance<Document>(
     options: {},
     async bulkWrite(writes, context) {
       const bytes = new Map(writes.map(({ document }) => [idOf(document), (document as WithBytes).bytes]));
-      const stored = await read({ ids: [...bytes.keys()] });
       const { bulkInsertDocs, bulkUpdateDocs, errors, eventBulk } = categorizeBulkWriteRows<Document>(
         instance,
         primaryKey as never,
-        new Map(stored.map((document) => [idOf(document), document])),
+        stored,
         writes.map((write) => ({ ...write, document: { ...write.document, bytes: undefined } })),
         context,
       );
+      const written = [...bulkInsertDocs, ...bulkUpdateDocs].map(({ document }) => document);
+      for (const document of written) {
+        if (document._deleted) stored.delete(idOf(document));
+        else stored.set(idOf(document), document);
+      }
       await rows.write(
-        [...bulkInsertDocs, ...bulkUpdateDocs].map(({ document }) => ({
+        written.map((document) => ({
           collection,
           id: idOf(document),
           json: document._deleted ? null : JSON.stringify(document),
@@ -75,12 +82,17 @@ function storageInstance<Document>(
       if (eventBulk.events.length > 0) changes.next(eventBulk);
       return { error: errors };
     },
-    findDocumentsById: (ids) => read({ ids, withBytes: true }),
-    async query({ query }) {
-      const matches = (await read())
+    findDocumentsById: (ids) =>
+      'bytes' in schema.properties
+        ? read({ ids, withBytes: true })
+        : Promise.resolve(ids.flatMap((id) => stored.get(id) ?? [])),
+    query({ query }) {
+      const matches = [...stored.values()]
         .filter(getQueryMatcher(schema, query))
         .sort(getSortComparator(schema, query));
-      return { documents: matches.slice(query.skip, query.skip + (query.limit ?? Infinity)) };
+      return Promise.resolve({
+        documents: matches.slice(query.skip, query.skip + (query.limit ?? Infinity)),
+      });
     },
     count: async (query) => ({ count: (await instance.query(query)).documents.length, mode: 'slow' }),
     getAttachmentData: () => Promise.reject(new Error('No collection has attachments')),
