@@ -71,6 +71,7 @@ export function macKernel(traits = {}, { hasClones = true } = {}) {
       const name = Buffer.from(cName.subarray(0, cName.indexOf(0)));
       if (traits[name]?.error) throw systemError(traits[name].error);
       reply.set(record(request, options, name, describe(folder, name)));
+      return 0;
     },
   };
 }

@@ -16,7 +16,7 @@ export function readerOn(lister, budget = 3) {
   return {
     jobsAtOnce: 3,
     rowsPerJob: budget,
-    list: async (job) => structuredClone(listFolders({ ...job, budget }, lister())),
+    list: async (job) => structuredClone(listFolders(job, lister())),
     size: async (job) => structuredClone(sizeEntries(job, lister())),
   };
 }

@@ -12,6 +12,8 @@ export interface Batch {
 export interface ListJob {
   folders: RawPath[];
   fence: Fence;
+  /** About how many rows to read. */
+  budget: number;
 }
 
 export interface SizeJob {
@@ -24,6 +26,7 @@ export interface SizeJob {
 /** Reads the disk for a walk, many entries at a time. What a job leaves undone goes into later ones. */
 export interface FolderReader {
   jobsAtOnce: number;
+  /** The largest budget that suits it. */
   rowsPerJob: number;
   /**
    * The first rows stand for the job's folders, and the rest are what is in them, at any depth. At least

@@ -1,8 +1,14 @@
-/** What a folder is taken to hold at a depth where none has been read yet. */
-const FIRST_GUESS = 100;
+import { mix } from '../tree/stamp';
+
+/** Until many folders have been read at a depth, its average leans towards this many made-up, busy ones. */
+const ASSUMED = { count: 6, files: 20, folders: 2 };
+/** A few folders hold most of a disk, and a sample tends to miss them. This share of the tree allows for one. */
+const UNSEEN_GIANT = 0.2;
+/** A guess doubles at each level of a long, thin chain, and must not run away. */
+const MOST_BELOW_ONE = 1_000_000;
 
 interface Level {
-  /** The folders at this depth that no job has taken. */
+  /** The folders at this depth that no job has taken, shuffled so that the first are a fair sample. */
   queue: number[];
   /** How many are not read yet, with those that a job has. */
   unread: number;
@@ -26,8 +32,12 @@ export class Frontier {
   }
 
   add(folder: number, depth: number): void {
-    this.level(depth).queue.push(folder);
-    this.level(depth).unread++;
+    const level = this.level(depth);
+    const { queue } = level;
+    const place = (mix(1, folder) >>> 1) % (queue.length + 1);
+    queue.push(place < queue.length ? queue[place] : folder);
+    queue[place] = folder;
+    level.unread++;
   }
 
   /** Takes folders that hold about `files` files, and leaves a fair part for the other `jobs`. */
@@ -35,19 +45,26 @@ export class Frontier {
     const depth = this.levels.findIndex(({ queue }) => queue.length > 0);
     if (depth < 0) return undefined;
     const { queue } = this.levels[depth];
-    const count = Math.ceil(Math.min(files / (this.estimate(depth).each + 1), queue.length / jobs));
-    return { depth, folders: queue.splice(-count) };
+    const each = this.levels.slice(depth).reduceRight(filesBelowOne, 0);
+    return { depth, folders: queue.splice(-Math.ceil(Math.min(files / (each + 1), queue.length / jobs))) };
   }
 
-  /** The files below one folder at `depth`, and below all the unread ones from that depth down. */
-  estimate(depth = 0): { each: number; all: number; unread: number } {
-    const total = { each: 0, all: 0, unread: 0 };
-    for (let at = this.levels.length - 1; at >= depth; at--) {
-      const { unread, read, files, folders } = this.levels[at];
-      total.each = read === 0 ? FIRST_GUESS : (files + folders * total.each) / read;
-      total.all += unread * total.each;
-      total.unread += unread;
+  /** About how many files are below the unread folders. It is 0 only when there are no such folders. */
+  filesToCome(filesFound: number): number {
+    let each = 0;
+    let total = 0;
+    for (let depth = this.levels.length - 1; depth >= 0; depth--) {
+      const level = this.levels[depth];
+      each = filesBelowOne(each, level);
+      if (level.unread > 0)
+        total += level.unread * (each + (UNSEEN_GIANT * filesFound) / (level.read + level.unread));
     }
-    return total;
+    return Math.ceil(total);
   }
+}
+
+/** The files below one folder of a level, from the files below one folder of the next. */
+function filesBelowOne(belowNext: number, { read, files, folders }: Level): number {
+  const assumed = ASSUMED.count * (ASSUMED.files + ASSUMED.folders * belowNext);
+  return Math.min((files + folders * belowNext + assumed) / (read + ASSUMED.count), MOST_BELOW_ONE);
 }

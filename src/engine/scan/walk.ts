@@ -8,7 +8,7 @@ import { tallySteps } from '../tree/tally';
 import { TOP, type Tree } from '../tree/tree';
 import { listingReader } from './listing-reader';
 import { privacyOf } from './privacy';
-import { Survey } from './survey';
+import { GrowingTree } from './growing-tree';
 import { Walker } from './walker';
 
 /** The most files and folders that one walk takes. A node needs about 70 bytes. */
@@ -40,12 +40,12 @@ export async function walk(
   const { skipped = new Set(), maxNodes = MAX_NODES[ports.device.platform] } = options;
   const pace = pacer(ports.clock);
   const reader = ports.folderReader ?? listingReader(ports.files, pace);
-  const survey = new Survey(roots, reader.rowsPerJob);
-  const { tree, problems } = survey;
+  const growing = new GrowingTree(roots, reader.rowsPerJob);
+  const { tree, problems } = growing;
   const isTooLarge = () => Math.max(tree.count, tree.nameStart(tree.count) / NAME_BYTES_PER_NODE) > maxNodes;
 
   await untilStopped(options.signal, async (stopper) => {
-    const walker = new Walker(survey, reader, await privacyOf(ports.device), skipped, stopper.signal);
+    const walker = new Walker(growing, reader, await privacyOf(ports.device), skipped, stopper.signal);
     await walker.run(() => {
       if (!stopper.signal.aborted) options.onProgress?.(walker.progress);
       if (isTooLarge()) stopper.abort();
@@ -53,7 +53,7 @@ export async function walk(
     });
   });
 
-  survey.close();
+  growing.close();
   await takeSteps(tallySteps(tree), pace);
   for (const root of isTooLarge() ? tree.children(TOP) : []) {
     if (tree.has(root, Flag.Incomplete)) problems.set(root, 'too_large');

@@ -1,18 +1,22 @@
-import { isWithin, joinPath, pathText, type RawPath } from '../../model/path';
+import { isWithin, pathText, type RawPath } from '../../model/path';
 import type { WalkProgress } from '../../model/scan-progress';
 import type { FolderReader } from '../ports/folder-reader';
 import { TOP } from '../tree/tree';
 import { isFenced, type Fence } from './fence';
 import type { Privacy } from './privacy';
-import type { Run, Survey } from './survey';
+import type { Run, GrowingTree } from './growing-tree';
 
-/** Turns the work that is left on a survey into jobs for the reader. Answers that come after a stop are dropped. */
+/** Jobs start small and grow with the tree, so that the work spreads at once and the estimate has a wide sample. */
+const JOB_SHARE = 1 / 32;
+const LEAST_BUDGET = 64;
+
+/** Turns the work that is left on a tree into jobs for the reader. Answers that come after a stop are dropped. */
 export class Walker {
   private readonly fence: Fence;
   private currentPath = '' as RawPath;
 
   constructor(
-    private readonly survey: Survey,
+    private readonly growing: GrowingTree,
     private readonly reader: FolderReader,
     private readonly privacy: Privacy,
     private readonly skipped: ReadonlySet<RawPath>,
@@ -22,12 +26,12 @@ export class Walker {
   }
 
   get progress(): WalkProgress {
-    const { filesSized, bytesSized, unsized, frontier } = this.survey;
-    const { all, unread } = frontier.estimate();
+    const { filesSized, bytesSized, unsized, frontier } = this.growing;
+    const toCome = frontier.filesToCome(filesSized + unsized);
     return {
       filesSized,
-      filesTotal: filesSized + unsized + Math.ceil(all),
-      isEstimate: unread > 0,
+      filesTotal: filesSized + unsized + toCome,
+      isEstimate: toCome > 0,
       bytesSized,
       currentPath: pathText(this.currentPath),
     };
@@ -54,24 +58,29 @@ export class Walker {
 
   private async raisePrompts(): Promise<void> {
     const { fence, signal } = this;
-    const { tree } = this.survey;
+    const { tree } = this.growing;
     for (const path of this.privacy.prompting) {
       const isReached = tree.children(TOP).some((root) => isWithin(path, tree.name(root)));
       if (isReached && !isFenced(fence, path) && !signal.aborted)
-        await this.reader.list({ folders: [path], fence }, signal);
+        await this.reader.list({ folders: [path], fence, budget: 1 }, signal);
     }
   }
 
   private nextJob(): Promise<void> | undefined {
     if (this.signal.aborted) return undefined;
-    const run = this.survey.runs.pop();
+    const { tree, frontier, runs } = this.growing;
+    const run = runs.pop();
     if (run) return this.size(run);
-    const taken = this.survey.frontier.take(this.reader.rowsPerJob, this.reader.jobsAtOnce);
-    return taken && this.list(taken.folders, taken.depth);
+    const budget = Math.min(
+      Math.max(Math.ceil(tree.count * JOB_SHARE), LEAST_BUDGET),
+      this.reader.rowsPerJob,
+    );
+    const taken = frontier.take(budget, this.reader.jobsAtOnce);
+    return taken && this.list(taken.folders, taken.depth, budget);
   }
 
   private async size(run: Run): Promise<void> {
-    const { tree } = this.survey;
+    const { tree } = this.growing;
     const folder = tree.parent[run.from];
     const start = tree.nameStart(run.from);
     const job = {
@@ -80,32 +89,25 @@ export class Walker {
       nameEnd: tree.nameEnd.subarray(run.from, run.to).map((end) => end - start),
     };
     const batch = await this.reader.size(job, this.signal);
-    if (!this.signal.aborted) this.survey.addSizes(run, batch);
+    if (!this.signal.aborted) this.growing.addSizes(run, batch);
   }
 
-  private async list(taken: number[], depth: number): Promise<void> {
-    const { survey, fence, signal } = this;
+  private async list(taken: number[], depth: number, budget: number): Promise<void> {
+    const { growing, fence, signal } = this;
     const nodes: number[] = [];
-    const folders = this.pathsOf(taken).filter((path, index) => {
-      if (!isFenced(fence, path)) return nodes.push(taken[index]);
-      if (!this.skipped.has(path)) survey.problems.set(taken[index], 'sandbox');
-      survey.frontier.level(depth).unread--;
-      return false;
-    });
+    const folders: RawPath[] = [];
+    for (const node of taken) {
+      const path = growing.tree.path(node);
+      if (isFenced(fence, path))
+        growing.leaveUnread(node, depth, this.skipped.has(path) ? undefined : 'sandbox');
+      else {
+        nodes.push(node);
+        folders.push(path);
+      }
+    }
     if (folders.length === 0) return;
     this.currentPath = folders[0];
-    const batch = await this.reader.list({ folders, fence }, signal);
-    if (!signal.aborted) survey.addListings(nodes, depth, batch);
-  }
-
-  /** Most are siblings of the one before, so a parent's path is made once. */
-  private pathsOf(nodes: number[]): RawPath[] {
-    const { tree } = this.survey;
-    let above: RawPath;
-    return nodes.map((node, index) => {
-      const folder = tree.parent[node];
-      if (index === 0 || folder !== tree.parent[nodes[index - 1]]) above = tree.path(folder);
-      return folder === TOP ? tree.name(node) : joinPath(above, tree.name(node));
-    });
+    const batch = await this.reader.list({ folders, fence, budget }, signal);
+    if (!signal.aborted) growing.addListings(nodes, depth, batch);
   }
 }

@@ -46,10 +46,11 @@ export class Columns {
   addName(parent: number, bytes: Uint8Array, start = 0, end = bytes.length): number {
     const row = this.count++;
     let at = this.nameStart(row);
-    this.reserve(this.count, at + end - start);
+    const nameEnd = at + end - start;
+    if (row === this.parent.length || nameEnd > this.names.length) this.reserve(this.count, nameEnd);
     const { names } = this;
     for (let from = start; from < end; from++) names[at++] = bytes[from];
-    this.nameEnd[row] = at;
+    this.nameEnd[row] = nameEnd;
     this.parent[row] = parent;
     this.flags[row] = Flag.Unsized;
     return row;

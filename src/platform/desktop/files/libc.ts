@@ -15,6 +15,9 @@ export function bind<Arguments extends unknown[]>(prototype: string) {
   return libc.func(prototype) as KoffiFunc<(...values: Arguments) => number>;
 }
 
+/** Spares a hot call the look-up of a buffer. Keep the buffer for as long as its address is used. */
+export const addressOf = (bytes: Uint8Array): number => Number(koffi.address(bytes));
+
 /** The error of the bound function that has just failed. */
 export const lastErrno = (): number => koffi.errno();
 

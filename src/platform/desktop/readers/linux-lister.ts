@@ -4,9 +4,9 @@ import { Flag } from '../../../engine/tree/flags';
 import { onDevice, stampOf } from '../../../engine/tree/stamp';
 import { BLOCK_BYTES } from '../files/entry';
 import { systemError } from '../files/errors';
-import { AT_SYMLINK_NOFOLLOW, bind, checked, lastErrno } from '../files/libc';
+import { addressOf, AT_SYMLINK_NOFOLLOW, bind, checked, lastErrno } from '../files/libc';
 import type { Lister } from './lister';
-import { cName } from './open-folder';
+import { cName, LONGEST_NAME } from './open-folder';
 import { Reply } from './reply';
 
 const DIRENT = { length: 16, name: 19 };
@@ -40,11 +40,11 @@ export function linuxLister(): Lister {
     .map((part) => parseInt(part));
   if (major * 100 + minor < 508) throw new Error('Before Linux 5.8, statx does not show bind mounts.');
   const getdents = bind<[number, Uint8Array, number]>('intptr_t getdents64(int, void *, size_t)');
-  const statx = bind<[number, Uint8Array, number, number, Uint8Array]>(
-    'int statx(int, const void *, int, uint, void *)',
-  );
+  const statx = bind<number[]>('int statx(int, uintptr_t, int, uint, uintptr_t)');
   const entries = new Reply(64 * 1024);
   const stats = new Reply(256);
+  const name = new Uint8Array(LONGEST_NAME);
+  const [nameAddress, statsAddress] = [name, stats.bytes].map(addressOf);
 
   return {
     list({ descriptor }, batch, parent) {
@@ -61,7 +61,8 @@ export function linuxLister(): Lister {
     },
 
     size(folder, batch, row) {
-      if (statx(folder.descriptor, cName(batch, row), LOOK, WANTED, stats.bytes) < 0)
+      cName(batch, row, name);
+      if (statx(folder.descriptor, nameAddress, LOOK, WANTED, statsAddress) < 0)
         throw systemError(lastErrno());
       const type = stats.u16(STATX.mode) & S_IFMT;
       const attributes = stats.i32(STATX.attributes);

@@ -4,6 +4,7 @@ import { bind, checked } from '../files/libc';
 import type { Lister } from './lister';
 import { attributeRequest, MacRecord } from './mac-record';
 import { cName, type OpenFolder } from './open-folder';
+import { referenceLister } from './reference-lister';
 import { Reply } from './reply';
 
 const { EINVAL, EIO, ENOSYS, ENOTSUP } = constants.errno;
@@ -20,7 +21,7 @@ export interface MacCalls {
     request: Uint8Array,
     reply: Uint8Array,
     options: number,
-  ): void;
+  ): number;
 }
 
 export function macCalls(): MacCalls {
@@ -43,17 +44,19 @@ const requestsFor = (clones: boolean) => ({
   one: attributeRequest({ errors: false, clones }),
   options: clones ? NO_FOLLOW | EXTENDED_ATTRIBUTES : NO_FOLLOW,
 });
-const WITH_CLONES = requestsFor(true);
-const WITHOUT_CLONES = requestsFor(false);
-
 /** A volume that has no clones may refuse a request that asks about them. */
-function ask<Result>(call: (requests: typeof WITH_CLONES) => Result): Result {
-  try {
-    return call(WITH_CLONES);
-  } catch (error) {
-    if (![EINVAL, ENOSYS, ENOTSUP].includes(errnoOf(error))) throw error;
-    return call(WITHOUT_CLONES);
+const REQUESTS = [requestsFor(true), requestsFor(false)];
+
+/** Gives nothing if the volume supports no form of the call. */
+function ask(call: (requests: (typeof REQUESTS)[number]) => number): number | undefined {
+  for (const requests of REQUESTS) {
+    try {
+      return call(requests);
+    } catch (error) {
+      if (![EINVAL, ENOSYS, ENOTSUP].includes(errnoOf(error))) throw error;
+    }
   }
+  return undefined;
 }
 
 /** One call gives the names and sizes of a thousand entries. */
@@ -62,8 +65,13 @@ export function macLister(calls: MacCalls): Lister {
   const record = new MacRecord(reply);
   return {
     list(folder, batch, parent) {
+      const first = batch.count;
       const read = () => ask(({ many, options }) => calls.readMany(folder, many, reply.bytes, options));
-      for (let count = read(); count > 0; count = read()) {
+      for (let count = read(); count !== 0; count = read()) {
+        if (count === undefined) {
+          batch.dropFrom(first);
+          return referenceLister().list(folder, batch, parent);
+        }
         for (let at = 0; count > 0; count--) {
           at = record.moveTo(at);
           if (!record.hasName) throw systemError(record.errno || EIO);
@@ -73,7 +81,10 @@ export function macLister(calls: MacCalls): Lister {
       }
     },
     size(folder, batch, row) {
-      ask(({ one, options }) => calls.readOne(folder, cName(batch, row), one, reply.bytes, options));
+      const answer = ask(({ one, options }) =>
+        calls.readOne(folder, cName(batch, row), one, reply.bytes, options),
+      );
+      if (answer === undefined) return referenceLister().size(folder, batch, row);
       record.moveTo(0);
       record.describe(batch, row);
     },

@@ -19,10 +19,12 @@ const FOLDER = constants.O_RDONLY | constants.O_DIRECTORY;
 // The variadic mode is left out, since nothing is created.
 const openat = bind<[number, Uint8Array, number]>('int openat(int, const void *, int)');
 const close = bind<[number]>('int close(int)');
-const scratch = new Uint8Array(8192);
+/** A root's name is its whole path. This is more than any system takes. */
+export const LONGEST_NAME = 8192;
+const sharedName = new Uint8Array(LONGEST_NAME);
 
 /** A row's name for a C function. It holds until the next call. */
-export function cName(rows: Columns, row: number): Uint8Array {
+export function cName(rows: Columns, row: number, scratch = sharedName): Uint8Array {
   const { names } = rows;
   const start = rows.nameStart(row);
   // What is cut off here is still too long for the system, which refuses it.

@@ -14,7 +14,7 @@ const ITSELF = Buffer.from('.\0');
 const batch = new BatchWriter();
 
 /** Reads depth first, until it has about `budget` rows. */
-export function listFolders(job: ListJob & { budget: number }, lister: Lister): Batch {
+export function listFolders(job: ListJob, lister: Lister): Batch {
   const lastRow = batch.startListing(job).count + job.budget;
 
   function read(row: number, open: () => OpenFolder, depth: number): void {

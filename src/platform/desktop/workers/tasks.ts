@@ -16,7 +16,7 @@ const lister = chooseLister(() => (IS_MAC ? macLister(macCalls()) : linuxLister(
 
 /** What a worker thread can do. A task blocks its thread, and must be safe to start again. */
 export const tasks = {
-  list: (job: ListJob & { budget: number }) => listFolders(job, lister()),
+  list: (job: ListJob) => listFolders(job, lister()),
   size: (job: SizeJob) => sizeEntries(job, lister()),
   purge: (job: PurgeJob) => purgeEntries(job, lister()),
 };

@@ -2,6 +2,7 @@ import { pathBytes, type RawPath } from '../../model/path';
 import type { FileProblem } from '../../model/problem';
 import type { Batch } from '../ports/folder-reader';
 import { appendListings, copySizes } from '../tree/append';
+import type { Rows } from '../tree/columns';
 import { Flag, NOT_ENTERED } from '../tree/flags';
 import { TOP, Tree } from '../tree/tree';
 import { Frontier } from './frontier';
@@ -14,10 +15,11 @@ export interface Run {
 
 /** Since its parent was listed, it went away, or a file or a link took its place. */
 const VANISHED: readonly FileProblem[] = ['missing', 'not_folder', 'link_loop'];
+const MOST_GROWTH = 16;
 const { Folder, Unread, Unsized } = Flag;
 
 /** A walk's tree while it grows, and the work that is left on it. */
-export class Survey {
+export class GrowingTree {
   readonly tree = new Tree();
   readonly problems = new Map<number, FileProblem>();
   readonly frontier = new Frontier();
@@ -44,6 +46,7 @@ export class Survey {
   addListings(folders: readonly number[], depth: number, { rows, problems }: Batch): void {
     const { tree, frontier } = this;
     const first = tree.count;
+    this.makeRoom(rows);
     appendListings(tree, folders, rows);
     problems.forEach((problem, row) => this.fail(folders[row] ?? first + row - folders.length, problem));
     frontier.level(depth).unread -= folders.length;
@@ -55,12 +58,19 @@ export class Survey {
     const { tree } = this;
     this.openRuns.delete(run);
     this.unsized -= rows.count;
+    // Until now they were all taken for files.
+    this.frontier.level(this.depthOf(run.from) - 1).files -= rows.count;
     copySizes(tree, run.from, rows);
     // A walk stays on the volume of its root, which may be that volume's top.
     if (tree.parent[run.from] === TOP)
       for (let root = run.from; root < run.to; root++) tree.flags[root] &= ~Flag.Mount;
     problems.forEach((problem, row) => this.fail(run.from + row, problem));
     this.note(run.from, run.to);
+  }
+
+  leaveUnread(folder: number, depth: number, problem?: FileProblem): void {
+    this.frontier.level(depth).unread--;
+    if (problem) this.problems.set(folder, problem);
   }
 
   /** Marks the folders whose entries were not all sized, as after a stop. */
@@ -70,6 +80,15 @@ export class Survey {
       if (parent[from] === TOP) flags.fill(Folder | Unread, from, to);
       else flags[parent[from]] |= Unread;
     }
+  }
+
+  /** Grows the tree towards its expected size at once. Copying it stalls the walk, and unused room costs nothing. */
+  private makeRoom({ count, names }: Rows): void {
+    const { tree, frontier } = this;
+    const [nodes, nameBytes] = [tree.count + count, tree.nameStart(tree.count) + names.length];
+    if (nodes <= tree.parent.length && nameBytes <= tree.names.length) return;
+    const growth = Math.min(Math.ceil(3 * (1 + frontier.filesToCome(nodes) / nodes)), MOST_GROWTH);
+    tree.reserve(nodes * growth, nameBytes * growth);
   }
 
   private fail(node: number, problem: FileProblem): void {
@@ -87,20 +106,27 @@ export class Survey {
     const { flags, parent, size } = this.tree;
     for (let node = from; node < to;) {
       const folder = parent[node];
-      let depth = 1;
-      for (let above = folder; above !== TOP; above = parent[above]) depth++;
-      const level = this.frontier.level(depth - 1);
+      const depth = this.depthOf(node);
+      const above = this.frontier.level(depth - 1);
       for (; node < to && parent[node] === folder; node++) {
         if (flags[node] & Folder) {
-          level.folders++;
+          above.folders++;
           this.noteFolder(node, depth);
-        } else if (!(flags[node] & Unsized)) {
-          level.files++;
-          this.filesSized++;
-          this.bytesSized += size[node];
-        } else if (flags[node] === Unsized) this.awaitSize(node);
+          continue;
+        }
+        above.files++;
+        if (flags[node] === Unsized) this.awaitSize(node);
+        if (flags[node] & Unsized) continue;
+        this.filesSized++;
+        this.bytesSized += size[node];
       }
     }
+  }
+
+  private depthOf(node: number): number {
+    let depth = 0;
+    for (let at = node; at !== TOP; at = this.tree.parent[at]) depth++;
+    return depth;
   }
 
   private noteFolder(node: number, depth: number): void {
