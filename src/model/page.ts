@@ -17,13 +17,13 @@ export interface Page<Item> {
 
 /** Cuts one page out of `rows`, and builds items for that page alone. */
 export function pageOf<Row, Item>(
-  rows: readonly Row[],
+  rows: { length: number; slice(start: number, end: number): Iterable<Row> },
   { cursor, limit }: PageRequest,
   toItem: (row: Row) => Item,
 ): Page<Item> {
   const end = cursor + limit;
   return {
-    items: rows.slice(cursor, end).map((row) => toItem(row)),
+    items: Array.from(rows.slice(cursor, end), (row) => toItem(row)),
     total: rows.length,
     nextCursor: end < rows.length ? end : null,
   };

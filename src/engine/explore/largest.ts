@@ -4,6 +4,8 @@ import type { Inventory } from '../inventory/inventory';
 import type { Tree } from '../tree/tree';
 import { gapOf } from './gap';
 
+type Nodes = number[] | Uint32Array;
+
 /** Nobody reads a longer list in order, and comparing its names would take most of the time. */
 const MOST_SORTED_BY_NAME = 20_000;
 
@@ -23,7 +25,7 @@ function bySize(tree: Tree, count: number) {
 }
 
 /** Moves into `nodes[start..end]` what a full sort would put there, in time that grows only with their number. */
-function sortRange(tree: Tree, nodes: number[], start: number, end: number): void {
+function sortRange(tree: Tree, nodes: Nodes, start: number, end: number): void {
   // d3's types say that a comparator gets any primitive, whatever the array holds.
   const order = bySize(tree, nodes.length) as (a: unknown, b: unknown) => number;
   if (end < nodes.length) quickselect(nodes, end, 0, nodes.length - 1, order);
@@ -37,7 +39,7 @@ export function bytesOf(tree: Tree, nodes: readonly number[]): number {
 }
 
 /** One page of `nodes`, largest first. It reorders them. */
-export function pageBySize(inventory: Inventory, nodes: number[], request: PageRequest) {
+export function pageBySize(inventory: Inventory, nodes: Nodes, request: PageRequest) {
   sortRange(inventory.tree, nodes, request.cursor, request.cursor + request.limit);
   return pageOf(nodes, request, (node) => ({ ...inventory.record(node), gap: gapOf(inventory, node) }));
 }

@@ -1,10 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
+import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
 import X from 'lucide-react-native/icons/x';
 import {
   Button,
   Column,
   IconButton,
   NameText,
+  Note,
   PathText,
   Pending,
   RiskBadge,
@@ -60,6 +62,8 @@ function Details({ node, folder, browsing }: DockedInspectorProps & { node: Insp
   const { size, length, reason, toggle, reveal, copyPath, keep } = useInspector(node);
   const isOpenFolder = node.id === folder.id;
   const isOnDisk = node.parentId !== undefined;
+  // Nobody has asked to remove the open folder, so one that cannot go needs no warning.
+  const isOffered = !isOpenFolder || !node.refusal;
 
   function shareOf(whole: Tile) {
     const [percent, name] = [format.percent(node.sizeBytes / whole.sizeBytes), nameOf(whole)];
@@ -110,24 +114,32 @@ function Details({ node, folder, browsing }: DockedInspectorProps & { node: Insp
           <CategoryName category={node.category} />
         </Fact>
         <Fact label={t`Modified`}>{dotted(format.date(node.modifiedAt), format.ago(node.modifiedAt))}</Fact>
-        <Fact label={t`Risk`}>
-          <RiskBadge risk={node.risk} />
-        </Fact>
-        <Column gap={10} style={{ marginBottom: 16 }}>
-          <Text color="text2">{reason}</Text>
-          <Caveats gap={node.gap} refusal={node.refusal} />
+        {isOffered && (
+          <Fact label={t`Risk`}>
+            <RiskBadge risk={node.risk} />
+          </Fact>
+        )}
+        <Column gap={10} style={{ marginBottom: isOffered || node.gap ? 16 : 0 }}>
+          {isOffered && <Text color="text2">{reason}</Text>}
+          <Caveats gap={node.gap} refusal={isOffered ? node.refusal : undefined} />
         </Column>
         {node.isDir && <LargestInside node={node} isOpen={isOpenFolder} browsing={browsing} />}
       </Scroll>
-      {isOnDisk && (
-        <Column gap={8} style={{ padding: 20, paddingTop: 8 }}>
-          <Button {...toggle} />
-          <Row gap={4}>
-            <Button {...(reveal ?? keep)} style={{ flex: 1 }} />
-            <ItemMenu node={node} />
-          </Row>
-        </Column>
-      )}
+      <Column gap={8} style={{ padding: 20, paddingTop: 8 }}>
+        {isOffered ? (
+          <>
+            <Button {...toggle} />
+            <Row gap={4}>
+              <Button {...(reveal ?? keep)} style={{ flex: 1 }} />
+              <ItemMenu node={node} />
+            </Row>
+          </>
+        ) : (
+          <Note
+            icon={MousePointerClick}
+          >{t`Choose an item to inspect it, and choose it again to open it.`}</Note>
+        )}
+      </Column>
     </>
   );
 }

@@ -59,7 +59,7 @@ export function TileButton({ cell, isSelected, isPlanned, ...props }: TileButton
               {...LABEL}
               name={name}
               weight={600}
-              numberOfLines={height >= 72 && width >= 84 ? 2 : 1}
+              numberOfLines={height >= 64 && width >= 80 ? 2 : 1}
               style={text}
             />
             {height >= 40 && width >= 52 && (

@@ -16,7 +16,7 @@ export default memo(function TreemapCanvas({ cells, width, height }: TreemapCanv
   const { colors, categories } = useTheme();
   const { direction } = useLayout();
   const fills = CATEGORIES.map((category) => categories[category].fill);
-  const fillOf = scaleOrdinal<string, string>(CATEGORIES, fills).unknown(colors.border);
+  const fillOf = scaleOrdinal<string, string>(CATEGORIES, fills).unknown(colors.control);
   return (
     <Canvas style={{ width, height }}>
       <Group transform={direction === 'rtl' ? [{ translateX: width }, { scaleX: -1 }] : []}>
@@ -25,6 +25,7 @@ export default memo(function TreemapCanvas({ cells, width, height }: TreemapCanv
             key={key}
             {...{ x, y, width: cell.width, height: cell.height }}
             r={isGroup ? RADIUS.button : RADIUS.tile}
+            opacity={node ? 1 : 0.24}
             color={isGroup ? colors.fill : fillOf(node?.category ?? 'rest')}
           />
         ))}
