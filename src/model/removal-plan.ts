@@ -18,7 +18,7 @@ export const RemovalPlan = v.object({
   state: v.picklist(['draft', 'dry_run', 'previewed', 'preflighted', 'running', 'done', 'undone', 'failed']),
   /** New with every change to what the plan would remove. */
   version: Id,
-  /** One for each of `itemIds`. A later snapshot has other ids, and finds the items again by their paths. */
+  /** One for each of `itemIds`, until the plan runs. A later snapshot finds the items again by their paths. */
   items: v.array(PlanItem),
   /** The user agreed to remove from this snapshot although its scan was stopped or failed. */
   isScanConfirmed: v.boolean(),

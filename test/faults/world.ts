@@ -66,7 +66,7 @@ export class World {
     return fs.readFileSync(join(this.folder, 'events'), 'utf8').trim().split('\n').map(JSON.parse);
   }
 
-  async ports(clock) {
+  async ports(clock, tier) {
     const home = join(this.disk, 'home');
     const ports = await testPorts({ home, data: this.data, tier, clock });
     const isOnCard = (path) => isAtOrBelow(path, join(this.disk, 'card'));
@@ -77,7 +77,7 @@ export class World {
   /** Starts the app. With a `fault`, operations count from the first one of its recovery, which needs no tier. */
   async open(fault, tier) {
     const clock = manualClock();
-    const saboteur = new Saboteur(await this.ports(clock), (path) => this.note('purge', { path }));
+    const saboteur = new Saboteur(await this.ports(clock, tier), (path) => this.note('purge', { path }));
     if (fault) saboteur.armAt('journals.names', fault);
     const engine = await openEngine(saboteur.ports);
     return { engine, api: apiRouter.createCaller(engine), clock, saboteur };

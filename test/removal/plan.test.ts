@@ -60,6 +60,18 @@ describe('a plan', () => {
     expect(refused[2].refusal.code).toBe('not_seen_whole');
   });
 
+  test('refuses the live state of a sync service, and marks a synced file as high risk', async () => {
+    const live = ['Library/Caches/CloudKit', 'Library/Caches/com.apple.bird'];
+    const caches = Object.fromEntries([...live, CACHE].map((folder) => [`${folder}/x`, 1]));
+    const app = await openApp({ ...caches, 'TeamSync/.stfolder/': '', 'TeamSync/plan.mov': 1 });
+    await app.scan();
+    const { refused } = await addToPlan(app, ...live, CACHE, 'TeamSync/plan.mov');
+    expect(refused.map(({ path }) => path)).toEqual(live.map(app.path));
+    expect((await app.api.plan.nextStep()).step.items).toMatchObject([
+      { risk: 'high', riskReason: 'synced' },
+    ]);
+  });
+
   test('takes no id of an earlier snapshot', async () => {
     const app = await openApp({ 'a.bin': 1 });
     await app.scan();

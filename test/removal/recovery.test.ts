@@ -65,6 +65,20 @@ test('an Undo that only the disk knows of is finished', async () => {
   expect(readDisk(app.home)).toEqual(before);
 });
 
+test('an item that a power cut left at home is not called removed by a begun purge', async () => {
+  const { app, runId, journal } = await interrupted();
+  const lastLine = fs.readFileSync(journal, 'utf8').split('\n').at(-1);
+  fs.appendFileSync(journal, `\n${lastLine.replace('"waiting"', '"purging"')}`);
+  fs.renameSync(inDataTrash(app)[0], app.path('work/box'));
+  await app.restart();
+  await app.engine.removal.idle();
+  expect((await historyOf(app, runId)).receipt).toMatchObject({
+    freed: { count: 1 },
+    restored: { count: 1 },
+  });
+  expectMapToMatchDisk(app);
+});
+
 test('a journal cut at any byte gives an earlier state of the run, or none', async () => {
   const text = fs.readFileSync((await interrupted()).journal, 'latin1');
   const states = Array.from({ length: text.length + 1 }, (_, end) => replay(text.slice(0, end)).state);

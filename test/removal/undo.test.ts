@@ -217,25 +217,28 @@ describe.each([
   });
 });
 
-test('a scan that saw an item just before its removal does not bring it back to the map', async () => {
-  let pause;
-  const list = async (real, folder) => {
-    const entries = await real(folder);
-    if (folder.endsWith('/work')) await pause?.();
-    return entries;
-  };
-  const app = await scanned({ files: filesWith({ list }), folderReader: undefined });
-  await addToPlan(app, 'work/b.bin');
-  await confirmAll(app);
-  pause = async () => {
-    pause = undefined;
-    await runPlan(app);
-    await app.engine.removal.runs.idle();
-    app.clock.advance(10_000);
-    await app.engine.removal.runs.idle();
-  };
-  await app.scan();
-  await app.engine.removal.idle();
-  expect(exists(app, 'work/b.bin')).toBe(false);
-  expectMapToMatchDisk(app);
-});
+test.each([1000, 10_000])(
+  'a scan that saw an item at home and ends %d ms after its move leaves it off the map',
+  async (later) => {
+    let pause;
+    const list = async (real, folder) => {
+      const entries = await real(folder);
+      if (folder.endsWith('/work')) await pause?.();
+      return entries;
+    };
+    const app = await scanned({ files: filesWith({ list }), folderReader: undefined });
+    await addToPlan(app, 'work/b.bin');
+    await confirmAll(app);
+    pause = async () => {
+      pause = undefined;
+      await runPlan(app);
+      await app.engine.removal.runs.idle();
+      app.clock.advance(later);
+      await app.engine.removal.runs.idle();
+    };
+    await app.scan();
+    await app.engine.removal.idle();
+    expect(exists(app, 'work/b.bin')).toBe(false);
+    expectMapToMatchDisk(app);
+  },
+);

@@ -20,7 +20,7 @@ import { isTrashName, trashName } from './trash-names';
 /** Files and folders wait for their purge under a hidden name: in the site's trash folder, or where they lie. */
 export class AppTrash implements Remover {
   private readonly files: Files;
-  private readonly looks = new Map<RawPath, Promise<boolean>>();
+  private readonly looks = new Map<RawPath | Site, Promise<boolean>>();
   /** Items that need a new folder or another name go one by one, so that they do not compete for it. */
   private readonly detours = new Turns();
 
@@ -32,7 +32,7 @@ export class AppTrash implements Remover {
   }
 
   canReach(site: Site): Promise<boolean> {
-    return isAttached(this.files, site);
+    return this.shareLook(site, () => isAttached(this.files, site));
   }
 
   async stage(item: Item): Promise<Objection | undefined> {
@@ -109,15 +109,18 @@ export class AppTrash implements Remover {
     await this.reserve.spendOn(() => this.files.rename(path, joinPath(parentPath(path), name)));
   }
 
-  /** Items that move at the same time share one look at the folder. */
   private isUsable(trashFolder: RawPath): Promise<boolean> {
-    const look = async () => {
+    return this.shareLook(trashFolder, async () => {
       const entry = await entryAt(this.files, trashFolder);
       if (!entry) await this.files.makeFolder(trashFolder);
       return !entry || entry.kind === 'folder';
-    };
-    const answer = this.looks.get(trashFolder) ?? look().finally(() => this.looks.delete(trashFolder));
-    this.looks.set(trashFolder, answer);
+    });
+  }
+
+  /** Items that ask the same question at the same time get one answer. */
+  private shareLook(subject: RawPath | Site, look: () => Promise<boolean>): Promise<boolean> {
+    const answer = this.looks.get(subject) ?? look().finally(() => this.looks.delete(subject));
+    this.looks.set(subject, answer);
     return answer;
   }
 }

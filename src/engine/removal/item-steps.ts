@@ -1,9 +1,11 @@
+import { sum } from '../../model/basics';
 import type { Outcome } from '../../model/cleanup-run';
 import { resultOf, type Objection } from '../../model/obstacle';
 import type { RawPath } from '../../model/path';
 import { fileProblemOf, Problem, type FileProblem } from '../../model/problem';
 import type { Journal } from './journal';
 import type { Item, Remover } from './remover';
+import type { Candidate } from './verdict';
 
 const TRIES = 3;
 
@@ -64,10 +66,24 @@ export class ItemSteps {
     return at;
   }
 
+  /** A file whose other name was skipped, or was made after the scan, frees less than the plan counted on. */
+  async discountHeldBytes(sharing: readonly Candidate[]): Promise<void> {
+    if (sharing.length === 0) return;
+    const freed = await this.remover.measure(sharing.map(({ at }) => at)).catch(() => 0);
+    let held = Math.max(0, sum(sharing, ({ outcome }) => outcome.sizeBytes) - freed);
+    for (const item of sharing) {
+      const heldBytes = Math.min(held, item.outcome.sizeBytes);
+      this.note(item, { heldBytes });
+      held -= heldBytes;
+    }
+  }
+
   async purge(item: Item, onProgress: (filesDeleted: number) => void): Promise<void> {
     const error = await this.persist(item, async () => {
       const at = await this.locate(item);
       if (at) await this.remover.purge(item, at, onProgress);
+      // To a purge, an item on a disk that has just been unplugged is as good as deleted.
+      if (at && (await this.locate(item))) throw new Problem('io_error');
       // A power cut can undo a rename that the journal has recorded.
       const isBack = !at && (await this.remover.examine(item, item.outcome.path))?.isWhole;
       this.note(item, isBack ? { result: 'restored', isAway: false } : { result: 'removed', isAway: true });

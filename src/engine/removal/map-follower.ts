@@ -44,13 +44,12 @@ export class MapFollower {
     const since = this.snapshots.current?.snapshot.startedAt;
     if (!since) return;
     await this.hideTrash();
-    await this.applyOwnRuns();
     const later = this.core.store.runs.all().filter(({ finishedAt }) => finishedAt && finishedAt >= since);
     this.rereadLater((inventory) => stalePaths(inventory, later));
   }
 
   async follow(run: CleanupRun): Promise<void> {
-    await this.applyOwnRuns();
+    await this.applyRuns();
     if (run.finishedAt) this.rereadLater((inventory) => stalePaths(inventory, [run]));
   }
 
@@ -59,6 +58,7 @@ export class MapFollower {
     const inventory = this.snapshots.require();
     const nodes = trashNodes(inventory, this.core.ports.device.dataFolder);
     await this.setRemoved(inventory, new Map(nodes.map((node) => [node, true])));
+    await this.applyRuns();
   }
 
   /** Reads paths from the disk again, once no scan runs: one that is running may have seen them half done. */
@@ -82,14 +82,23 @@ export class MapFollower {
     await this.idle();
   }
 
-  private async applyOwnRuns(): Promise<void> {
+  private async applyRuns(): Promise<void> {
     const inventory = this.snapshots.current;
     if (!inventory) return;
     const isRemoved = new Map<number, boolean>();
-    for (const run of this.core.store.runs.all().filter((one) => isFrom(inventory, one))) {
+    const runs = this.core.store.runs.all();
+    for (const run of runs.filter((one) => isFrom(inventory, one))) {
       for (const { nodeId, isAway } of run.outcomes) {
         const node = Number(nodeId.slice(nodeId.lastIndexOf(':') + 1));
         isRemoved.set(node, Boolean(isAway || isRemoved.get(node)));
+      }
+    }
+    // A scan that began before another snapshot's run has seen that run's items at home.
+    const find = nodeFinder(inventory.tree);
+    for (const run of runs.filter((one) => !one.finishedAt && !isFrom(inventory, one))) {
+      for (const { path, print, isAway } of run.outcomes) {
+        const node = isAway ? find(path) : undefined;
+        if (node !== undefined && fingerprint(inventory.tree, node) === print) isRemoved.set(node, true);
       }
     }
     await this.setRemoved(inventory, isRemoved);

@@ -146,7 +146,7 @@ export class Plan {
 
   /** Hands the plan over to a run, and begins an empty one. */
   async handOver(): Promise<void> {
-    const saved = this.save({ state: 'running' });
+    const saved = this.save({ state: 'running', items: [] });
     this.record = this.blank();
     await Promise.all([saved, this.clear()]);
   }

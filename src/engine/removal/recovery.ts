@@ -35,6 +35,8 @@ export async function recover({ ports: { journals }, store }: Core, reserve: Res
         ({ result }, index) => result ?? journal.change(index, { error: 'interrupted' }),
       );
     }
+    // It can also know of an Undo that the journal could not take.
+    if (record.state === 'waiting' && mirror?.state === 'restoring') record.state = 'restoring';
     if (record.state === 'waiting') record.undoDeadline = undefined;
     recovered.push({ record, journal });
   }

@@ -1,5 +1,5 @@
 import { from, lastValueFrom, mergeMap } from 'rxjs';
-import { dateTime, sum } from '../../model/basics';
+import { dateTime } from '../../model/basics';
 import { UNDO_MS, type CleanupRun } from '../../model/cleanup-run';
 import type { Obstacle } from '../../model/obstacle';
 import { fileProblemOf, Problem } from '../../model/problem';
@@ -147,24 +147,13 @@ export class Run {
   /** The last check, and the point of no return. */
   private async commit(staged: Candidate[]): Promise<void> {
     const objections = await objectionsTo(staged, this.tools.checks);
-    await this.discountHeldBytes(
+    await this.steps.discountHeldBytes(
       staged.filter(({ index, outcome }) => outcome.isShared && !objections.has(index)),
     );
     if (this.isUndoAsked) return this.enter('restoring');
     for (const [index, objection] of objections) this.journal.change(index, objection);
     this.record.state = 'purging';
     await this.journal.write().catch((error) => this.abort(fileProblemOf(error)));
-  }
-
-  private async discountHeldBytes(sharing: Candidate[]): Promise<void> {
-    if (sharing.length === 0) return;
-    const freed = await this.tools.remover.measure(sharing.map(({ at }) => at));
-    let held = Math.max(0, sum(sharing, ({ outcome }) => outcome.sizeBytes) - freed);
-    for (const { index, outcome } of sharing) {
-      const heldBytes = Math.min(held, outcome.sizeBytes);
-      this.journal.change(index, { heldBytes });
-      held -= heldBytes;
-    }
   }
 
   private async settle(): Promise<void> {

@@ -34,9 +34,15 @@ export class Strays {
   }
 
   async all() {
-    const { tree, problems } = await walk(await this.suspects(), this.core.ports);
-    const present = tree.children(TOP).filter((root) => problems.get(root) !== 'missing');
-    return present.map((root) => {
+    const { ports } = this.core;
+    const looks = (await this.suspects()).map((path) =>
+      ports.files.stat(path).then(
+        () => [path],
+        () => [],
+      ),
+    );
+    const { tree } = await walk((await Promise.all(looks)).flat(), ports);
+    return tree.children(TOP).map((root) => {
       const path = tree.name(root);
       const name = (parseTrashName(baseName(path))?.ownName ?? baseName(path)) as RawPath;
       return { id: digest(path), path, name, sizeBytes: tree.size[root], isDir: tree.isFolder(root) };
