@@ -8,10 +8,16 @@ import { openApp, scratch } from '../support/app';
 import { addToPlan, clean, historyOf, moveToTrash, pass } from '../support/cleanup';
 import { readDisk } from '../support/disk';
 import { bytesOnDisk, MB, writeFiles } from '../support/folder';
+import { bindMount, canMount } from '../support/mounts';
 import { mountVolume } from '../support/volume';
 import { CACHE, exists, expectMapToMatchDisk, holdOpen, inDataTrash, realPrograms } from './fixtures';
 
-const FILES = { 'work/box/deep/a.bin': 5000, 'work/box/b.bin': 5000, 'other.bin': 5000 };
+const FILES = {
+  'work/box/deep/a.bin': 5000,
+  'work/box/b.bin': 5000,
+  'work/box/empty/': '',
+  'other.bin': 5000,
+};
 
 function replaceByLink(path, elsewhere) {
   fs.renameSync(path, elsewhere);
@@ -90,6 +96,18 @@ describe('an item stays when, after the scan,', () => {
     });
     execFileSync('chattr', ['+i', app.path('work/box/deep/a.bin')]);
     await expectToStay(app, 'work/box', { result: 'failed', error: 'locked' });
+  });
+
+  test('a folder in it became unreadable', async () => {
+    const app = await planBox();
+    fs.chmodSync(app.path('work/box/deep'), 0);
+    expect((await clean(app)).outcomes[0]).toMatchObject({ result: 'failed', error: 'permission' });
+  });
+
+  test.runIf(canMount)('a folder was mounted in it, although it looks the same', async () => {
+    const app = await planBox();
+    bindMount(app.path('work/box/empty'), app.path('work/box/empty'));
+    await expectToStay(app, 'work/box', { result: 'skipped', error: 'changed' });
   });
 
   test('a folder above its location became a link', async () => {

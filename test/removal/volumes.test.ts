@@ -31,6 +31,16 @@ describe('across two real volumes', () => {
     expect(Object.keys(readDisk(volume.path))).toEqual(['', 'clips', 'keep.txt']);
   });
 
+  test('the trash folder stays while it holds an item that could not be put back', async (context) => {
+    const { app, volume, item } = await withSecondVolume(context);
+    const runId = await moveToTrash(app, item);
+    fs.chmodSync(join(volume.path, 'clips'), 0o555);
+    expect((await undo(app, runId)).outcomes).toMatchObject([{ result: 'failed', error: 'permission' }]);
+    fs.chmodSync(join(volume.path, 'clips'), 0o755);
+    const [stray] = await app.api.runs.strays();
+    expect(await app.api.runs.putStrayBack(stray)).toEqual({ path: item });
+  });
+
   test('no trash folder is made in a synced location', async (context) => {
     const { app, volume, item } = await withSecondVolume(context, { '.stfolder/': '' });
     await moveToTrash(app, item);
