@@ -1,15 +1,17 @@
+import { MB } from '../support/folder';
 import { expect } from './support/fixture';
 import { test } from './support/production';
+import { button, dialog, goTo, reviewPlan } from './support/steps';
 
 const EMAIL = 'buyer@example.org';
 
 const sheet = (page) => page.getByRole('dialog').last();
-const press = (within, name) => within.getByRole('button', { name, exact: true }).click();
+const press = (within, name) => button(within, name).click();
 const type = (page, name, text) => sheet(page).getByRole('textbox', { name }).fill(text);
 
 async function openSettings(page, link) {
   await page.goto(link);
-  await page.getByRole('navigation').getByLabel('Settings').click();
+  await goTo(page, 'Settings');
 }
 
 async function pay(page, price) {
@@ -25,6 +27,34 @@ test('offline, Buy shows "Needs connection" and the tier is unchanged', async ({
 
   await expect(sheet(page).getByRole('alert')).toHaveText('Needs connection');
   expect((await app.api.billing.entitlement.query()).tier).toBe('core');
+});
+
+test('the Paywall says what each tier would reclaim, and a buyer is back at the plan', async ({
+  app,
+  page,
+}) => {
+  await app.open({ files: { '.npm/_cacache/a': 30 * MB, '.cache/viewer/a': 10 * MB } });
+  await app.scan();
+  await goTo(page, 'Clean', 'Dev Cleanup');
+  await press(page, /^Add all low risk/);
+  const plan = await reviewPlan(page);
+  await press(plan, /^Run/);
+
+  const paywall = dialog(page, 'Unlock cleanup');
+  await expect(paywall).toContainText('Running this plan needs Developer.');
+  await expect(paywall.getByRole('radio', { name: /^Core/ })).toBeDisabled();
+  await expect(paywall.getByRole('radio', { name: /^Developer/ })).toContainText('Could reclaim 40 MB');
+  await press(paywall, 'Buy Developer · $29.99');
+  await expect(page.getByRole('textbox', { name: 'E-mail address' })).toBeFocused();
+  await page.keyboard.type('buyer@example\n');
+  await expect(sheet(page).getByRole('alert')).toContainText('Enter a whole address');
+  await page.keyboard.type('.org\n');
+
+  await expect(page.getByText('Pay once. Keep it.')).toBeHidden();
+  await expect(plan).toContainText('Remove 1 item · 30 MB');
+  expect(app.has('.npm/_cacache/a')).toBe(true);
+  await press(plan, 'Run');
+  await expect(button(page, 'Undo')).toBeVisible();
 });
 
 test('a production build buys, upgrades, restores on a second install and fills a family @desktop', async ({

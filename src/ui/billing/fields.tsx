@@ -19,7 +19,13 @@ export function useField(
   return {
     submit,
     isWrong: wasSubmitted && !parsed.success,
-    input: { value: text, onChangeText: setText, onSubmitEditing: submit, autoFocus: true },
+    input: {
+      value: text,
+      onChangeText: setText,
+      onSubmitEditing: submit,
+      autoFocus: true,
+      blurOnSubmit: false,
+    },
   };
 }
 

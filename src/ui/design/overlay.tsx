@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use, useEffect, useId, useSyncExternalStore } from 'react';
+import { createContext, type ReactNode, use, useEffect, useId, useState, useSyncExternalStore } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { usePlatform } from '../platform';
 import { Notices } from './notices';
@@ -20,6 +20,9 @@ export function useIsUncovered(): boolean {
   return useSyncExternalStore(openOverlays.subscribe, () => openOverlays.get().at(-1) === id);
 }
 
+/** False while a modal is coming up. Until then the one beneath it would take the focus back. */
+export const CanTakeFocus = createContext(true);
+
 interface OverlayProps {
   label: string;
   dims?: boolean;
@@ -34,6 +37,7 @@ export function Overlay({ label, dims, onClose, children }: OverlayProps) {
   const { hasOneModal } = usePlatform();
   const above = use(SheetAbove);
   const id = useId();
+  const [isShown, setIsShown] = useState(false);
   useEffect(() => {
     openOverlays.set([...openOverlays.get(), id]);
     return () => openOverlays.set(openOverlays.get().filter((other) => other !== id));
@@ -73,8 +77,9 @@ export function Overlay({ label, dims, onClose, children }: OverlayProps) {
       animationType={isTouch && !reducesMotion && !hasOneModal ? 'fade' : 'none'}
       aria-label={label}
       onRequestClose={onClose}
+      onShow={() => setIsShown(true)}
     >
-      {layer}
+      <CanTakeFocus value={isShown}>{layer}</CanTakeFocus>
     </Modal>
   );
 }

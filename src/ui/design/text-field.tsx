@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactNode, type Ref, useId } from 'react';
+import { type ReactNode, type Ref, use, useEffect, useId, useImperativeHandle, useRef } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Icon } from './icon';
+import { CanTakeFocus } from './overlay';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { useLayout, useTheme } from './theme';
@@ -17,10 +18,26 @@ interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hidesLabel, hint, error, children, style, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  hidesLabel,
+  hint,
+  error,
+  children,
+  style,
+  autoFocus,
+  ref,
+  ...props
+}: TextFieldProps) {
   const { colors, scheme } = useTheme();
   const { type, fontFamily, target, controlRadius } = useLayout();
   const noteId = useId();
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current!);
+  const takesFocus = use(CanTakeFocus) && autoFocus;
+  useEffect(() => {
+    if (takesFocus) input.current?.focus();
+  }, [takesFocus]);
   return (
     <Column gap={6}>
       {!hidesLabel && (
@@ -33,6 +50,7 @@ export function TextField({ label, hidesLabel, hint, error, children, style, ...
           autoCapitalize="none"
           autoCorrect={false}
           {...props}
+          ref={input}
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={error || hint ? noteId : undefined}
