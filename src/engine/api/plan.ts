@@ -37,9 +37,13 @@ function groupsOf({ snapshots }: Engine, entries: readonly PlanEntry[]) {
   const groups = [...groupBy(entries, ({ node }) => snapshots.require().categoryOf(node))];
   return groups
     .map(([category, group]) => {
-      const abouts = group.flatMap(({ node }) => aboutItem(snapshots.require(), node) ?? []);
-      const distinct = groupBy(abouts, ({ consequence, name }) => `${consequence} ${name}`);
-      return { category, ...totalsOf(group), consequences: [...distinct.values()].map(([about]) => about) };
+      const about = aboutItem(snapshots.require(), group[0].node);
+      // One sentence may speak for the group only if it is true of every item, known to a profile or not.
+      const isMixed = group.some(({ node }) => {
+        const other = aboutItem(snapshots.require(), node);
+        return other?.consequence !== about?.consequence || other?.name !== about?.name;
+      });
+      return { category, ...totalsOf(group), about, isMixed };
     })
     .sort((a, b) => RISKS.indexOf(b.maxRisk) - RISKS.indexOf(a.maxRisk) || b.totalBytes - a.totalBytes);
 }

@@ -1,4 +1,4 @@
-import { msg, plural } from '@lingui/core/macro';
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { Fragment } from 'react';
@@ -9,20 +9,16 @@ import {
   Divider,
   itemsOf,
   Note,
-  notify,
   Pending,
   RADIUS,
   Row,
   Text,
   useLayout,
-  useOpenSheet,
   useTheme,
 } from '../design';
 import { roundedParts } from '../language/size-units';
 import { useFormat } from '../language/use-format';
-import { useGo } from '../navigation/use-go';
-import { PlanSheet } from '../plan/plan-sheet';
-import { useScanConfirmation } from '../plan/use-plan';
+import { NextSteps } from './next-steps';
 import { OutcomeRow } from './outcome-row';
 import type { Run } from './use-run-words';
 
@@ -37,6 +33,9 @@ export function Receipt({ run }: { run: Run }) {
   const { t } = useLingui();
   const { padding } = useLayout();
   const outcomes = api.runs.outcomes.useInfiniteQuery({ runId: run.id, limit: 50 }, PAGED);
+  const lastToStay = itemsOf(outcomes)
+    .filter(({ error }) => error)
+    .at(-1);
   return (
     <Column style={{ paddingHorizontal: padding, paddingBottom: 4 }}>
       <Column gap={10}>
@@ -50,6 +49,7 @@ export function Receipt({ run }: { run: Run }) {
         <Fragment key={outcome.nodeId}>
           {index > 0 && <Divider />}
           <OutcomeRow outcome={outcome} plannedBytes={run.receipt.planned.bytes} />
+          {outcome === lastToStay && <NextSteps run={run} />}
         </Fragment>
       ))}
       {outcomes.hasNextPage && (
@@ -60,7 +60,6 @@ export function Receipt({ run }: { run: Run }) {
           onPress={() => void outcomes.fetchNextPage()}
         />
       )}
-      <NextSteps run={run} />
     </Column>
   );
 }
@@ -113,38 +112,5 @@ function MeasuredChange({ bytes, freedBytes }: { bytes: number; freedBytes: numb
         ? t`Measured change in free space: ${change}.`
         : t`Measured change in free space: ${change}. It differs because other programs use the disk too, and snapshots or open files can hold space for a while.`}
     </Note>
-  );
-}
-
-function NextSteps({ run }: { run: Run }) {
-  const { t } = useLingui();
-  const go = useGo();
-  const openSheet = useOpenSheet();
-  const askOrTell = useScanConfirmation();
-  const review = api.runs.reviewAgain.useMutation({
-    onError: (error, input): void => askOrTell(error, () => review.mutate(input)),
-    onSuccess: ({ addedCount }) =>
-      addedCount > 0
-        ? openSheet(PlanSheet, {})
-        : notify(t`Nothing to add: these items are gone, protected or already in the plan.`),
-  });
-  const count = run.receipt.skipped.count + run.receipt.failed.count;
-  if (count === 0) return null;
-  return (
-    <>
-      <Divider />
-      <Row wrap justify="space-between" style={{ columnGap: 24, paddingVertical: 4 }}>
-        <Button
-          kind="link"
-          chevron
-          label={t`${plural(count, { one: 'Review # item again', other: 'Review # items again' })}`}
-          busy={review.isPending}
-          onPress={() => review.mutate({ runId: run.id })}
-        />
-        {run.obstacles.some(({ error }) => error === 'sandbox') && (
-          <Button kind="link" chevron label={t`Grant access`} onPress={() => go('permissions')} />
-        )}
-      </Row>
-    </>
   );
 }

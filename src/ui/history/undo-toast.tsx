@@ -1,31 +1,24 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { type ReactNode, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UNDO_MS } from '../../model/cleanup-run';
 import { api, type Outputs } from '../api/client';
-import {
-  Column,
-  Pressable,
-  RADIUS,
-  Row,
-  SHADOW,
-  Spinner,
-  Text,
-  useAnnouncement,
-  useLayout,
-  useTheme,
-} from '../design';
+import { Spinner, useLayout } from '../design';
+import { useIsUncovered } from '../design/overlay';
+import { useFocusOn } from '../design/use-focus-on';
 import { useFormat } from '../language/use-format';
 import { useGo } from '../navigation/use-go';
 import { useKeys } from '../navigation/use-keys';
 import { dotted } from '../words/counts';
 import { Ring } from './ring';
+import { Toast } from './toast';
 import { type Run, useRunWords } from './use-run-words';
 
 type ActiveRun = Outputs['runs']['active'][number];
 
 const TICK_MS = 200;
+const NEW_MS = 2000;
 /** How long the result of a run stays in view. */
 const RESULT_MS = 6000;
 
@@ -64,7 +57,10 @@ function Countdown({ run }: { run: ActiveRun }) {
   const left = Math.min(useTimeLeft(run.undoDeadline ? Date.parse(run.undoDeadline) : Infinity), UNDO_MS);
   const [seconds, count] = [Math.ceil(left / 1000), run.movedCount];
   const { mutate, isPending } = api.runs.undo.useMutation();
-  const undo = { label: t`Undo`, onPress: () => isPending || mutate({ runId: run.id }) };
+  // Run's own button has gone with the plan, so the keyboard carries on from Undo.
+  const [isNew] = useState(() => Date.now() - Date.parse(run.startedAt) < NEW_MS);
+  const ref = useFocusOn(useIsUncovered() && isNew);
+  const undo = { ref, label: t`Undo`, onPress: () => isPending || mutate({ runId: run.id }) };
   useKeys(({ key, command, shift, typing }) => {
     const isUndo = key === 'z' && command && !shift && !typing;
     if (isUndo) undo.onPress();
@@ -79,10 +75,14 @@ function Countdown({ run }: { run: ActiveRun }) {
           ? t`Moving to app trash…`
           : t`${plural(count, { one: '# item moved to app trash', other: '# items moved to app trash' })}`
       }
-      detail={dotted(
-        format.size(run.movedBytes),
-        !isMoving && t`${plural(seconds, { one: '# second left to undo', other: '# seconds left to undo' })}`,
-      )}
+      detail={
+        isMoving
+          ? undefined
+          : dotted(
+              format.size(run.movedBytes),
+              t`${plural(seconds, { one: '# second left to undo', other: '# seconds left to undo' })}`,
+            )
+      }
       action={undo}
     >
       {isMoving ? (
@@ -124,53 +124,7 @@ function Result({ run, until }: { run: Run; until: number }) {
   );
 }
 
-interface ToastProps {
-  title: string;
-  detail?: string;
-  action?: { label: string; onPress: () => void };
-  children?: ReactNode;
-}
-
-function Toast({ title, detail, action, children }: ToastProps) {
-  const { colors } = useTheme();
-  useAnnouncement(title);
-  return (
-    <Row gap={12} style={[styles.toast, { backgroundColor: colors.toast }]}>
-      {children}
-      <Column grow>
-        <Text color="onAccent" weight={600}>
-          {title}
-        </Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="onAccent" tabular>
-            {detail}
-          </Text>
-        )}
-      </Column>
-      {action && (
-        <Pressable {...action} style={[styles.action, { outlineColor: colors.toastLink }]}>
-          <Text color="toastLink" weight={600}>
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   stack: { alignItems: 'center', paddingHorizontal: 16, pointerEvents: 'box-none' },
   floating: { position: 'absolute', bottom: '100%', start: 0, end: 0 },
-  toast: {
-    width: '100%',
-    maxWidth: 400,
-    minHeight: 64,
-    marginBottom: 12,
-    paddingVertical: 8,
-    paddingStart: 14,
-    paddingEnd: 8,
-    borderRadius: RADIUS.sheet,
-    boxShadow: SHADOW.toast,
-  },
-  action: { minHeight: 44, justifyContent: 'center', paddingHorizontal: 12, borderRadius: RADIUS.card },
 });

@@ -19,19 +19,18 @@ export function PlanGroup({ group, isOpen, onPress }: PlanGroupProps) {
   const { t } = useLingui();
   const { isWide, target } = useLayout();
   const format = useFormat();
-  const { category, consequences, maxRisk, totalBytes } = group;
+  const { category, maxRisk, totalBytes } = group;
   const [name, count] = [t(CATEGORY_NAMES[category]), t(itemsText(group.itemCount))];
-  const abouts = consequences.length > 0 ? consequences : [undefined];
-  const sentences = [...new Set(abouts.map((about) => t(lossText({ category, about }))))].join('\n');
+  const sentence = group.isMixed ? t`Each item has its own consequence.` : t(lossText(group));
   const consequence = (
     <Text variant="caption" color="text2" grow={isWide}>
-      {sentences}
+      {sentence}
     </Text>
   );
 
   return (
     <Pressable
-      label={[name, count, t(RISK_NAMES[maxRisk]), format.size(totalBytes), sentences].join(', ')}
+      label={[name, count, t(RISK_NAMES[maxRisk]), format.size(totalBytes), sentence].join(', ')}
       aria-expanded={isOpen}
       onPress={onPress}
       style={{

@@ -15,6 +15,7 @@ interface Section {
   heading: ReactElement;
   filter: ItemFilter;
   count: number;
+  group?: Plan['groups'][number];
 }
 
 /** Every path of the plan: by category, or in Preview Removal by whether it will go. */
@@ -41,7 +42,7 @@ export function PlanList({ plan, isPreview }: { plan: Plan; isPreview: boolean }
         onPress={() => setChosen({ ...chosen, [category]: !isOpen })}
       />
     );
-    return { key: category, heading, filter: { category }, count: isOpen ? itemCount : 0 };
+    return { key: category, heading, filter: { category }, group, count: isOpen ? itemCount : 0 };
   }
 
   const goCount = plan.check?.removableCount ?? 0;
@@ -68,7 +69,12 @@ export function PlanList({ plan, isPreview }: { plan: Plan; isPreview: boolean }
               {section.heading}
             </>
           ) : (
-            <PlanRow filter={section.filter} place={place} isLast={place === section.count - 1} />
+            <PlanRow
+              filter={section.filter}
+              group={section.group}
+              place={place}
+              isLast={place === section.count - 1}
+            />
           )
         }
       />

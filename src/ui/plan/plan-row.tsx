@@ -1,14 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
 import { api, type Inputs } from '../api/client';
-import { Column, IconButton, PathText, Row, SizeText, Text, useLayout } from '../design';
+import { Column, IconButton, PathText, RiskBadge, Row, SizeText, Text, useLayout } from '../design';
 import { Thumbnail } from '../explore/node-icon';
-import { dotted } from '../words/counts';
+import { lossText } from '../words/losses';
 import { displayName } from '../words/names';
 import { obstacleText } from '../words/obstacles';
-import { RISK_NAMES } from '../words/risks';
 import { useProblemText } from '../words/use-problem-text';
 import { STATUS_WIDTH } from './plan-group';
+import type { Plan } from './use-plan';
 
 const PAGE_ROWS = 100;
 
@@ -16,19 +16,21 @@ export type ItemFilter = Pick<Inputs['plan']['items'], 'category' | 'will'>;
 
 interface PlanRowProps {
   filter: ItemFilter;
+  /** What the heading above it has said already. Preview Removal has no groups. */
+  group?: Plan['groups'][number];
   /** Its index among the items that pass the filter. */
   place: number;
   isLast: boolean;
 }
 
-export function PlanRow({ filter, place, isLast }: PlanRowProps) {
+export function PlanRow({ filter, group, place, isLast }: PlanRowProps) {
   const { t } = useLingui();
   const { isWide, target } = useLayout();
   const problemText = useProblemText();
   const remove = api.plan.remove.useMutation();
   const page = api.plan.items.useQuery({ ...filter, cursor: place - (place % PAGE_ROWS), limit: PAGE_ROWS });
   const item = page.data?.items.at(place % PAGE_ROWS);
-  const isFinalList = filter.will !== undefined;
+  const isFinalList = group === undefined;
   const frame = {
     minHeight: target,
     marginBottom: isLast ? 8 : 0,
@@ -41,13 +43,20 @@ export function PlanRow({ filter, place, isLast }: PlanRowProps) {
   const { id, risk, objection } = item;
   const name = displayName(item.name);
   const review = risk !== 'low' && (item.needsReview ? t`Not reviewed` : t`Confirmed`);
-  const words = objection
-    ? t(obstacleText(objection))
-    : dotted((isFinalList || risk === 'high') && t(RISK_NAMES[risk]), review);
-  const status = words !== '' && (
-    <Text variant="caption" color={objection ? 'medium' : 'text3'} style={{ minWidth: STATUS_WIDTH }}>
-      {words}
-    </Text>
+  const words = objection ? t(obstacleText(objection)) : review;
+  const status = (
+    <Row wrap={!isWide} style={{ columnGap: 8 }}>
+      {words && (
+        <Text variant="caption" color={objection ? 'medium' : 'text3'} style={{ minWidth: STATUS_WIDTH }}>
+          {words}
+        </Text>
+      )}
+      {risk !== group?.maxRisk && (
+        <Row style={{ minWidth: STATUS_WIDTH }}>
+          <RiskBadge risk={risk} short />
+        </Row>
+      )}
+    </Row>
   );
 
   return (
@@ -55,6 +64,11 @@ export function PlanRow({ filter, place, isLast }: PlanRowProps) {
       <Thumbnail node={item} size={36} />
       <Column grow style={{ paddingVertical: 4 }}>
         <PathText path={item.path} wraps={isFinalList} />
+        {group?.isMixed && (
+          <Text variant="caption" color="text2">
+            {t(lossText(item))}
+          </Text>
+        )}
         {!isWide && status}
       </Column>
       {isWide && status}

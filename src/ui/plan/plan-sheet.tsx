@@ -7,7 +7,18 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { api } from '../api/client';
 import { useDevice } from '../api/use-device';
-import { Button, EmptyState, Note, Pending, Row, Sheet, Text, useLayout } from '../design';
+import {
+  Button,
+  EmptyState,
+  Icon,
+  Note,
+  Pending,
+  Row,
+  Sheet,
+  Text,
+  useAnnouncement,
+  useLayout,
+} from '../design';
 import { CheckResult } from './check-result';
 import { PlanList } from './plan-list';
 import { type PlanActions, usePlanActions } from './use-plan-actions';
@@ -51,11 +62,24 @@ export function PlanSheet({ onClose }: { onClose: () => void }) {
       {plan && summary && (
         <>
           {plan.check && <CheckResult check={plan.check} />}
+          {plan.stepCount > 0 && !plan.needsReview && <Reviewed />}
           <PlanList plan={plan} isPreview={isPreview} />
           <UndoNote />
         </>
       )}
     </Sheet>
+  );
+}
+
+function Reviewed() {
+  const { t } = useLingui();
+  const message = t`Review finished. Nothing is removed until you press Run.`;
+  useAnnouncement(message);
+  return (
+    <Row gap={8}>
+      <Icon icon={ListChecks} color="low" mirrors />
+      <Text weight={600}>{message}</Text>
+    </Row>
   );
 }
 
@@ -81,6 +105,7 @@ function Actions({
 }: PlanActions & { stepsToReview: number }) {
   const { t } = useLingui();
   const { isWide } = useLayout();
+  const clear = api.plan.clear.useMutation();
   const style = !isWide && { flexGrow: 1 };
   const toReview = t`${plural(stepsToReview, { one: '# to review', other: '# to review' })}`;
   return (
@@ -92,7 +117,10 @@ function Actions({
           {stepsToReview > 0 && <Text color="text3">· {toReview}</Text>}
         </Button>
       </Row>
-      <Button {...run} kind="run" icon={Trash} label={t`Run`} style={{ paddingHorizontal: 20 }} />
+      <Row gap={8}>
+        {!isWide && <Button kind="quiet" label={t`Clear`} onPress={() => clear.mutate()} />}
+        <Button {...run} kind="run" icon={Trash} label={t`Run`} style={[style, { paddingHorizontal: 20 }]} />
+      </Row>
     </>
   );
 }

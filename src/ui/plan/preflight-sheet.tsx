@@ -1,20 +1,9 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { api } from '../api/client';
-import {
-  Button,
-  Column,
-  EmptyState,
-  notify,
-  Pending,
-  ProgressBar,
-  Row,
-  Sheet,
-  Text,
-  useLayout,
-} from '../design';
+import { Button, Column, EmptyState, Pending, ProgressBar, Row, Sheet, Text, useLayout } from '../design';
 import { useIsLate } from '../design/use-is-late';
 import { useFormat } from '../language/use-format';
 import { useKeys } from '../navigation/use-keys';
@@ -127,12 +116,8 @@ function Answers({ step, onAnswer }: { step: Step; onAnswer: (isConfirmed: boole
 function Finished({ onClose }: { onClose: () => void }) {
   const { t } = useLingui();
   const isSettled = useIsLate(SETTLE_MS);
-  const leave = useEffectEvent(() => {
-    onClose();
-    notify(t`Review finished. Nothing is removed until you press Run.`);
-  });
   useEffect(() => {
-    if (isSettled) leave();
-  }, [isSettled]);
+    if (isSettled) onClose();
+  }, [isSettled, onClose]);
   return <EmptyState icon={CircleCheck} title={t`All reviewed`} />;
 }

@@ -86,7 +86,7 @@ function ItemCard({ item }: { item: PlanItem }) {
       </Row>
       <Column gap={2} style={{ marginVertical: 14 }}>
         <Row gap={12}>
-          <NameText name={item.name} variant="title" numberOfLines={2} grow />
+          <NameText name={item.name} variant="title" level={3} numberOfLines={2} grow />
           <SizeText bytes={item.sizeBytes} variant="title" />
         </Row>
         <PathText path={item.path} variant="caption" muted wraps />

@@ -9,5 +9,5 @@ export function lossText({ about, category }: { about?: About; category: Categor
   if (about) return consequenceText(about);
   return category === 'leftover'
     ? msg`Settings and saved data of these removed apps are lost.`
-    : msg`Nothing brings this back once the time to undo has passed.`;
+    : msg`Gone for good after the time to undo.`;
 }
