@@ -44,6 +44,8 @@ export interface Platform {
   thumbnail?(path: string): string | undefined;
   /** Leaves out the system's own folders at the start of a path, as a phone's file manager does. */
   shortPath?(path: string): string;
+  /** Notes which control has the keyboard's focus, and gives the way to return it there. */
+  noteFocus?(): () => void;
   /** Listens to the keyboard until the result is called. The handler says whether it used the key. */
   onKey?(handler: (press: KeyPress) => boolean): () => void;
 }

@@ -30,11 +30,15 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** The layer under a sheet or menu. `Modal` traps and returns the focus, and handles Escape and Back. */
+/** The layer under a sheet or menu. `Modal` traps the focus, and handles Escape and Back. */
 export function Overlay({ label, dims, onClose, children }: OverlayProps) {
   const { colors } = useTheme();
   const { reducesMotion, isTouch } = useLayout();
-  const { hasOneModal } = usePlatform();
+  const platform = usePlatform();
+  const { hasOneModal } = platform;
+  // `Modal` looks too late: by then a field inside may have taken the focus.
+  const [returnFocus] = useState(() => platform.noteFocus?.());
+  useEffect(() => returnFocus, [returnFocus]);
   const above = use(SheetAbove);
   const id = useId();
   const [isShown, setIsShown] = useState(false);

@@ -61,7 +61,6 @@ export function Navigation() {
     return Boolean(target);
   });
 
-  const sidebarSide = direction === 'rtl' ? 'right' : 'left';
   return (
     <NavigationContainer
       ref={root}
@@ -76,7 +75,7 @@ export function Navigation() {
         <SheetsProvider>
           <Tabs.Navigator
             backBehavior="fullHistory"
-            screenOptions={{ headerShown: false, tabBarPosition: isWide ? sidebarSide : 'bottom' }}
+            screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
             tabBar={(bar) => (isWide ? <Sidebar current={current} /> : <TabBar {...bar} />)}
           >
             {OUTLINE.map((entry) => (

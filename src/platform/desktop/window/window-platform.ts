@@ -19,6 +19,12 @@ export function windowPlatform(): Omit<Platform, 'link'> {
       URL.revokeObjectURL(href);
       return Promise.resolve();
     },
+    noteFocus() {
+      const control = document.activeElement;
+      return () => {
+        if (control instanceof HTMLElement) control.focus();
+      };
+    },
     onKey(handler) {
       function listener(event: KeyboardEvent) {
         const isUsed =
