@@ -14,6 +14,14 @@ export default {
       { path: '^src/(engine|model|rules)/' },
       { path: '^(apps|server|src/(ui|platform))/|node_modules/(@?react|@?expo|@lingui)' },
     ),
+    rule(
+      'endpoint-only-reads-the-snapshot',
+      { path: '^src/engine/endpoint/' },
+      {
+        path: '^src/engine/',
+        pathNot: '^src/engine/(endpoint/|explore/|tree/|inventory/inventory|ports/tcp|turns)',
+      },
+    ),
     rule('model-is-a-leaf', { path: '^src/model/' }, { path: '^src/', pathNot: '^src/model/' }),
     rule('rules-are-data', { path: '^src/rules/' }, { path: '^src/', pathNot: '^src/(model|rules)/' }),
     rule(

@@ -1,5 +1,6 @@
 import { Billing } from './billing/billing';
 import { openCore } from './core';
+import { Endpoint } from './endpoint/endpoint';
 import { Snapshots } from './inventory/snapshots';
 import { Locations } from './locations/locations';
 import { Permissions } from './locations/permissions';
@@ -25,7 +26,15 @@ export async function openEngine(ports: Ports) {
   scans.failed.subscribe((error) => void reporter.engineFailed(error));
   await removal.open();
 
+  const endpoint = new Endpoint(ports.tcp, () => snapshots.current);
+  const openEndpoint = () => endpoint.follow(core.settings.value);
+  core.settings.onChange(openEndpoint);
+  // iOS ends the listener of an app that has left the screen, and does not say so.
+  if (ports.device.platform === 'ios') ports.clock.onResume?.(() => void endpoint.close().then(openEndpoint));
+  await openEndpoint();
+
   async function close(): Promise<void> {
+    await endpoint.close();
     await removal.close();
     await scans.stop();
     await snapshots.saveCurrent();
@@ -34,5 +43,5 @@ export async function openEngine(ports: Ports) {
     await core.store.close();
   }
 
-  return { ...core, billing, locations, snapshots, scans, permissions, removal, reporter, close };
+  return { ...core, billing, locations, snapshots, scans, permissions, removal, reporter, endpoint, close };
 }

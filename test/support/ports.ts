@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import net from 'node:net';
 import { localServices } from '../../dev/stand-ins/local-services';
 import { rawPath } from '../../src/model/path';
 import { openDatabase } from '../../src/platform/desktop/database';
@@ -25,6 +26,7 @@ export async function testPorts({ home, data, tier, device, secrets = memorySecr
     clock: manualClock(),
     database: others.database ?? openDatabase(data),
     secrets,
+    tcp: net,
     ...(await localServices(secrets, tier)),
     device: {
       platform: process.platform === 'darwin' ? 'macos' : 'linux',

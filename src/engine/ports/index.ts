@@ -8,6 +8,7 @@ import type { PaymentProvider } from './payment-provider';
 import type { Programs } from './programs';
 import type { Removability } from './removability';
 import type { Secrets } from './secrets';
+import type { Tcp } from './tcp';
 import type { Telemetry } from './telemetry';
 
 /** What a scan needs from outside. */
@@ -39,4 +40,5 @@ export interface Ports extends ScanPorts, RemovalPorts, Services {
   device: Device;
   database: Database;
   secrets: Secrets;
+  tcp: Tcp;
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { getNetworkStateAsync } from 'expo-network';
 import { Platform } from 'react-native';
+import TcpSocket from 'react-native-tcp-socket';
 import type { Ports, Services } from '../../engine/ports';
 import type { Secrets } from '../../engine/ports/secrets';
 import { androidSystem } from './android/android-system';
@@ -28,6 +29,7 @@ export async function phonePorts(system: PhoneSystem, servicesFor: ServicesFor):
     database: await openDatabase(dataUrl, 'cleaner.sqlite'),
     journals: sqliteJournals(files, device.dataFolder, dataUrl),
     secrets: secureStore,
+    tcp: TcpSocket,
     device: {
       ...device,
       variables: {},

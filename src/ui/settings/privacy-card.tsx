@@ -3,6 +3,8 @@ import Activity from 'lucide-react-native/icons/activity';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Hash from 'lucide-react-native/icons/hash';
 import Plug from 'lucide-react-native/icons/plug';
+import { ENDPOINT_HOST } from '../../model/endpoint';
+import { api } from '../api/client';
 import { ListCard, ListRow, SwitchRow, useOpenSheet } from '../design';
 import { PortSheet } from './port-sheet';
 import { useSettings } from './use-settings';
@@ -12,6 +14,14 @@ export function PrivacyCard() {
   const [settings, update] = useSettings();
   const openSheet = useOpenSheet();
   const port = settings.endpointPort;
+  const address = `${ENDPOINT_HOST}:${port}`;
+  const { data: endpointState = 'off' } = api.settings.endpointState.useQuery();
+  const endpointTexts = {
+    off: t`Read-only, on this device only`,
+    listening: t`Read-only, at ${address}`,
+    port_taken: t`Not running: another program is using ${address}. Choose another port.`,
+    failed: t`Not running: the system would not open ${address}. Choose another port.`,
+  };
   return (
     <ListCard title={t`Privacy`} caption={t`Scans, history and reports stay on this device.`}>
       <SwitchRow
@@ -31,7 +41,7 @@ export function PrivacyCard() {
       <SwitchRow
         icon={Plug}
         title={t`Local endpoint`}
-        detail={t`Read-only, on this device only`}
+        detail={endpointTexts[endpointState]}
         checked={settings.endpointEnabled}
         onChange={(endpointEnabled) => update({ endpointEnabled })}
       />

@@ -5,6 +5,7 @@ import { ExpoSQLite, realPathOf } from './expo-sqlite';
 import { FileAccess, requestDirectoryPermissionsAsync } from './file-access';
 import { nativeMethods, phone, PLACES } from './phone';
 import { ReactNativeFs, RNDocumentPicker } from './react-native-fs';
+import { TcpSockets } from './tcp-sockets';
 
 const space = () => fs.statfsSync(phone.real(phone.app));
 
@@ -16,6 +17,7 @@ export function nativeModules(system) {
     RNDocumentPicker,
     FileAccess,
     ExpoSQLite,
+    TcpSockets,
     ExponentFileSystem: {
       cacheDirectory,
       ...(system === 'android' && { requestDirectoryPermissionsAsync }),

@@ -1,4 +1,4 @@
-import { riskOf } from '../../../engine/classify/risk';
+import { findingRow, findingsBySize } from '../../../engine/explore/finding-rows';
 import type { ScanResult } from '../../../engine/scan/scan';
 import { pathText } from '../../../model/path';
 
@@ -6,19 +6,11 @@ const byPath = (a: { path: string }, b: { path: string }) => (a.path < b.path ? 
 
 /** The result as plain data, in an order that does not depend on which worker was first. */
 export function reportOf({ inventory, blocked }: ScanResult) {
-  const { snapshot, categorySums, tree } = inventory;
-  const findings = inventory.findings.all().map(({ node, about }) => ({
-    path: pathText(tree.path(node)),
-    sizeBytes: tree.bytes(node),
-    category: inventory.categoryOf(node),
-    risk: riskOf(inventory, node).risk,
-    ecosystem: about?.ecosystem ?? null,
-    profileId: about?.profileId ?? null,
-  }));
+  const { snapshot, categorySums } = inventory;
   return {
     snapshot,
     categorySums,
-    findings: findings.sort((a, b) => b.sizeBytes - a.sizeBytes || byPath(a, b)),
+    findings: findingsBySize(inventory).map((finding) => findingRow(inventory, finding)),
     blocked: blocked.map(({ path, reason }) => ({ path: pathText(path), reason })).sort(byPath),
   };
 }

@@ -1,3 +1,4 @@
+import net from 'node:net';
 import type { Ports, Services } from '../../../engine/ports';
 import { systemClock } from '../../../engine/ports/clock';
 import { openDatabase } from '../database';
@@ -16,6 +17,7 @@ export async function desktopPorts(dataFolder: string): Promise<Omit<Ports, keyo
     clock: systemClock,
     device: await desktopDevice(dataFolder),
     secrets: fileSecrets(dataFolder),
+    tcp: net,
     database: openDatabase(dataFolder),
   };
 }
