@@ -24,6 +24,7 @@ interface Level {
  */
 export class Frontier {
   private readonly levels: Level[] = [];
+  private turn = 0;
 
   level(depth: number): Level {
     while (this.levels.length <= depth)
@@ -42,7 +43,9 @@ export class Frontier {
 
   /** Takes folders that hold about `files` files, and leaves a fair part for the other `jobs`. */
   take(files: number, jobs: number): { depth: number; folders: number[] } | undefined {
-    const depth = this.levels.findIndex(({ queue }) => queue.length > 0);
+    // A larger job samples the depths below its folders by itself. Jobs of one folder must take turns at that.
+    const goesDeep = files === 1 && this.turn++ % 2 === 1;
+    const depth = this.levels[goesDeep ? 'findLastIndex' : 'findIndex'](({ queue }) => queue.length > 0);
     if (depth < 0) return undefined;
     const { queue } = this.levels[depth];
     const each = this.levels.slice(depth).reduceRight(filesBelowOne, 0);

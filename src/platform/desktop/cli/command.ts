@@ -41,6 +41,7 @@ export async function runCommand(args: string[], pool: WorkerPool): Promise<void
   // Ending by the signal tells the shell of the interruption, and waits for no thread that is stuck.
   if (result.inventory.snapshot.status === 'stopped')
     process.removeAllListeners('SIGINT').kill(process.pid, 'SIGINT');
+  else process.exit();
 }
 
 function parse(args: string[]) {
