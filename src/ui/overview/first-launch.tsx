@@ -30,7 +30,7 @@ const INVITATIONS = {
   macos: ON_A_DESKTOP,
   linux: ON_A_DESKTOP,
   android: msg`Nothing has been scanned yet. Choose a folder such as DCIM, Movies or Documents to begin.`,
-  ios: msg`Nothing has been scanned yet. Choose a folder from the Files app, such as Downloads, to begin.`,
+  ios: msg`Nothing has been scanned yet. Choose a folder under On My iPhone or On My iPad, such as Downloads, to begin.`,
 };
 
 export function FirstLaunch() {

@@ -10,7 +10,7 @@ export function PhoneLimits() {
   return (
     <Note>
       {platform === 'ios'
-        ? t`iOS hides your photo library and other apps’ private data from every app. Choose any folder that the Files app shows, and use Settings › General › Storage for the rest.`
+        ? t`iOS hides your photo library and other apps’ private data from every app. Choose folders that the Files app keeps on this device or on a drive; cloud folders can only be looked at. Use Settings › General › Storage for the rest.`
         : t`Android lets no app open the whole storage, the Download folder itself or other apps’ data. Choose folders inside them where you can, and clear an app’s cache in Settings › Apps.`}
     </Note>
   );

@@ -11,7 +11,7 @@ export const GAPS: Record<Gap, { sentence: MessageDescriptor; inPlaceOfSize?: Me
     inPlaceOfSize: msg`Another disk`,
   },
   cloud_only: {
-    sentence: msg`It is stored in the cloud only, and takes no space here.`,
+    sentence: msg`It is kept in the cloud and may take no space here, so this app leaves it alone.`,
     inPlaceOfSize: msg`Cloud only`,
   },
   unread: {

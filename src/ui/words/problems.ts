@@ -17,7 +17,7 @@ export const PROBLEMS: Record<ProblemCode, Sentence> = {
   busy: msg`Another program is using it.`,
   link_loop: msg`Its links lead round in a circle.`,
   name_too_long: msg`Its path is longer than the system allows.`,
-  cloud_only: msg`It is stored in the cloud only, and takes no space here.`,
+  cloud_only: msg`It is kept in the cloud and may take no space here, so this app leaves it alone.`,
   too_large: msg`It holds more items than one scan can take. Add smaller folders instead.`,
   io_error: msg`The disk did not answer, or reported an error.`,
 

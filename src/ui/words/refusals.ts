@@ -33,7 +33,7 @@ const SENTENCES: Record<Refusal['code'], (refusal: Refusal) => MessageDescriptor
       ? msg`Only its own tool can clean it safely: ${command}`
       : msg`Only its own tool can clean it safely.`,
   mount: () => msg`Another disk is mounted here.`,
-  cloud_only: () => msg`It is stored in the cloud only, and takes no space here.`,
+  cloud_only: () => msg`It is kept in the cloud and may take no space here, so this app leaves it alone.`,
   not_seen_whole: () => msg`The scan could not see everything in it.`,
 };
 
