@@ -6,7 +6,6 @@ import { Button, EmptyState, Pending, Row, Screen, useLayout } from '../design';
 import { UnreadLink } from '../explore/unread-link';
 import { useFormat } from '../language/use-format';
 import { PhoneLimits } from '../scan/phone-limits';
-import { PhoneLimits } from '../scan/phone-limits';
 import { Scanned } from '../scan/scanned';
 import { useScan } from '../scan/use-scan';
 import { EcosystemChips, EcosystemPane } from './ecosystem-picker';
@@ -91,13 +90,9 @@ function NoFindings({ filter, isFiltered, showAll }: Findings) {
           t`The scan saw no caches, logs or temporary files. Add more locations to look further.`,
         ];
   return (
-    <>
-      {' '}
-      <EmptyState icon={CircleCheck} title={title} message={message}>
-        <Button label={t`Locations`} onPress={scan.setUp} />
-        <UnreadLink />
-      </EmptyState>
-      <PhoneLimits />
-    </>
+    <EmptyState icon={CircleCheck} title={title} message={message}>
+      <Button label={t`Locations`} onPress={scan.setUp} />
+      <UnreadLink />
+    </EmptyState>
   );
 }
