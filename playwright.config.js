@@ -6,6 +6,14 @@ const executablePath = findChromium();
 if (!executablePath)
   throw new Error('The acceptance tests need Chromium: put it on PATH, or set CHROMIUM_PATH.');
 
+const DISABLED_FEATURES = [
+  // Chromium would load its address bar's pages for each test, which takes as long as loading the app.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+  // This list replaces Playwright's. Of that, these keep the browser steady and off the network.
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,HttpsUpgrades,PaintHolding',
+  'AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'test/acceptance',
   globalSetup: './test/acceptance/support/bundle.ts',
@@ -16,7 +24,7 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath },
+    launchOptions: { executablePath, args: [`--disable-features=${DISABLED_FEATURES.join()}`] },
     locale: 'en-US',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

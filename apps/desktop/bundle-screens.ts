@@ -27,12 +27,13 @@ export async function bundleScreens(folder: string): Promise<void> {
   if ([screens, stampFile].every(fs.existsSync) && fs.readFileSync(stampFile, 'utf8') === stamp) return;
 
   // A running host keeps its screens until the new ones are whole.
-  const next = `${screens}.next`;
+  const next = `${screens}.${process.pid}`;
   await run(process.execPath, [resolve('expo/bin/cli'), 'export', '--platform=web', `--output-dir=${next}`], {
     cwd: import.meta.dirname,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
-  fs.copyFileSync(resolve('canvaskit-wasm/bin/full/canvaskit.wasm'), path.join(next, 'canvaskit.wasm'));
+  const skia = createRequire(resolve('@shopify/react-native-skia/package.json'));
+  fs.copyFileSync(skia.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'), path.join(next, 'canvaskit.wasm'));
   fs.rmSync(screens, { recursive: true, force: true });
   fs.renameSync(next, screens);
   fs.writeFileSync(stampFile, stamp);

@@ -29,7 +29,7 @@ async function develop(offline?: boolean) {
     'dev/stand-ins',
     'dev/sample-home',
   ]);
-  console.log('Bundling the app. The first time takes about a minute.');
+  console.log('Bundling the app. The first time takes a minute or two.');
   await bundleDevEntry(OUTPUT);
   const first = await start(process.argv.slice(2), env);
   if (first.wasRunning) return showApp(first);

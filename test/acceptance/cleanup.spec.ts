@@ -73,11 +73,12 @@ test('a run outlasts a reload, and its items leave Disk Map without a rescan', a
 
   await planCaches(page);
   await button(await reviewPlan(page), 'Run').click();
-  await expect(text(page, 'left to undo')).toBeVisible();
-  const [{ undoDeadline }] = await app.api.runs.active.query();
+  const deadline = async () => (await app.api.runs.history.query({})).items[0]?.undoDeadline;
+  await expect.poll(deadline, { intervals: [50] }).toBeDefined();
+  const firstDeadline = await deadline();
   await page.reload();
   await expect(text(page, 'left to undo')).toBeVisible();
-  expect((await app.api.runs.history.query({})).items).toMatchObject([{ undoDeadline }]);
+  expect(await deadline()).toBe(firstDeadline);
   await expect(text(page, '20 MB freed')).toBeVisible();
   expect(cachesOnDisk(app)).toBe(0);
 

@@ -12,7 +12,13 @@ export async function goTo(page, section, name = section) {
   const sections = page.getByRole('navigation', { name: 'Sections' });
   if (!isPhone(page)) return button(sections, name).click();
   await sections.getByRole('tab', { name: section }).click();
-  if (name !== section) await page.getByRole('tab', { name }).click();
+  // A section with one page has its title in place of tabs.
+  if (name !== section)
+    await page
+      .getByRole('tab', { name, exact: true })
+      .or(page.getByRole('heading', { name, level: 1 }))
+      .last()
+      .click();
 }
 
 /** From the first launch to a running scan. */
