@@ -73,6 +73,7 @@ export function NameText({ name, ...props }: Omit<TextProps, 'children'> & { nam
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexShrink: 1 },
   reserve: { paddingStart: ELLIPSIS_ROOM },
-  intoReserve: { marginStart: -ELLIPSIS_ROOM },
+  // In a browser one line of text is otherwise at most as wide as its row, less the reserve.
+  intoReserve: { marginStart: -ELLIPSIS_ROOM, maxWidth: '200%' },
   whole: { flexShrink: 0, maxWidth: '100%' },
 });

@@ -29,6 +29,7 @@ declare module 'react-native' {
   }
 
   interface ViewStyle {
+    touchAction?: 'pan-y';
     userSelect?: 'auto' | 'none' | 'text' | 'contain' | 'all';
   }
 

@@ -31,7 +31,7 @@ export function BottomInspector({ nodeId, browsing }: { nodeId: string; browsing
   const node = useInspected(nodeId).data;
   if (!node) return null;
   return (
-    <Column role="region" aria-label={t`Inspector`} style={{ maxHeight: '60%', overflow: 'hidden' }}>
+    <Column role="region" aria-label={t`Inspector`} style={{ maxHeight: '55%' }}>
       <SafeAreaInsetsContext value={NO_INSETS}>
         <Panel node={node} browsing={browsing} />
       </SafeAreaInsetsContext>
@@ -43,7 +43,7 @@ function Panel({ node, browsing }: { node: Inspected; browsing: Browsing }) {
   const { t } = useLingui();
   const { margin } = useLayout();
   const format = useFormat();
-  const { size, length, reason, toggle } = useInspector(node);
+  const { size, length, items, reason, toggle } = useInspector(node);
   const close = () => browsing.select(undefined);
 
   const title = (
@@ -70,7 +70,7 @@ function Panel({ node, browsing }: { node: Inspected; browsing: Browsing }) {
       <Scroll contentContainerStyle={{ gap: 12, paddingHorizontal: margin, paddingTop: 12 }}>
         <Row wrap gap={8} align="flex-start">
           <Fact stacked label={t`Items`}>
-            {format.count(node.itemCount)}
+            {items}
           </Fact>
           <Fact stacked label={t`Category`}>
             <CategoryName category={node.category} />

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import List from 'lucide-react-native/icons/list';
 import { useSyncExternalStore } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { Snapshot } from '../../model/snapshot';
 import { Button, Column, Pending, Row, Screen, Segmented, useLayout } from '../design';
 import { Signal } from '../design/signal';
@@ -35,6 +36,10 @@ function DiskMap({ snapshot }: { snapshot: Snapshot }) {
   const scanTime = useScanTime(snapshot);
   const canDraw = useCanDraw();
   const view = useSyncExternalStore(chosenView.subscribe, chosenView.get);
+
+  // In a low window the legend gives its room to the map while the inspector is up.
+  const hasPanel = !isRoomy && browsing.selectedId !== undefined;
+  const isShort = useWindowDimensions().height < 800;
 
   const views = [
     { value: 'map', label: t`Map`, icon: LayoutDashboard },
@@ -79,7 +84,7 @@ function DiskMap({ snapshot }: { snapshot: Snapshot }) {
               ) : (
                 <FolderList folder={map.data.folder} browsing={browsing} />
               )}
-              <Legend sums={map.data.categorySums} />
+              {!(hasPanel && isShort) && <Legend sums={map.data.categorySums} />}
             </Column>
             {!isRoomy && browsing.selectedId !== undefined && (
               <BottomInspector nodeId={browsing.selectedId} browsing={browsing} />

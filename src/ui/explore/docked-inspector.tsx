@@ -59,7 +59,7 @@ function Details({ node, folder, browsing }: DockedInspectorProps & { node: Insp
   const { t } = useLingui();
   const format = useFormat();
   const nameOf = useTileName();
-  const { size, length, reason, toggle, reveal, copyPath, keep } = useInspector(node);
+  const { size, length, items, reason, toggle, reveal, copyPath, keep } = useInspector(node);
   const isOpenFolder = node.id === folder.id;
   const isOnDisk = node.parentId !== undefined;
   // Nobody has asked to remove the open folder, so one that cannot go needs no warning.
@@ -109,7 +109,7 @@ function Details({ node, folder, browsing }: DockedInspectorProps & { node: Insp
             </Row>
           </Fact>
         )}
-        <Fact label={t`Items`}>{format.count(node.itemCount)}</Fact>
+        <Fact label={t`Items`}>{items}</Fact>
         <Fact label={t`Category`}>
           <CategoryName category={node.category} />
         </Fact>

@@ -33,6 +33,8 @@ export function TileButton({ cell, isSelected, isPlanned, ...props }: TileButton
   const color = !node ? colors.text2 : isGroup ? colors.text : categories[node.category].label;
   const isSmall = !isGroup && width < 72;
   const text = [isSmall ? styles.smallText : styles.text, { color }];
+  // A name is cut at its own end, whichever way the language runs.
+  const dir = node && 'ltr';
   const borderRadius = isGroup ? RADIUS.button : RADIUS.tile;
 
   return (
@@ -47,17 +49,24 @@ export function TileButton({ cell, isSelected, isPlanned, ...props }: TileButton
     >
       {isGroup ? (
         <Row wrap style={[styles.header, isPlanned && { paddingEnd: 26 }]}>
-          <NameText {...LABEL} name={name} weight={600} style={[text, styles.headerText]} />
+          <NameText {...LABEL} dir={dir} name={name} weight={600} style={[text, styles.headerText]} />
           <Text {...LABEL} color="text2" style={[styles.text, styles.headerText]}>
             {size}
           </Text>
         </Row>
       ) : (
         width >= 40 && (
-          <View style={{ paddingHorizontal: isSmall ? 5 : 7, paddingTop: height < 44 ? 4 : 7 }}>
+          <View
+            style={{
+              alignItems: 'flex-start',
+              paddingHorizontal: isSmall ? 5 : 7,
+              paddingTop: height < 44 ? 4 : 7,
+            }}
+          >
             <NameText
               {...LABEL}
               name={name}
+              dir={dir}
               weight={600}
               numberOfLines={height >= 64 && width >= 80 ? 2 : 1}
               style={text}
@@ -87,7 +96,7 @@ const styles = StyleSheet.create({
   // A size that has no room beside the name wraps out of sight.
   header: { height: HEADER, paddingHorizontal: 10, columnGap: 6, overflow: 'hidden' },
   headerText: { lineHeight: HEADER },
-  text: { fontSize: 12, lineHeight: 16 },
+  text: { maxWidth: '100%', fontSize: 12, lineHeight: 16 },
   smallText: { fontSize: 11, lineHeight: 16 },
   mark: { position: 'absolute', end: 5 },
   ring: { position: 'absolute', inset: -3, borderWidth: 2, pointerEvents: 'none' },

@@ -5,6 +5,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { api, type Outputs } from '../api/client';
 import type { ButtonProps } from '../design/button';
+import { useFormat } from '../language/use-format';
 import { useKeys } from '../navigation/use-keys';
 import { usePlan } from '../plan/use-plan';
 import { consequenceText } from '../words/consequences';
@@ -21,6 +22,7 @@ export function useInspected(nodeId: string) {
 /** The words, actions and shortcuts that the docked and the bottom inspector share. */
 export function useInspector(node: Inspected) {
   const { t } = useLingui();
+  const format = useFormat();
   const plan = usePlan();
   const actions = useItemActions(node);
   const isPlanned = plan.has(node.id);
@@ -43,6 +45,7 @@ export function useInspector(node: Inspected) {
     ...actions,
     ...useSizeWords(node),
     toggle,
+    items: node.gap && node.itemCount === 0 ? t`Unknown` : format.count(node.itemCount),
     reason: node.about ? `${reason} ${t(consequenceText(node.about))}` : reason,
   };
 }

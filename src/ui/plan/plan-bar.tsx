@@ -24,7 +24,7 @@ export function PlanBar() {
   };
   const line = (
     <>
-      <Icon icon={ListChecks} size={18} color="link" mirrors />
+      <Icon icon={ListChecks} size={18} color="link" />
       <Text weight={600} grow={!isRoomy} aria-live="polite">
         {summary}
       </Text>

@@ -77,7 +77,7 @@ function Reviewed() {
   useAnnouncement(message);
   return (
     <Row gap={8}>
-      <Icon icon={ListChecks} color="low" mirrors />
+      <Icon icon={ListChecks} color="low" />
       <Text weight={600}>{message}</Text>
     </Row>
   );

@@ -29,7 +29,11 @@ export function SwipeCard({ onAnswer, children }: SwipeCardProps) {
     [direction, isTouch, offset, onAnswer],
   );
   return (
-    <Animated.View {...swipe.panHandlers} style={{ transform: [{ translateX: offset }] }}>
+    // A browser would take the swipe for Back.
+    <Animated.View
+      {...swipe.panHandlers}
+      style={{ touchAction: 'pan-y', transform: [{ translateX: offset }] }}
+    >
       {children}
     </Animated.View>
   );
