@@ -89,7 +89,12 @@ export function FindingLine({ line, plannedParts, onCheck, onOpen }: FindingLine
             }
             path={<PathText path={row.path} variant="caption" muted grow={isWide} />}
             facts={
-              <Text variant="caption" color="text2" tabular style={{ flexShrink: 0 }}>
+              <Text
+                variant="caption"
+                color="text2"
+                tabular
+                style={{ flexShrink: 0, marginStart: isWide ? 8 : 0 }}
+              >
                 {format.age(row.modifiedAt)}
               </Text>
             }

@@ -102,7 +102,7 @@ function GroupHeading({ group, filter }: FindingListProps) {
         alignContent: 'center',
       }}
     >
-      <Row wrap align="baseline" style={{ columnGap: 10, flexGrow: 1, flexShrink: 1 }}>
+      <Row wrap align="baseline" style={{ columnGap: 10, flexGrow: 1, flexShrink: 1, paddingVertical: 6 }}>
         <Text variant="heading" level={2}>
           {t(ECOSYSTEM_NAMES[group.ecosystem])}
         </Text>

@@ -95,7 +95,10 @@ function Popover({ anchor, children }: { anchor: LayoutRectangle; children: Reac
 
 function Items({ title, items, onClose }: Omit<MenuProps, 'children'> & { onClose: () => void }) {
   const { target } = useLayout();
-  const arrowKeys = useArrowKeys(items.length);
+  const arrowKeys = useArrowKeys(
+    items.length,
+    items.findIndex((item) => item.checked),
+  );
   const isChoice = items.some((item) => item.checked !== undefined);
   return (
     <View role={isChoice ? 'radiogroup' : 'menu'} aria-label={title}>

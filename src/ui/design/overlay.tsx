@@ -41,6 +41,9 @@ export function Overlay({ label, dims, onClose, children }: OverlayProps) {
   useEffect(() => returnFocus, [returnFocus]);
   const above = use(SheetAbove);
   const id = useId();
+  const isCovered = useSyncExternalStore(openOverlays.subscribe, () =>
+    openOverlays.get().slice(0, -1).includes(id),
+  );
   const [isShown, setIsShown] = useState(false);
   useEffect(() => {
     openOverlays.set([...openOverlays.get(), id]);
@@ -80,6 +83,7 @@ export function Overlay({ label, dims, onClose, children }: OverlayProps) {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       animationType={isTouch && !reducesMotion && !hasOneModal ? 'fade' : 'none'}
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
       onShow={() => setIsShown(true)}
     >

@@ -49,6 +49,8 @@ export function Text({
         !isNested && { ...type.body, fontFamily, color: colors.text, flexShrink: 1, writingDirection },
         variant && type[variant],
         variant && { fontWeight: STRONG_VARIANTS.includes(variant) ? '600' : '400' },
+        // Arabic letters join, and tracking would pull them into each other.
+        direction === 'rtl' && { letterSpacing: 0 },
         weight && { fontWeight: `${weight}` },
         color && { color: colors[color] },
         tabular && { fontVariant: ['tabular-nums'] },

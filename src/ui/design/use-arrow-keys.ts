@@ -1,10 +1,14 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { View, WebKeyEvent } from 'react-native';
 import { useLayout } from './theme';
 
-/** Lets the arrow keys, Home and End move the focus through a group. Spread the result on each member. */
-export function useArrowKeys(count: number) {
+/**
+ * Lets the arrow keys, Home and End move the focus through a group. Spread the result on each member.
+ * The member at `startAt` takes the focus at once.
+ */
+export function useArrowKeys(count: number, startAt = -1) {
   const [members] = useState(() => new Map<number, View | null>());
+  useEffect(() => members.get(startAt)?.focus(), [members, startAt]);
   const forward = useLayout().direction === 'rtl' ? -1 : 1;
   return (index: number) => ({
     ref: (member: View | null) => void members.set(index, member),

@@ -38,7 +38,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               accessibilityLargeContentTitle={t(title)}
               onPress={() => (isCurrent ? go(listed[0]) : navigation.navigate(section))}
               style={{
-                flex: 1,
+                // A long label takes room from its neighbours.
+                flexGrow: 1,
+                flexShrink: 1,
+                minWidth: 56,
+                paddingHorizontal: 2,
                 alignItems: 'center',
                 gap: 4,
                 paddingTop: 8,
@@ -53,6 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 color={color}
                 maxFontSizeMultiplier={1.2}
                 center
+                style={{ maxWidth: '100%' }}
               >
                 {t(title)}
               </Text>

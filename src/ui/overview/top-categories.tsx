@@ -40,7 +40,7 @@ export function TopCategories({ snapshot, sums }: { snapshot: Snapshot; sums: Ca
       <Row
         wrap
         justify="space-between"
-        style={{ minHeight: isWide ? 48 : 42, columnGap: 12, alignContent: 'center' }}
+        style={{ minHeight: isWide ? 48 : 42, columnGap: 12, paddingVertical: 8, alignContent: 'center' }}
       >
         <Text variant={isWide ? 'heading' : 'body'} weight={600} level={2}>{t`Top categories`}</Text>
         {isWide ? (
