@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { listedHome } from '../../bench/harness/developer-home';
+import { LISTED_HOME, listedHome } from '../../bench/harness/developer-home';
 import { systemClock } from '../../src/engine/ports/clock';
 import { walk } from '../../src/engine/scan/walk';
 import { fingerprint } from '../../src/engine/tree/fingerprint';
@@ -64,7 +64,7 @@ describe('hard links', () => {
 it('is near half when half the files are sized, and exact at the end', async () => {
   const steps = [];
   const listed = { ...ports, files: listedHome(100_000), folderReader: undefined, clock: manualClock() };
-  const { tree } = await walk(['/home'], listed, { onProgress: (step) => steps.push(step) });
+  const { tree } = await walk([LISTED_HOME], listed, { onProgress: (step) => steps.push(step) });
   const total = tree.fileCount[TOP];
   const firstHalf = steps.filter(({ filesSized }) => filesSized <= total / 2);
   const highest = Math.max(...firstHalf.map(({ filesSized, filesTotal }) => filesSized / filesTotal));

@@ -6,7 +6,8 @@ import { BLOCK_BYTES } from '../files/entry';
 import { systemError } from '../files/errors';
 import { addressOf, AT_SYMLINK_NOFOLLOW, bind, checked, lastErrno } from '../files/libc';
 import type { Lister } from './lister';
-import { cName, LONGEST_NAME } from './open-folder';
+import { cName, LONGEST_NAME, type OpenFolder } from './open-folder';
+import { mayBeRemote } from './remote-volumes';
 import { Reply } from './reply';
 
 const DIRENT = { length: 16, name: 19 };
@@ -25,11 +26,12 @@ const STATX = {
 const WANT = { type: 0x1, links: 0x4, modified: 0x40, inode: 0x100, length: 0x200, blocks: 0x400 };
 const ATTRIBUTE = { immutable: 0x10, appendOnly: 0x20, automount: 0x1000, mountRoot: 0x2000 };
 const AT_NO_AUTOMOUNT = 0x800;
-/** Takes cached values, so that the top of a dead network mount answers. */
 const AT_STATX_DONT_SYNC = 0x4000;
 
 const WANTED = Object.values(WANT).reduce((all, bit) => all | bit);
-const LOOK = AT_SYMLINK_NOFOLLOW | AT_NO_AUTOMOUNT | AT_STATX_DONT_SYNC;
+const FRESH = AT_SYMLINK_NOFOLLOW | AT_NO_AUTOMOUNT;
+/** The top of a dead network mount answers only this way. */
+const CACHED = FRESH | AT_STATX_DONT_SYNC;
 const { S_IFMT, S_IFDIR, S_IFREG, S_IFLNK } = constants;
 const DOT = 0x2e;
 
@@ -45,6 +47,9 @@ export function linuxLister(): Lister {
   const stats = new Reply(256);
   const name = new Uint8Array(LONGEST_NAME);
   const [nameAddress, statsAddress] = [name, stats.bytes].map(addressOf);
+  const look = ({ descriptor }: OpenFolder, how: number) => {
+    if (statx(descriptor, nameAddress, how, WANTED, statsAddress) < 0) throw systemError(lastErrno());
+  };
 
   return {
     list({ descriptor }, batch, parent) {
@@ -62,8 +67,8 @@ export function linuxLister(): Lister {
 
     size(folder, batch, row) {
       cName(batch, row, name);
-      if (statx(folder.descriptor, nameAddress, LOOK, WANTED, statsAddress) < 0)
-        throw systemError(lastErrno());
+      look(folder, CACHED);
+      if (mayBeRemote(folder) && (stats.u16(STATX.mode) & S_IFMT) !== S_IFDIR) look(folder, FRESH);
       const type = stats.u16(STATX.mode) & S_IFMT;
       const attributes = stats.i32(STATX.attributes);
       const low = stats.i32(STATX.inode);
