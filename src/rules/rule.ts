@@ -33,6 +33,7 @@ const Options = v.object({
   /** The start of this file must match. */
   says: v.strictObject({ file: v.string(), text: v.instance(RegExp) }),
   minAgeDays: v.pipe(v.number(), v.minValue(1)),
+  minBytes: v.pipe(v.number(), v.minValue(1)),
   isIgnoredByGit: Yes,
   /** A JSON file whose `folder` must be the address of a local folder that is gone. */
   orphanedIn: v.string(),

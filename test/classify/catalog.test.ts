@@ -75,7 +75,7 @@ describe('the catalog', () => {
 describe.each(PROFILES)('$id', (profile) => {
   const [item, neighbour] = profile.example;
   const options = { platform: profile.platform ?? 'linux', locations: ['/'] };
-  const files = { [fileOf(profile, item)]: 'x', [fileOf(profile, neighbour)]: 'x' };
+  const files = { [fileOf(profile, item)]: profile.minBytes ?? 'x', [fileOf(profile, neighbour)]: 'x' };
   const markers = markersOf(profile, item);
 
   it('matches its example, and no profile takes the neighbour', async () => {

@@ -20,7 +20,7 @@ const absolute = (name) => (name.startsWith('/') ? name : name === '.' ? HOME : 
  * Scans real files in a scratch folder that stands for a whole disk, so that system paths can be tried too.
  * Names that are not absolute are in the user's home.
  */
-export async function scanDisk(files, { locations = ['.'], keep = [], prepare, signal, ...device } = {}) {
+export async function scanDisk(files, { locations = ['.'], keep = [], prepare, ...device } = {}) {
   const disk = mkdtempSync(`${disks}/`);
   writeFiles(disk, Object.fromEntries(Object.entries(files).map(([name, value]) => [absolute(name), value])));
   await prepare?.(disk + HOME);
@@ -53,7 +53,6 @@ export async function scanDisk(files, { locations = ['.'], keep = [], prepare, s
       snapshot: newSnapshot('s', Date.now(), roots),
       roots,
       granted,
-      signal,
       largeThresholdBytes: 1e8,
       findDuplicates: false,
     },

@@ -18,7 +18,7 @@ const PARTS_SHOWN = 20;
 
 async function listed(engine: Engine, query: ListQuery) {
   const inventory = engine.snapshots.require();
-  return { inventory, ...rowsOf(await offersOf(inventory, engine), query, engine.ports.clock.now()) };
+  return { inventory, ...(await rowsOf(await offersOf(inventory, engine), query, engine.ports.clock)) };
 }
 
 function shownRow(inventory: Inventory, { id, about, risk, sizeBytes, touched, offers }: Row) {

@@ -43,6 +43,7 @@ export function isRealAnchor({ tree, marks }: Search, { path, kind }: Anchor): b
 export function isWellPlaced({ tree, marks }: Search, candidate: Candidate): boolean {
   const { node, profile, anchor } = candidate;
   if (tree.parent[node] === TOP || tree.fileCount[node] === 0) return false;
+  if (tree.length[node] < (profile.minBytes ?? 0)) return false;
   if (tree.has(node, Flag.Link | Flag.Special | Flag.Removed) || marks[node] & (Mark.Sealed | Mark.InPackage))
     return false;
   if (profile.takes !== 'both' && tree.isFolder(node) === (profile.takes === 'files')) return false;

@@ -3,6 +3,8 @@ import { Count, DAY_MS, groupBy } from '../../model/basics';
 import { Ecosystem, ECOSYSTEMS } from '../../model/cleanup-profile';
 import type { About } from '../../model/finding';
 import { Risk, RISKS } from '../../model/risk';
+import { pacer, type Pace } from '../pace';
+import type { Clock } from '../ports/clock';
 import { totalOf, type Offer } from './offers';
 
 /** Which findings a screen shows, and in which order. The optional fields narrow it to one part. */
@@ -34,47 +36,41 @@ const ORDERS: Record<ListQuery['sort'], (a: Row, b: Row) => number> = {
   name: (a, b) => a.about.label.localeCompare(b.about.label),
 };
 
-/** Profiles with the same title and consequence share a card. */
-function cardIdOf({ risk, finding: { about } }: Offer): string {
-  return [about?.ecosystem, risk, about?.name, about?.kind, about?.consequence].join(':');
+async function gather(offers: readonly Offer[], query: ListQuery, pace: Pace): Promise<Row[]> {
+  const fits = (wanted: string | undefined, actual: string) => wanted === undefined || wanted === actual;
+  const rows = new Map<string, Row>();
+  for (const offer of offers) {
+    const {
+      finding: { node, about, category, groupKey },
+      risk,
+      sizeBytes,
+      touched,
+    } = offer;
+    if (!about || (category === 'media' ? 'cache' : category) !== query.category) continue;
+    // Profiles with the same title and consequence share a card.
+    const cardId = `${about.ecosystem}:${risk}:${about.name}:${about.kind}:${about.consequence}`;
+    if (!fits(query.ecosystem, about.ecosystem) || !fits(query.risk, risk) || !fits(query.cardId, cardId))
+      continue;
+
+    const id = `${cardId}:${groupKey ?? node}:${offer.isRemovable}`;
+    const row = rows.get(id) ?? { id, cardId, about, risk, sizeBytes: 0, touched, offers: [] };
+    rows.set(id, row);
+    row.offers.push(offer);
+    row.sizeBytes += sizeBytes;
+    row.touched = Math.max(row.touched, touched);
+    await pace();
+  }
+  return [...rows.values()].filter(({ id }) => fits(query.rowId, id));
 }
 
 /** The rows that a query shows, in order, and those that its age filter hides. */
-export function rowsOf(
+export async function rowsOf(
   offers: readonly Offer[],
   query: ListQuery,
-  now: number,
-): { shown: Row[]; hidden: Row[] } {
-  const onScreen = offers.filter(
-    ({ finding }) => (finding.category === 'media' ? 'cache' : finding.category) === query.category,
-  );
-  const groups = groupBy(onScreen, (offer) =>
-    [cardIdOf(offer), offer.finding.groupKey ?? offer.finding.node, offer.isRemovable].join(':'),
-  );
-  const rows = [...groups].flatMap(([id, parts]): Row[] => {
-    const [largest] = parts.sort((a, b) => b.sizeBytes - a.sizeBytes);
-    const { about } = largest.finding;
-    const touched = parts.reduce((newest, part) => Math.max(newest, part.touched), 0);
-    const { risk } = largest;
-    return about
-      ? [
-          {
-            id,
-            cardId: cardIdOf(largest),
-            about,
-            risk,
-            sizeBytes: totalOf(parts).bytes,
-            touched,
-            offers: parts,
-          },
-        ]
-      : [];
-  });
-  const fits = (wanted: string | undefined, actual: string) => wanted === undefined || wanted === actual;
-  const asked = rows
-    .filter((row) => fits(query.ecosystem, row.about.ecosystem) && fits(query.risk, row.risk))
-    .filter((row) => fits(query.cardId, row.cardId) && fits(query.rowId, row.id))
-    .sort(ORDERS[query.sort]);
+  clock: Clock,
+): Promise<{ shown: Row[]; hidden: Row[] }> {
+  const asked = (await gather(offers, query, pacer(clock))).sort(ORDERS[query.sort]);
+  const now = clock.now();
   const isOldEnough = (row: Row) =>
     query.minAgeDays === 0 || now - row.touched * 1000 >= query.minAgeDays * DAY_MS;
   return { shown: asked.filter(isOldEnough), hidden: asked.filter((row) => !isOldEnough(row)) };

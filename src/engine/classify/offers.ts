@@ -4,8 +4,11 @@ import type { Refusal } from '../../model/refusal';
 import type { Core } from '../core';
 import type { Inventory } from '../inventory/inventory';
 import { pacer } from '../pace';
+import type { Categories } from './categories';
 import { refusalsOf } from './refusals';
 import { riskOf, type Verdict } from './risk';
+
+const MINUTE_MS = 60_000;
 
 /** A finding as it stands now. */
 export interface Offer extends Verdict {
@@ -26,7 +29,27 @@ export function totalOf(items: readonly { sizeBytes: number }[]): Total {
   return { count: items.length, bytes: sum(items, (item) => item.sizeBytes) };
 }
 
-export async function offersOf(inventory: Inventory, core: Pick<Core, 'ports' | 'store'>): Promise<Offer[]> {
+/** Each recount makes new categories, which so stand for one state of a snapshot. */
+const remembered = new WeakMap<Categories, { key: string; offers: Promise<Offer[]> }>();
+
+/** Largest first. One screen asks several times over, so the answer is kept until what it rests on changes. */
+export function offersOf(
+  inventory: Inventory,
+  core: Pick<Core, 'ports' | 'store'>,
+): Promise<readonly Offer[]> {
+  const { pathRules, locations } = core.store;
+  const key = JSON.stringify([
+    Math.floor(inventory.clock.now() / MINUTE_MS),
+    pathRules.all(),
+    locations.all(),
+  ]);
+  const last = remembered.get(inventory.categories);
+  const offers = last?.key === key ? last.offers : judgeFindings(inventory, core);
+  remembered.set(inventory.categories, { key, offers });
+  return offers;
+}
+
+async function judgeFindings(inventory: Inventory, core: Pick<Core, 'ports' | 'store'>): Promise<Offer[]> {
   const { tree, findings, clock } = inventory;
   const refusalOf = refusalsOf(inventory, core);
   const pace = pacer(clock);
@@ -46,6 +69,7 @@ export async function offersOf(inventory: Inventory, core: Pick<Core, 'ports' | 
     });
     await pace();
   }
+  offers.sort((a, b) => b.sizeBytes - a.sizeBytes);
   return offers.map((offer) => {
     const refusal = offer.finding.whole && refusedWholes.get(offer.finding.groupKey);
     return refusal ? { ...offer, refusal, isRemovable: false } : offer;

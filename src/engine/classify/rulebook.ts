@@ -58,9 +58,14 @@ const ZONES: Zone[] = [
   MEDIA_ZONE,
 ];
 
-/** The start of a profile's path, as far as the first folder that is one tool's own. */
-const TOOL_FOLDER =
-  /^~\/(Library\/(Caches|Application Support|Logs)\/|\.(cache|config|local\/(share|state))\/|(\.var\/app|snap)\/[^/]+\/([^/]+\/\.)?(cache|config)\/|(?=\.)(?!\.(cache|config|local|var)\/))[^*/][^/]*/;
+/** The folders in a home in which each tool has a folder of its own. In the home itself, those are hidden. */
+const SHARED_FOLDERS = [
+  /Library\/(Caches|Application Support|Logs)\//,
+  /\.(cache|config|local\/(share|state))\//,
+  /(\.var\/app\/[^/]+\/|snap\/[^/]+\/[^/]+\/\.)(cache|config)\//,
+  /(?=\.)(?!\.(cache|config|local|var)\/)/,
+];
+const TOOL_FOLDER = new RegExp(`^~/(${SHARED_FOLDERS.map(({ source }) => source).join('|')})[^*/][^/]*`);
 
 export const isProjectPath = (pattern: string) => !/^([~/$]|\*\*|\{,\/)/.test(pattern);
 

@@ -1,15 +1,17 @@
 import * as v from 'valibot';
-import { sum } from '../../model/basics';
+import { Count, sum } from '../../model/basics';
 import type { Chunks } from '../store/chunks';
 import { SHARED_ROW } from '../tree/columns';
 import { Tree } from '../tree/tree';
 import { Details } from './details';
+import { loadFindings, saveFindings } from './saved-findings';
 
 const FORMAT_VERSION = 1;
 const SavedDetails = v.object({
   version: v.literal(FORMAT_VERSION),
   ...Details.entries,
-  classification: v.omit(Details.entries.classification, ['marks']),
+  classification: v.omit(Details.entries.classification, ['marks', 'findings']),
+  findingCount: Count,
 });
 
 const COLUMNS = [
@@ -46,11 +48,17 @@ export async function saveTree(
   chunks: Chunks,
   snapshotId: string,
   tree: Tree,
-  { roots, classification: { marks, ...classification } }: Details,
+  { roots, classification: { marks, findings, ...classification } }: Details,
 ): Promise<void> {
   for (const name of COLUMNS) await chunks.write(snapshotId, name, bytesOf(tree, name));
   await chunks.write(snapshotId, 'marks', new Uint8Array(marks.buffer));
-  const details = JSON.stringify({ version: FORMAT_VERSION, roots, classification });
+  await saveFindings(chunks, snapshotId, findings);
+  const details = JSON.stringify({
+    version: FORMAT_VERSION,
+    roots,
+    classification,
+    findingCount: findings.length,
+  });
   await chunks.write(snapshotId, 'details', new TextEncoder().encode(details));
 }
 
@@ -71,6 +79,8 @@ export async function loadTree(
   tree.count = tree.parent.length;
   tree.sharedCount = tree.shared.length / SHARED_ROW;
   const saved = v.parse(SavedDetails, JSON.parse(new TextDecoder().decode(details)));
-  const classification = { ...saved.classification, marks: new Uint16Array(marks.buffer) };
+  const findings = await loadFindings(chunks, snapshotId, saved.findingCount);
+  if (!findings) return undefined;
+  const classification = { ...saved.classification, findings, marks: new Uint16Array(marks.buffer) };
   return { tree, details: { ...saved, classification } };
 }

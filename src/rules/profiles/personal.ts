@@ -1,10 +1,15 @@
+import { MB } from '../../model/basics';
 import type { Rule } from '../rule';
+
+/** Chats leave small pictures by the ten thousand, and nobody reviews those one by one. */
+const WORTH_A_LOOK = MB;
 
 export const PERSONAL_RULES: Rule[] = [
   {
     id: 'whatsapp-media',
     name: 'WhatsApp',
     kind: 'chat_media',
+    minBytes: WORTH_A_LOOK,
     consequence: 'personal_files',
     paths: ['**/WhatsApp/Media/WhatsApp */{,*/}*'],
     takes: 'files',
@@ -14,6 +19,7 @@ export const PERSONAL_RULES: Rule[] = [
     id: 'telegram-media',
     name: 'Telegram',
     kind: 'chat_media',
+    minBytes: WORTH_A_LOOK,
     consequence: 'personal_files',
     paths: ['**/Telegram/Telegram */*'],
     platform: 'android',
