@@ -132,4 +132,21 @@ test('a production build buys, upgrades, restores on a second install and fills 
     await expect(sheet(page)).toContainText('This install has no purchase');
     await expect(page.getByText('Free tier')).toBeVisible();
   });
+
+  await test.step('the server hears of screens and crashes only once the toggles are on', async () => {
+    const events = async () =>
+      (await shop.database.query('select event from telemetry')).map(({ event }) => event);
+    await openSettings(page, first);
+    expect(await events()).toEqual([]);
+    for (const name of ['Analytics', 'Diagnostics']) {
+      await page.getByRole('switch', { name }).click();
+      await expect(page.getByRole('switch', { name })).toBeChecked();
+    }
+    await goTo(page, 'Overview');
+    await expect.poll(events).toMatchObject([{ type: 'screen_view', screen: 'overview' }]);
+    await page.evaluate(() => dispatchEvent(new ErrorEvent('error', { error: new TypeError('taxes.pdf') })));
+    await expect
+      .poll(events)
+      .toContainEqual(expect.objectContaining({ source: 'screen', errorName: 'TypeError' }));
+  });
 });

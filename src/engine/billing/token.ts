@@ -5,15 +5,14 @@ import { Id } from '../../model/basics';
 import { PaidTier } from '../../model/entitlement';
 
 const Claims = v.object({ tier: PaidTier, purchaseId: Id, exp: v.null() });
-export type Claims = v.InferOutput<typeof Claims>;
+type Claims = v.InferOutput<typeof Claims>;
 
 /** A P-256 public key in SPKI form ends with its uncompressed point. */
 const POINT_BYTES = 65;
 
-/** Takes a public key in PEM, with or without its first and last line. Throws unless it is a P-256 key. */
-export function publicPoint(publicKey: string): Uint8Array {
-  const point = base64.decode(publicKey.replace(/-----[^-]+-----|\s/g, '')).slice(-POINT_BYTES);
-  return p256.Point.fromBytes(point).toBytes();
+/** Takes a public key in PEM, with or without its first and last line. */
+function publicPoint(publicKey: string): Uint8Array {
+  return base64.decode(publicKey.replace(/-----[^-]+-----|\s/g, '')).slice(-POINT_BYTES);
 }
 
 /** What a token says, if the key signed it. It is checked as ES256, whatever its header claims. */

@@ -53,7 +53,7 @@ export const test = base.extend({
       throw new Error('The production host did not start.');
     }
 
-    await provide({ install, inbox, verdicts, charges: billing.requests });
+    await provide({ install, database, inbox, verdicts, charges: billing.requests });
     await Promise.all(installs.map((host) => host.kill('SIGKILL') && once(host, 'exit')));
     await server.stop();
     await Promise.all([database.close(), inbox.close(), billing.close()]);
