@@ -3,7 +3,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const ROOT = path.resolve(__dirname, '../..');
-const ALWAYS_INPUTS = ['package-lock.json', 'tsconfig.json', path.relative(ROOT, module.filename)];
+const ALWAYS_INPUTS = ['package-lock.json', 'tsconfig.json', 'apps/desktop/node-bundle.cjs'];
 
 const FORMATS = {
   // Node starts CommonJS sooner, which counts where every thread loads it.
