@@ -85,6 +85,13 @@ describe('a cache that is not one', () => {
     expect(await offered(project('cache/demo'))).toEqual(['cache/demo/node_modules']);
   });
 
+  it('tells installers from documents in a very large folder', async () => {
+    const files = Object.fromEntries(
+      Array.from({ length: 1100 }, (_, index) => [`Downloads/${index}.pdf`, '']),
+    );
+    expect(await offered({ ...files, 'Downloads/viewer.pkg': 'x' })).toEqual(['Downloads/viewer.pkg']);
+  });
+
   it('offers no link', async () => {
     expect(
       await offered({ 'real/x': 'x', 'demo/package.json': '{}', 'demo/node_modules': { link: '../real' } }),

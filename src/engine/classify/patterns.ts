@@ -1,9 +1,11 @@
 import { pathBytes, rawPath, type RawPath } from '../../model/path';
+import { inSteps } from '../pace';
 import type { Tree } from '../tree/tree';
 import { expand, matchesGlob } from './glob';
 
 /** With fewer globs than this, trying them all is quicker than keeping an index. */
 const WORTH_INDEXING = 16;
+const LARGE_FOLDER = 1000;
 const LITERAL_END = /[^*?#]{3}$/;
 const LITERAL_START = /^[^*?#]{3}/;
 
@@ -23,7 +25,11 @@ export interface Ending<Value> {
   up: number;
 }
 
-export type OnMatch<Value> = (ending: Ending<Value>, node: number) => void;
+export interface OnMatch<Value> {
+  (ending: Ending<Value>, node: number): void;
+  /** If given, the search of a very large folder is put here, for the caller to take step by step. */
+  postponed?: Iterator<void>[];
+}
 
 /**
  * Any number of path patterns as one trie, matched against a tree's name bytes. An instance is the place
@@ -64,7 +70,10 @@ export class Patterns<Value> {
   /** Reports each match of a pattern that starts in `folder`. */
   matchIn(tree: Tree, folder: number, onMatch: OnMatch<Value>): void {
     const first = tree.firstChild[folder];
-    this.matchRows(tree, first, first + tree.childCount[folder], onMatch);
+    const count = tree.childCount[folder];
+    const match = (from: number, to: number) => this.matchRows(tree, first + from, first + to, onMatch);
+    if (count > LARGE_FOLDER && onMatch.postponed) onMatch.postponed.push(inSteps(count, match));
+    else match(0, count);
   }
 
   /** Reports each match of a pattern whose first name is that of one of these rows. */

@@ -32,6 +32,7 @@ export class Survey {
   readonly guarded = new Map<number, 'live_state' | 'credentials'>();
   anchors: Anchor[] = [];
   private readonly macHomes = new Set<number>();
+  private readonly postponed: Iterator<void>[] = [];
 
   private constructor(private readonly search: Search) {}
 
@@ -46,6 +47,7 @@ export class Survey {
     const matchRows = (from: number, to: number) =>
       anywhere.matchRows(tree, Math.max(from, firstInside), to, onMatch);
     await takeSteps(inSteps(tree.count, matchRows), pace);
+    await survey.catchUp();
     survey.clearHomes();
     for (const location of locations) {
       for (const folder of ancestorsOf(tree.name(location))) survey.descend([anywhere], folder, location);
@@ -60,6 +62,7 @@ export class Survey {
       survey.matchFrom(anchor, anchored);
       await pace();
     }
+    await survey.catchUp();
     await takeSteps(
       inSteps(tree.count, (from, to) => survey.passMarksDown(Math.max(from, firstInside), to)),
       pace,
@@ -107,11 +110,17 @@ export class Survey {
 
   private recorder(anchor?: Anchor): OnMatch<Meaning> {
     const { tree, marks } = this.search;
-    return (ending, node) => {
+    const onMatch: OnMatch<Meaning> = (ending, node) => {
       // Most matches by far are pictures.
       if (ending.value !== MEDIA_ZONE) this.record(ending, node, anchor);
       else if (!tree.isFolder(node)) marks[node] |= Mark.Media;
     };
+    return Object.assign(onMatch, { postponed: this.postponed });
+  }
+
+  private async catchUp(): Promise<void> {
+    for (let steps = this.postponed.pop(); steps; steps = this.postponed.pop())
+      await takeSteps(steps, this.search.pace);
   }
 
   private record({ value, globs, up }: Ending<Meaning>, matched: number, anchor?: Anchor): void {
