@@ -1,6 +1,6 @@
 /** Libraries that are published only as ES modules, or as React Native source. */
 const UNCOMPILED =
-  'react-native|@react-native|@react-navigation|expo|@expo|@shopify|@dr.pogodin|@formatjs|@noble|@scure|lucide|d3-|internmap|standard-navigation';
+  'react-native|@react-native|@react-navigation|expo|@expo|@shopify|@dr.pogodin|@formatjs|@noble|@scure|csv-stringify|lucide|d3-|internmap|standard-navigation';
 
 function project(system) {
   const { watchPlugins, ...preset } = require(`jest-expo/${system}/jest-preset`);

@@ -6,6 +6,7 @@ import { Locations } from './locations/locations';
 import { Permissions } from './locations/permissions';
 import type { Ports } from './ports';
 import { Removal } from './removal/removal';
+import { Reports } from './reports/reports';
 import { Scans } from './scan/scans';
 import { Reporter } from './telemetry/reporter';
 
@@ -20,6 +21,8 @@ export async function openEngine(ports: Ports) {
   const scans = new Scans(core, locations, snapshots);
   const permissions = new Permissions(core, locations, snapshots, scans);
   const removal = new Removal(core, snapshots, scans, billing);
+  const reports = new Reports(core, snapshots);
+  scans.finished.subscribe((inventory) => void reports.add(inventory));
   const reporter = new Reporter(core);
   scans.finished.subscribe(({ snapshot }) => reporter.scanned(snapshot));
   removal.runs.finished.subscribe((run) => reporter.cleaned(run));
@@ -37,11 +40,24 @@ export async function openEngine(ports: Ports) {
     await endpoint.close();
     await removal.close();
     await scans.stop();
+    await reports.idle();
     await snapshots.saveCurrent();
     await billing.close();
     await reporter.endSession();
     await core.store.close();
   }
 
-  return { ...core, billing, locations, snapshots, scans, permissions, removal, reporter, endpoint, close };
+  return {
+    ...core,
+    billing,
+    locations,
+    snapshots,
+    scans,
+    permissions,
+    removal,
+    reports,
+    reporter,
+    endpoint,
+    close,
+  };
 }

@@ -60,7 +60,7 @@ test('a part of several chunks comes back whole, and is saved once there is room
 
   const second = await openStore(databaseOn(folder, disk));
   expect(bytes.equals(await second.chunks.read('one', 'names'))).toBe(true);
-  await second.chunks.keepOnly([]);
+  await second.chunks.keepOnly(() => false);
   expect(await second.chunks.read('one', 'names')).toBeUndefined();
   await second.close();
 });

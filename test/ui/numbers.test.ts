@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { scaleSize } from '../../src/ui/language/size-units';
-import { typedWholeNumber } from '../../src/ui/language/typed-number';
+import { typedGigabytes, typedWholeNumber } from '../../src/ui/language/typed-number';
 
 const shown = (...size) => {
   const { amount, decimals, unit } = scaleSize(...size);
@@ -59,4 +59,21 @@ describe('a typed whole number', () => {
   it.each(['', 'port', '-80', '478.5', '4780,0', '1e4', '0x50'])('is not guessed from %j', (text) => {
     expect(typedWholeNumber(text)).toBeNaN();
   });
+});
+
+it('reads gigabytes as people type them', () => {
+  const forms = {
+    '40': 40,
+    ' 40 GB ': 40,
+    '40gb': 40,
+    '1,5': 1.5,
+    '1.5 Go': 1.5,
+    '0,125': 0.125,
+    ',5': 0.5,
+    '1,000': 1000,
+    '１２': 12,
+    '١٫٥': 1.5,
+  };
+  for (const [text, amount] of Object.entries(forms)) expect(typedGigabytes(text), text).toBe(amount);
+  for (const text of ['', 'lots', '-4', '1,2,3', '40 MB']) expect(typedGigabytes(text), text).toBeNaN();
 });

@@ -28,14 +28,17 @@ function offerOf(context: Core & { inventory: Inventory }) {
 
 export const exploreRouter = router({
   map: onSnapshot
-    .input(v.object({ folderId: v.optional(Id) }))
-    .query(({ ctx: { inventory }, input }) => mapOf(inventory, folderToShow(inventory, input.folderId))),
+    .input(v.object({ snapshotId: v.optional(Id), folderId: v.optional(Id) }))
+    .query(async ({ ctx, input }) => {
+      const inventory = input.snapshotId ? await ctx.snapshots.view(input.snapshotId) : ctx.inventory;
+      return mapOf(inventory, folderToShow(inventory, input.folderId));
+    }),
 
-  children: onSnapshot
-    .input(v.object({ folderId: Id, ...PageRequest.entries }))
-    .query(({ ctx: { inventory }, input }) =>
-      childrenOf(inventory, folderToShow(inventory, input.folderId), input),
-    ),
+  children: onSnapshot.input(v.object({ folderId: Id, ...PageRequest.entries })).query(({ ctx, input }) => {
+    const { older } = ctx.snapshots;
+    const inventory = older?.rowOf(input.folderId) === undefined ? ctx.inventory : older;
+    return childrenOf(inventory, folderToShow(inventory, input.folderId), input);
+  }),
 
   /** `null` once the node is removed, or a new scan has replaced it. */
   inspect: onSnapshot.input(v.object({ nodeId: Id })).query(({ ctx, input }) => {

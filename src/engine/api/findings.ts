@@ -107,7 +107,13 @@ export const findingsRouter = router({
   suggest: procedure.input(v.object({ bytes: Bytes })).query(async ({ ctx, input }) => {
     const inventory = ctx.snapshots.require();
     const picked = suggest(await offersOf(inventory, ctx), input.bytes);
-    return { ...totalOf(picked), ids: picked.map(({ finding }) => inventory.idOf(finding.node)) };
+    const total = totalOf(picked);
+    return {
+      ...total,
+      isEnough: total.bytes >= input.bytes,
+      maxRisk: picked.at(-1)?.risk,
+      ids: picked.map(({ finding }) => inventory.idOf(finding.node)),
+    };
   }),
 
   unscannedStores: procedure.query(({ ctx }) => stores(ctx)),

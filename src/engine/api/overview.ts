@@ -1,4 +1,6 @@
+import * as v from 'valibot';
 import { pathText } from '../../model/path';
+import { notScannedOn } from '../inventory/not-scanned';
 import { volumeUsage } from '../inventory/usage';
 import { Flag } from '../tree/flags';
 import { TOP } from '../tree/tree';
@@ -22,6 +24,12 @@ export const overviewRouter = router({
   lastScan: procedure.query(({ ctx }) => ctx.snapshots.all().at(0) ?? null),
 
   volumes: procedure.query(({ ctx }) => volumeUsage(ctx.snapshots.current, ctx.ports)),
+
+  notScanned: procedure
+    .input(v.object({ volumeId: v.string() }))
+    .query(({ ctx, input }) =>
+      notScannedOn(input.volumeId, ctx.snapshots.current?.roots ?? [], ctx.permissions.tasks(), ctx),
+    ),
 
   /** Other volumes, mounted inside the locations, that the scan did not enter. */
   skippedMounts: procedure.query(({ ctx }) => {

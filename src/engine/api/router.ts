@@ -9,6 +9,7 @@ import { locationsRouter } from './locations';
 import { overviewRouter } from './overview';
 import { permissionsRouter } from './permissions';
 import { planRouter } from './plan';
+import { reportsRouter } from './reports';
 import { runsRouter } from './runs';
 import { scanRouter } from './scan';
 import { settingsRouter } from './settings';
@@ -25,6 +26,7 @@ export const apiRouter = router({
   overview: overviewRouter,
   permissions: permissionsRouter,
   plan: planRouter,
+  reports: reportsRouter,
   runs: runsRouter,
   scan: scanRouter,
   settings: settingsRouter,

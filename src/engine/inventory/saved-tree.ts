@@ -53,13 +53,12 @@ export async function saveTree(
   for (const name of COLUMNS) await chunks.write(snapshotId, name, bytesOf(tree, name));
   await chunks.write(snapshotId, 'marks', new Uint8Array(marks.buffer));
   await saveFindings(chunks, snapshotId, findings);
-  const details = JSON.stringify({
+  await chunks.writeJson(snapshotId, 'details', {
     version: FORMAT_VERSION,
     roots,
     classification,
     findingCount: findings.length,
   });
-  await chunks.write(snapshotId, 'details', new TextEncoder().encode(details));
 }
 
 /** Gives nothing if a part is missing, as when the disk was too full for it. The tree is not tallied yet. */
@@ -67,7 +66,7 @@ export async function loadTree(
   chunks: Chunks,
   snapshotId: string,
 ): Promise<{ tree: Tree; details: Details } | undefined> {
-  const details = await chunks.read(snapshotId, 'details');
+  const details = await chunks.readJson(snapshotId, 'details');
   const marks = await chunks.read(snapshotId, 'marks');
   if (!details || !marks) return undefined;
   const tree = new Tree();
@@ -78,7 +77,7 @@ export async function loadTree(
   }
   tree.count = tree.parent.length;
   tree.sharedCount = tree.shared.length / SHARED_ROW;
-  const saved = v.parse(SavedDetails, JSON.parse(new TextDecoder().decode(details)));
+  const saved = v.parse(SavedDetails, details);
   const findings = await loadFindings(chunks, snapshotId, saved.findingCount);
   if (!findings) return undefined;
   const classification = { ...saved.classification, findings, marks: new Uint16Array(marks.buffer) };

@@ -20,6 +20,8 @@ export class Snapshots {
   lacksRoom = false;
   /** Tells when another snapshot has become the current one. */
   readonly replaced = new Subject<{ previous?: Inventory; current: Inventory }>();
+  /** An older snapshot that is open to be looked at. */
+  older?: Inventory;
   private readonly saving = new Turns();
   private readonly editing = new Turns();
 
@@ -45,8 +47,19 @@ export class Snapshots {
     return this.current;
   }
 
-  /** Opens a snapshot, if its tree is still kept. */
-  async load(id: string): Promise<Inventory | undefined> {
+  hasTree(id: string): boolean {
+    return id === this.current?.snapshot.id || this.core.store.savedTrees.get(id) !== undefined;
+  }
+
+  /** Opens any snapshot whose tree is kept. No plan takes the nodes of an older one. */
+  async view(id: string): Promise<Inventory> {
+    if (id === this.current?.snapshot.id) return this.current;
+    const older = id === this.older?.snapshot.id ? this.older : await this.load(id);
+    if (!older) throw new Problem('unknown_item');
+    return (this.older = older);
+  }
+
+  private async load(id: string): Promise<Inventory | undefined> {
     const { store, settings, ports } = this.core;
     const snapshot = store.snapshots.get(id);
     const removedNodes = store.savedTrees.get(id)?.removedNodes;
@@ -68,6 +81,7 @@ export class Snapshots {
   async show(current: Inventory): Promise<void> {
     const previous = this.current;
     this.current = current;
+    this.older = undefined;
     this.replaced.next({ previous, current });
     await this.applyThreshold(this.core.settings.value.largeThresholdBytes);
     await this.update(current);
@@ -110,8 +124,13 @@ export class Snapshots {
       if (this.lacksRoom) return this.core.changes.next('all');
       await saveTree(store.chunks, inventory.snapshot.id, inventory.tree, inventory);
       await this.saveRemoved(inventory);
-      await this.dropOldTrees();
+      await this.dropOld();
     });
+  }
+
+  /** Frees what a deleted report held on to. */
+  prune(): Promise<void> {
+    return this.saving.take(() => this.dropOld());
   }
 
   private async applyThreshold(bytes: number): Promise<void> {
@@ -123,12 +142,22 @@ export class Snapshots {
     return this.core.store.savedTrees.put({ id: snapshot.id, removedNodes: [...removed] });
   }
 
-  private async dropOldTrees(): Promise<void> {
+  /** Keeps the newest saved tree, and the next few that a report leads to. */
+  private async dropOld(): Promise<void> {
     const { store } = this.core;
-    const saved = this.all().flatMap(({ id }) => (store.savedTrees.get(id) ? [id] : []));
-    const dropped = saved.splice(KEPT_TREES);
+    const reported = new Set(store.reports.all().map(({ snapshotId }) => snapshotId));
+    const ids = this.all().map(({ id }) => id);
+    const trees = ids
+      .filter((id) => store.savedTrees.get(id))
+      .filter((id, index) => index === 0 || reported.has(id))
+      .slice(0, KEPT_TREES);
+    const dropped = ids.filter(
+      (id, index) => index > 0 && id !== this.current?.snapshot.id && !trees.includes(id),
+    );
+    if (this.older && dropped.includes(this.older.snapshot.id)) this.older = undefined;
     await store.savedTrees.remove(dropped);
     await store.blockedPaths.removeWhere(({ snapshotId }) => dropped.includes(snapshotId));
-    await store.chunks.keepOnly(saved);
+    await store.snapshots.remove(dropped);
+    await store.chunks.keepOnly((id) => trees.includes(id) || store.reports.get(id) !== undefined);
   }
 }

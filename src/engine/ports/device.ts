@@ -30,6 +30,8 @@ export interface Device {
   /** Shows an item in the system's file manager. */
   reveal?(path: RawPath): Promise<void>;
   quickLook?(path: RawPath): Promise<void>;
+  /** Used space on the folder's volume that the system frees when it needs room. */
+  purgeableBytes?(folder: RawPath): Promise<number>;
   fullDiskAccess?: {
     /** The app that macOS asks about, which is the terminal when that started the host. */
     appName: string;

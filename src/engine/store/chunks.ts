@@ -4,7 +4,7 @@ const CHUNK_BYTES = 1 << 20;
 
 export interface ChunkDocument {
   key: string;
-  snapshotId: string;
+  ownerId: string;
   /** The length of the whole part that this chunk is a piece of. */
   partBytes: number;
   bytes: Uint8Array;
@@ -16,23 +16,23 @@ export const CHUNK_SCHEMA: RxJsonSchema<ChunkDocument> = {
   type: 'object',
   properties: {
     key: { type: 'string', maxLength: 250 },
-    snapshotId: { type: 'string' },
+    ownerId: { type: 'string' },
     partBytes: { type: 'integer' },
     bytes: { type: 'object' },
   },
-  required: ['key', 'snapshotId', 'partBytes'],
+  required: ['key', 'ownerId', 'partBytes'],
 };
 
-/** The large, named parts of snapshots. Each is written once, in pieces that keep every call short. */
+/** The large, named parts of snapshots and reports. Each is written once, in pieces that keep every call short. */
 export class Chunks {
   constructor(private readonly collection: RxCollection<ChunkDocument>) {}
 
-  async write(snapshotId: string, part: string, bytes: Uint8Array): Promise<void> {
+  async write(ownerId: string, part: string, bytes: Uint8Array): Promise<void> {
     for (let offset = 0; offset === 0 || offset < bytes.length; offset += CHUNK_BYTES) {
       const piece = bytes.subarray(offset, offset + CHUNK_BYTES);
       await this.collection.insert({
-        key: `${snapshotId}/${part}/${offset}`,
-        snapshotId,
+        key: `${ownerId}/${part}/${offset}`,
+        ownerId,
         partBytes: bytes.length,
         bytes: piece,
       });
@@ -40,12 +40,12 @@ export class Chunks {
   }
 
   /** Gives nothing unless the part is there whole. */
-  async read(snapshotId: string, part: string): Promise<Uint8Array<ArrayBuffer> | undefined> {
+  async read(ownerId: string, part: string): Promise<Uint8Array<ArrayBuffer> | undefined> {
     let bytes: Uint8Array<ArrayBuffer> | undefined;
     for (let offset = 0; !bytes || offset < bytes.length; offset += CHUNK_BYTES) {
       // Asking the storage keeps the chunk out of RxDB's caches.
       const [chunk] = await this.collection.storageInstance.findDocumentsById(
-        [`${snapshotId}/${part}/${offset}`],
+        [`${ownerId}/${part}/${offset}`],
         false,
       );
       if (!chunk) return undefined;
@@ -54,7 +54,17 @@ export class Chunks {
     return bytes;
   }
 
-  async keepOnly(snapshotIds: string[]): Promise<void> {
-    await this.collection.find({ selector: { snapshotId: { $nin: snapshotIds } } }).remove();
+  writeJson(ownerId: string, part: string, value: unknown): Promise<void> {
+    return this.write(ownerId, part, new TextEncoder().encode(JSON.stringify(value)));
+  }
+
+  async readJson(ownerId: string, part: string): Promise<unknown> {
+    const bytes = await this.read(ownerId, part);
+    return bytes && JSON.parse(new TextDecoder().decode(bytes));
+  }
+
+  async keepOnly(isKept: (ownerId: string) => boolean): Promise<void> {
+    const chunks = await this.collection.find().exec();
+    await this.collection.bulkRemove(chunks.filter(({ ownerId }) => !isKept(ownerId)));
   }
 }

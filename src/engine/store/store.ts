@@ -8,6 +8,7 @@ import { CleanupRun } from '../../model/cleanup-run';
 import { Location } from '../../model/location';
 import { PathRule } from '../../model/path-rule';
 import { RemovalPlan } from '../../model/removal-plan';
+import { Report } from '../../model/report';
 import { Settings } from '../../model/settings';
 import { Snapshot } from '../../model/snapshot';
 import type { Database } from '../ports/database';
@@ -49,6 +50,7 @@ export async function openStore(sqlite: Database) {
     snapshots: records('snapshot', Snapshot),
     /** One for each snapshot whose tree is saved, under that snapshot's id. */
     savedTrees: records('savedTree', v.object({ id: Id, removedNodes: v.array(Count) })),
+    reports: records('report', Report),
     blockedPaths: records('blockedPath', BlockedPath),
     plans: records('plan', RemovalPlan),
     runs: records('run', CleanupRun),

@@ -20,6 +20,7 @@ export { SizeText } from './size-text';
 export { Column, Directed, Divider, Row } from './stack';
 export { EmptyState, ErrorState, LoadingState, Note, Pending } from './states';
 export { Swatch, type Usage, UsageFill } from './swatch';
+export { Cell, Line, LinkLine, SideBySide, Table } from './table';
 export { TaskCard, TaskLink } from './task-card';
 export { Text } from './text';
 export { TextField } from './text-field';

@@ -104,7 +104,7 @@ function Items({ title, items, onClose }: Omit<MenuProps, 'children'> & { onClos
     <View role={isChoice ? 'radiogroup' : 'menu'} aria-label={title}>
       {items.map(({ label, icon, checked, onPress }, index) => (
         <Pressable
-          key={label}
+          key={index}
           {...arrowKeys(index)}
           role={isChoice ? 'radio' : 'menuitem'}
           aria-checked={checked}

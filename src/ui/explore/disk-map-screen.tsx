@@ -17,6 +17,7 @@ import { FindButton } from './find-sheet';
 import { FolderList } from './folder-list';
 import { Legend } from './legend';
 import { Scanned } from '../scan/scanned';
+import { OlderSnapshotNote, useOlderReport } from './older-snapshot';
 import { Treemap } from './treemap';
 import { useCanDraw } from './use-can-draw';
 import { useDiskMap } from './use-disk-map';
@@ -29,16 +30,18 @@ export function DiskMapScreen() {
   return useIsFocused() && <Scanned>{(snapshot) => <DiskMap snapshot={snapshot} />}</Scanned>;
 }
 
-function DiskMap({ snapshot }: { snapshot: Snapshot }) {
+function DiskMap({ snapshot: current }: { snapshot: Snapshot }) {
   const { t } = useLingui();
+  const older = useOlderReport(current);
+  const snapshot = older ? { ...older, startedAt: older.createdAt } : current;
   const { isWide, isRoomy, margin } = useLayout();
-  const { map, browsing } = useDiskMap();
+  const { map, browsing } = useDiskMap(older?.snapshotId);
   const scanTime = useScanTime(snapshot);
   const canDraw = useCanDraw();
   const view = useSyncExternalStore(chosenView.subscribe, chosenView.get);
 
   // In a low window the legend gives its room to the map while the inspector is up.
-  const hasPanel = !isRoomy && browsing.selectedId !== undefined;
+  const hasPanel = !older && !isRoomy && browsing.selectedId !== undefined;
   const isShort = useWindowDimensions().height < 800;
 
   const views = [
@@ -71,6 +74,7 @@ function DiskMap({ snapshot }: { snapshot: Snapshot }) {
         <Row grow align="stretch">
           <Column grow>
             <Column grow style={{ paddingHorizontal: margin, marginTop: isWide ? 0 : -8 }}>
+              {older && <OlderSnapshotNote report={older} />}
               <Breadcrumbs map={map.data} onOpen={browsing.open}>
                 {!isWide && actions}
               </Breadcrumbs>
@@ -86,11 +90,11 @@ function DiskMap({ snapshot }: { snapshot: Snapshot }) {
               )}
               {!(hasPanel && isShort) && <Legend sums={map.data.categorySums} />}
             </Column>
-            {!isRoomy && browsing.selectedId !== undefined && (
+            {hasPanel && browsing.selectedId !== undefined && (
               <BottomInspector nodeId={browsing.selectedId} browsing={browsing} />
             )}
           </Column>
-          {isRoomy && <DockedInspector folder={map.data.folder} browsing={browsing} />}
+          {!older && isRoomy && <DockedInspector folder={map.data.folder} browsing={browsing} />}
         </Row>
       ) : (
         <Pending query={map} />

@@ -17,13 +17,14 @@ export interface Browsing {
   press: (node: Pick<Tile, 'id' | 'isDir'>) => void;
 }
 
-export function useDiskMap() {
+/** An older snapshot can only be looked at, so a press on it opens a folder at once. */
+export function useDiskMap(olderSnapshotId: string | undefined) {
   const navigation = useNavigation();
   const { params } = useRoute();
   const { folder, item } = usePageParams();
   const [picked, setPicked] = useState<{ id?: string; params: unknown }>();
   const map = api.explore.map.useQuery(
-    { folderId: folder || undefined },
+    { snapshotId: olderSnapshotId, folderId: folder || undefined },
     { placeholderData: keepPreviousData },
   );
 
@@ -37,7 +38,14 @@ export function useDiskMap() {
       const routes = [
         ...state.routes.slice(0, state.index),
         { ...current, key: `${current.key}-${state.index}` },
-        { ...current, params: { folder: folderId, ...(itemId && { item: itemId }) } },
+        {
+          ...current,
+          params: {
+            ...(olderSnapshotId && { snapshot: olderSnapshotId }),
+            folder: folderId,
+            ...(itemId && { item: itemId }),
+          },
+        },
       ];
       return CommonActions.reset({ ...state, index: routes.length - 1, routes });
     });
@@ -51,6 +59,7 @@ export function useDiskMap() {
     return true;
   });
 
-  const press: Browsing['press'] = ({ id, isDir }) => (isDir && id === selectedId ? open(id) : select(id));
+  const press: Browsing['press'] = ({ id, isDir }) =>
+    isDir && (olderSnapshotId || id === selectedId) ? open(id) : select(id);
   return { map, browsing: { selectedId, select, open, press } satisfies Browsing };
 }

@@ -7,6 +7,9 @@ import { LargeFilesScreen } from '../explore/large-files-screen';
 import { HistoryScreen } from '../history/history-screen';
 import { OverviewScreen } from '../overview/overview-screen';
 import { PermissionsScreen } from '../permissions/permissions-screen';
+import { CompareScreen } from '../reports/compare-screen';
+import { ReportScreen } from '../reports/report-screen';
+import { ReportsScreen } from '../reports/reports-screen';
 import { AlwaysKeepScreen } from '../settings/always-keep-screen';
 import { SettingsScreen } from '../settings/settings-screen';
 import type { Section } from './sections';
@@ -31,6 +34,9 @@ export const PAGES = {
   devCleanup: listed('Clean', 'clean/dev', msg`Dev Cleanup`, DevCleanupScreen),
   caches: listed('Clean', 'clean/caches', msg`Caches`, CachesScreen),
 
+  reports: listed('Reports', 'reports', msg`Saved Reports`, ReportsScreen),
+  report: detail('Reports', 'reports/report', msg`Report`, ReportScreen),
+  compare: listed('Reports', 'reports/compare', msg`Compare`, CompareScreen),
   history: listed('Reports', 'reports/history', msg`History`, HistoryScreen),
 
   settings: listed('Settings', 'settings', msg`Settings`, SettingsScreen),

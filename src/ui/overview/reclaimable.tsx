@@ -21,6 +21,7 @@ import { useGo } from '../navigation/use-go';
 import { CATEGORY_NAMES } from '../words/categories';
 import { dotted } from '../words/counts';
 import { CATEGORY_PAGES } from './category-pages';
+import { Need } from './need';
 
 type Totals = NonNullable<Outputs['findings']['reclaimable']>;
 
@@ -39,7 +40,10 @@ export function Reclaimable({ snapshot }: { snapshot: Snapshot }) {
   return (
     // The gaps between the panes are the lines between them, however they wrap.
     <Card flush gap={1} style={{ flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.border }}>
-      <Pane title={t`Reclaimable after review`} bytes={totals.bytes} action={<Review totals={totals} />}>
+      <Pane>
+        <Amount title={t`Reclaimable after review`} bytes={totals.bytes}>
+          <Review totals={totals} />
+        </Amount>
         {isWide && (
           <Row wrap style={{ columnGap: 24, rowGap: 6 }}>
             {(['low', 'medium'] as const).map((risk) => (
@@ -51,12 +55,14 @@ export function Reclaimable({ snapshot }: { snapshot: Snapshot }) {
           </Row>
         )}
       </Pane>
+      <Pane>
+        <Need totals={totals} />
+      </Pane>
       {totals.heldBack.count > 0 && (
-        <Pane
-          title={t`Held back for a closer look`}
-          bytes={totals.heldBack.bytes}
-          action={<Review totals={totals} heldBack />}
-        >
+        <Pane>
+          <Amount title={t`Held back for a closer look`} bytes={totals.heldBack.bytes}>
+            <Review totals={totals} heldBack />
+          </Amount>
           <Text
             variant={isWide ? 'body' : 'caption'}
             color="text2"
@@ -67,20 +73,9 @@ export function Reclaimable({ snapshot }: { snapshot: Snapshot }) {
   );
 }
 
-function Pane({
-  title,
-  bytes,
-  action,
-  children,
-}: {
-  title: string;
-  bytes: number;
-  action: ReactNode;
-  children: ReactNode;
-}) {
+function Pane({ children }: { children: ReactNode }) {
   const { colors } = useTheme();
   const { isWide, padding } = useLayout();
-  const format = useFormat();
   return (
     <Column
       gap={isWide ? 12 : 4}
@@ -93,17 +88,24 @@ function Pane({
         backgroundColor: colors.surface,
       }}
     >
-      <Row gap={12}>
-        <Column accessible grow gap={isWide ? 2 : 0}>
-          <Text variant={isWide ? 'body' : 'caption'} weight={isWide ? 500 : 400} color="text2">
-            {title}
-          </Text>
-          <Text variant={isWide ? 'figure' : 'title'}>{format.size(bytes)}</Text>
-        </Column>
-        {action}
-      </Row>
       {children}
     </Column>
+  );
+}
+
+function Amount({ title, bytes, children }: { title: string; bytes: number; children: ReactNode }) {
+  const { isWide } = useLayout();
+  const format = useFormat();
+  return (
+    <Row gap={12}>
+      <Column accessible grow gap={isWide ? 2 : 0}>
+        <Text variant={isWide ? 'body' : 'caption'} weight={isWide ? 500 : 400} color="text2">
+          {title}
+        </Text>
+        <Text variant={isWide ? 'figure' : 'title'}>{format.size(bytes)}</Text>
+      </Column>
+      {children}
+    </Row>
   );
 }
 

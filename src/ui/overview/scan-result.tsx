@@ -3,8 +3,8 @@ import Folder from 'lucide-react-native/icons/folder';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SaveOff from 'lucide-react-native/icons/save-off';
 import type { Snapshot } from '../../model/snapshot';
-import type { Outputs } from '../api/client';
-import { Button, ListCard, ListRow, Screen, TaskCard, useLayout } from '../design';
+import { api, type Outputs } from '../api/client';
+import { Button, ListCard, ListRow, Screen, SideBySide, TaskCard, useLayout } from '../design';
 import { useSizeWords } from '../explore/use-size-words';
 import { useScan } from '../scan/use-scan';
 import { useScanTime } from '../scan/use-scan-time';
@@ -17,6 +17,7 @@ import { SkippedMounts } from './skipped-mounts';
 import { TopCategories } from './top-categories';
 import { UnfinishedScan } from './unfinished-scan';
 import { Volumes } from './volumes';
+import { WhatGrew } from './what-grew';
 
 export function ScanResult({
   snapshot,
@@ -28,6 +29,7 @@ export function ScanResult({
   const { isWide } = useLayout();
   const scan = useScan();
   const summary = useSummary(snapshot, lengthBytes);
+  const growth = api.reports.growth.useQuery().data;
   const actions = !scan.isRunning && (
     <>
       {isWide && <Button icon={Folder} label={t`Locations`} onPress={scan.setUp} />}
@@ -47,7 +49,10 @@ export function ScanResult({
       <LastStages />
       <UnfinishedScan />
       <Reclaimable snapshot={snapshot} />
-      <TopCategories snapshot={snapshot} sums={categorySums} />
+      <SideBySide>
+        <TopCategories snapshot={snapshot} sums={categorySums} />
+        {growth && <WhatGrew {...growth} />}
+      </SideBySide>
       <BlockedPaths />
       <SkippedMounts />
       {isUnsaved && (

@@ -1,19 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
-import { Fragment } from 'react';
 import { View } from 'react-native';
 import { sum } from '../../model/basics';
 import type { Category, CategorySums } from '../../model/category';
 import type { Snapshot } from '../../model/snapshot';
 import {
   Button,
-  Card,
   Chevron,
-  Divider,
-  Pressable,
-  RADIUS,
+  Line,
+  LinkLine,
   Row,
   SizeText,
   Swatch,
+  Table,
   Text,
   useLayout,
   useTheme,
@@ -36,14 +34,10 @@ export function TopCategories({ snapshot, sums }: { snapshot: Snapshot; sums: Ca
   const restBytes = sum(rest, ({ bytes }) => bytes);
   if (all.length === 0) return null;
   return (
-    <Card style={{ paddingVertical: 0 }}>
-      <Row
-        wrap
-        justify="space-between"
-        style={{ minHeight: isWide ? 48 : 42, columnGap: 12, paddingVertical: 8, alignContent: 'center' }}
-      >
-        <Text variant={isWide ? 'heading' : 'body'} weight={600} level={2}>{t`Top categories`}</Text>
-        {isWide ? (
+    <Table
+      title={t`Top categories`}
+      head={
+        isWide ? (
           <Button
             kind="link"
             chevron
@@ -55,36 +49,33 @@ export function TopCategories({ snapshot, sums }: { snapshot: Snapshot; sums: Ca
           <Text variant="caption" color="text3">
             {format.dateTime(snapshot.finishedAt ?? snapshot.startedAt)}
           </Text>
-        )}
-      </Row>
+        )
+      }
+    >
       {all.slice(0, SHOWN).map(({ category, bytes }) => (
-        <Fragment key={category}>
-          <Divider />
-          <CategoryRow
-            category={category}
-            bytes={bytes}
-            ofLargest={bytes / all[0].bytes}
-            ofAll={bytes / snapshot.totalBytes}
-          />
-        </Fragment>
+        <CategoryRow
+          key={category}
+          category={category}
+          bytes={bytes}
+          ofLargest={bytes / all[0].bytes}
+          ofAll={bytes / snapshot.totalBytes}
+        />
       ))}
       {rest.length > 0 && (
-        <>
-          <Divider />
-          <Row accessible gap={10} style={{ minHeight: 39, paddingEnd: isWide ? 0 : 22 }}>
-            <Text variant="caption" color="text3" grow>
-              {format.list(rest.map(({ category }) => t(CATEGORY_NAMES[category])))}
+        <Line>
+          <Text variant="caption" color="text3" grow>
+            {format.list(rest.map(({ category }) => t(CATEGORY_NAMES[category])))}
+          </Text>
+          {isWide && (
+            <Text variant="caption" color="text3" tabular>
+              {format.percent(restBytes / snapshot.totalBytes)}
             </Text>
-            {isWide && (
-              <Text variant="caption" color="text3" tabular>
-                {format.percent(restBytes / snapshot.totalBytes)}
-              </Text>
-            )}
-            <SizeText bytes={restBytes} width={68} variant="caption" color="text3" />
-          </Row>
-        </>
+          )}
+          <SizeText bytes={restBytes} width={68} variant="caption" color="text3" />
+          {!isWide && <View style={{ width: 12 }} />}
+        </Line>
       )}
-    </Card>
+    </Table>
   );
 }
 
@@ -103,20 +94,7 @@ function CategoryRow({ category, bytes, ofLargest, ofAll }: CategoryRowProps) {
   const go = useGo();
   const name = t(CATEGORY_NAMES[category]);
   return (
-    <Pressable
-      label={`${name}, ${format.size(bytes)}`}
-      onPress={() => go(CATEGORY_PAGES[category])}
-      style={{
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 10,
-        minHeight: isWide ? 45 : 44,
-        marginHorizontal: -8,
-        paddingStart: 8,
-        paddingEnd: isWide ? 8 : 4,
-        borderRadius: RADIUS.button,
-      }}
-    >
+    <LinkLine label={`${name}, ${format.size(bytes)}`} onPress={() => go(CATEGORY_PAGES[category])}>
       <Swatch category={category} />
       <Text weight={isWide ? 500 : 400} style={{ width: isWide ? 116 : '33%' }}>
         {name}
@@ -141,6 +119,6 @@ function CategoryRow({ category, bytes, ofLargest, ofAll }: CategoryRowProps) {
       )}
       <SizeText bytes={bytes} width={68} weight={isWide ? 600 : 500} />
       {!isWide && <Chevron />}
-    </Pressable>
+    </LinkLine>
   );
 }

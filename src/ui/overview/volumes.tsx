@@ -1,7 +1,23 @@
 import { Trans, useLingui } from '@lingui/react/macro';
-import { Card, Column, RADIUS, Row, Swatch, Text, type Usage, UsageFill, useLayout } from '../design';
+import Info from 'lucide-react-native/icons/info';
+import { View } from 'react-native';
+import {
+  Card,
+  Column,
+  Icon,
+  Pressable,
+  RADIUS,
+  Row,
+  Swatch,
+  Text,
+  type Usage,
+  UsageFill,
+  useLayout,
+  useOpenSheet,
+} from '../design';
 import { useFormat } from '../language/use-format';
 import { CATEGORY_NAMES } from '../words/categories';
+import { NotScannedSheet } from './not-scanned-sheet';
 import { ranked, useVolumes, type Volume } from './use-volumes';
 
 /** A used/free bar for each volume. */
@@ -49,7 +65,7 @@ function WideVolume({ volume, isOnlyOne }: VolumeProps) {
           <Key key={category} usage={category} label={t(CATEGORY_NAMES[category])} />
         ))}
         <Row gap={20} style={{ marginStart: 'auto' }}>
-          <Key usage="not_scanned" label={t`Not scanned`} bytes={volume.notScannedBytes} />
+          <NotScannedKey volume={volume} />
           <Key usage="free" label={t({ message: 'Free', context: 'disk space' })} bytes={volume.freeBytes} />
         </Row>
       </Row>
@@ -70,7 +86,7 @@ function PhoneVolume({ volume, isOnlyOne }: VolumeProps) {
       <UsageBar volume={volume} height={24} />
       <Row wrap justify="space-between" style={{ columnGap: 12 }}>
         {isScanned && <Key label={t`Scanned`} bytes={volume.scannedBytes} />}
-        <Key usage="not_scanned" label={t`Not scanned`} bytes={volume.notScannedBytes} />
+        <NotScannedKey volume={volume} />
         {!isScanned && <Key usage="free" label={t({ message: 'Free', context: 'disk space' })} />}
       </Row>
     </Card>
@@ -101,6 +117,7 @@ function useFigures(volume: Volume) {
 
 function UsageBar({ volume, height }: { volume: Volume; height: number }) {
   const { t } = useLingui();
+  const openSheet = useOpenSheet();
   const { used, total } = useFigures(volume);
   const parts: { category: Usage; bytes: number }[] = [
     ...ranked(volume.categorySums),
@@ -118,11 +135,20 @@ function UsageBar({ volume, height }: { volume: Volume; height: number }) {
       {parts.map(
         ({ category, bytes }) =>
           bytes > 0 && (
-            <UsageFill
+            // The legend has the same button for keyboards and screen readers.
+            <View
               key={category}
-              usage={category}
-              style={{ height, flexGrow: bytes, flexBasis: 0, minWidth: 3 }}
-            />
+              onStartShouldSetResponder={() => category === 'not_scanned'}
+              onResponderRelease={() => openSheet(NotScannedSheet, { volume })}
+              style={{
+                flexGrow: bytes,
+                flexBasis: 0,
+                minWidth: 3,
+                cursor: category === 'not_scanned' ? 'pointer' : 'auto',
+              }}
+            >
+              <UsageFill usage={category} style={{ height }} />
+            </View>
           ),
       )}
     </Row>
@@ -143,5 +169,31 @@ function Key({ usage, label, bytes }: { usage?: Usage; label: string; bytes?: nu
         </Text>
       )}
     </Row>
+  );
+}
+
+function NotScannedKey({ volume }: { volume: Volume }) {
+  const { t } = useLingui();
+  const { target } = useLayout();
+  const format = useFormat();
+  const openSheet = useOpenSheet();
+  return (
+    <Pressable
+      label={`${t`Not scanned`}, ${format.size(volume.notScannedBytes)}`}
+      onPress={() => openSheet(NotScannedSheet, { volume })}
+      style={{
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 4,
+        minHeight: target,
+        marginVertical: 8 - target / 2,
+        marginHorizontal: -6,
+        paddingHorizontal: 6,
+        borderRadius: RADIUS.button,
+      }}
+    >
+      <Key usage="not_scanned" label={t`Not scanned`} bytes={volume.notScannedBytes} />
+      <Icon icon={Info} size={14} color="link" />
+    </Pressable>
   );
 }

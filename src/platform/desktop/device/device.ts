@@ -10,7 +10,7 @@ import { place } from './place';
 /** The part of a `Device` in which macOS and Linux differ. */
 export type System = Pick<
   Device,
-  'platform' | 'places' | 'pickFolder' | 'reveal' | 'quickLook' | 'fullDiskAccess'
+  'platform' | 'places' | 'pickFolder' | 'reveal' | 'quickLook' | 'purgeableBytes' | 'fullDiskAccess'
 >;
 
 export async function desktopDevice(dataFolder: string): Promise<Device> {

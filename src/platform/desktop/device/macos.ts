@@ -1,4 +1,4 @@
-import { open, opendir, readdir } from 'node:fs/promises';
+import { open, opendir, readdir, statfs } from 'node:fs/promises';
 import { pathText, type RawPath } from '../../../model/path';
 import type { System } from './device';
 import { hasDisplay } from './display';
@@ -18,6 +18,14 @@ const CHOOSE_FOLDER = `on run argv
   POSIX path of (choose folder default location startFolder)
 end run`;
 
+/** Finder's "available" figure, which counts purgeable space as free. */
+const AVAILABLE_CAPACITY = `ObjC.import('Foundation');
+function run(paths) {
+  const key = $.NSURLVolumeAvailableCapacityForImportantUsageKey;
+  const values = $.NSURL.fileURLWithPath(paths[0]).resourceValuesForKeysError($([key]), null);
+  return JSON.stringify(ObjC.unwrap(values.objectForKey(key)));
+}`;
+
 export async function macos(home: string): Promise<System> {
   return {
     platform: 'macos',
@@ -32,6 +40,7 @@ export async function macos(home: string): Promise<System> {
         ...volumes.map(({ name }) => place('volume', `/Volumes/${name}`)),
       ];
     },
+    purgeableBytes,
     fullDiskAccess: {
       appName: await responsibleApp(),
       isGranted: () => hasFullDiskAccess(home),
@@ -43,6 +52,12 @@ export async function macos(home: string): Promise<System> {
       quickLook: async (path) => void (await run('qlmanage', ['-p', pathText(path)])),
     }),
   };
+}
+
+async function purgeableBytes(folder: RawPath): Promise<number> {
+  const available = await run('osascript', ['-l', 'JavaScript', '-e', AVAILABLE_CAPACITY, pathText(folder)]);
+  const { bavail, bsize } = await statfs(pathText(folder));
+  return Math.max(0, (Number(available) || 0) - bavail * bsize);
 }
 
 async function pickFolder(startAt?: RawPath): Promise<string | undefined> {
