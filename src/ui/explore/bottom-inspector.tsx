@@ -84,13 +84,13 @@ function Panel({ node, browsing }: { node: Inspected; browsing: Browsing }) {
             </Fact>
           )}
         </Row>
+        <Caveats gap={node.gap} refusal={node.refusal} />
         <Row gap={10}>
           <RiskBadge risk={node.risk} />
           <Text variant="caption" color="text2" grow>
             {reason}
           </Text>
         </Row>
-        <Caveats gap={node.gap} refusal={node.refusal} />
       </Scroll>
       <Row gap={8} style={{ paddingVertical: 12, paddingStart: margin, paddingEnd: margin - 12 }}>
         {node.isDir && <Button label={t`Open`} onPress={() => browsing.open(node.id)} />}

@@ -61,6 +61,7 @@ export function TileButton({ cell, isSelected, isPlanned, ...props }: TileButton
               alignItems: 'flex-start',
               paddingHorizontal: isSmall ? 5 : 7,
               paddingTop: height < 44 ? 4 : 7,
+              marginEnd: isPlanned && height < 56 ? 16 : 0,
             }}
           >
             <NameText

@@ -6,6 +6,7 @@ import { api, PAGED } from '../api/client';
 import { Button, EmptyState, itemsOf, PagedList, Pending, Screen, useLayout } from '../design';
 import { useFormat } from '../language/use-format';
 import { useGo } from '../navigation/use-go';
+import { dotted } from '../words/counts';
 import { RunCard } from './run-card';
 import { StrayTasks } from './stray-tasks';
 
@@ -25,7 +26,10 @@ export function HistoryScreen() {
       scroll={false}
       subtitle={
         count > 0
-          ? t`${plural(count, { one: '# cleanup', other: '# cleanups' })} · ${size} in all`
+          ? dotted(
+              t`${plural(count, { one: '# cleanup', other: '# cleanups' })}`,
+              first?.freedBytes !== 0 && t`${size} reclaimed in all`,
+            )
           : undefined
       }
     >

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import type { Category } from '../../model/category';
-import { Card, Divider, LongList, Text } from '../design';
+import { Card, Column, Divider, LongList, Text, useLayout } from '../design';
 import { dotted, itemsText } from '../words/counts';
 import { PlanGroup } from './plan-group';
 import { type ItemFilter, PlanRow } from './plan-row';
@@ -18,9 +18,18 @@ interface Section {
   group?: Plan['groups'][number];
 }
 
+interface PlanListProps {
+  plan: Plan;
+  isPreview: boolean;
+  note: ReactNode;
+  /** What stands above the paths. */
+  children: ReactNode;
+}
+
 /** Every path of the plan: by category, or in Preview Removal by whether it will go. */
-export function PlanList({ plan, isPreview }: { plan: Plan; isPreview: boolean }) {
+export function PlanList({ plan, isPreview, note, children }: PlanListProps) {
   const { t } = useLingui();
+  const { isTouch } = useLayout();
   const [chosen, setChosen] = useState<Partial<Record<Category, boolean>>>({});
 
   function byVerdict(will: 'go' | 'stay', title: string, count: number): Section[] {
@@ -57,27 +66,51 @@ export function PlanList({ plan, isPreview }: { plan: Plan; isPreview: boolean }
     Array.from({ length: section.count + 1 }, (_, at) => ({ section, place: at - 1 })),
   );
 
+  const list = (
+    <LongList
+      key={plan.state}
+      ListHeaderComponent={
+        isTouch ? (
+          <Column gap={12} style={{ paddingHorizontal: 12, paddingBottom: 12 }}>
+            {children}
+            {note}
+          </Column>
+        ) : null
+      }
+      data={rows}
+      keyExtractor={({ section, place }) => section.key + place}
+      renderItem={({ item: { section, place }, index }) =>
+        place < 0 ? (
+          <>
+            {(index > 0 || isTouch) && <Divider />}
+            {section.heading}
+          </>
+        ) : (
+          <PlanRow
+            filter={section.filter}
+            group={section.group}
+            place={place}
+            isLast={place === section.count - 1}
+          />
+        )
+      }
+    />
+  );
+
+  // A phone has no room to spare, so there everything scrolls with the paths, from the top after each check.
+  if (isTouch)
+    return (
+      <Column grow style={{ marginHorizontal: -12, marginBottom: -16 }}>
+        {list}
+      </Column>
+    );
   return (
-    <Card flush style={{ flex: 1 }}>
-      <LongList
-        data={rows}
-        keyExtractor={({ section, place }) => section.key + place}
-        renderItem={({ item: { section, place }, index }) =>
-          place < 0 ? (
-            <>
-              {index > 0 && <Divider />}
-              {section.heading}
-            </>
-          ) : (
-            <PlanRow
-              filter={section.filter}
-              group={section.group}
-              place={place}
-              isLast={place === section.count - 1}
-            />
-          )
-        }
-      />
-    </Card>
+    <>
+      {children}
+      <Card flush style={{ flex: 1 }}>
+        {list}
+      </Card>
+      {note}
+    </>
   );
 }

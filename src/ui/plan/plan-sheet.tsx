@@ -60,12 +60,10 @@ export function PlanSheet({ onClose }: { onClose: () => void }) {
         />
       )}
       {plan && summary && (
-        <>
+        <PlanList plan={plan} isPreview={isPreview} note={<UndoNote />}>
           {plan.check && <CheckResult check={plan.check} />}
           {plan.stepCount > 0 && !plan.needsReview && <Reviewed />}
-          <PlanList plan={plan} isPreview={isPreview} />
-          <UndoNote />
-        </>
+        </PlanList>
       )}
     </Sheet>
   );
@@ -111,7 +109,9 @@ function Actions({
   return (
     <>
       <Row wrap gap={8} grow={isWide}>
-        <Button {...dryRun} icon={FlaskConical} label={t`Dry Run`} style={style} />
+        {(isWide || !isPreview) && (
+          <Button {...dryRun} icon={FlaskConical} label={t`Dry Run`} style={style} />
+        )}
         {!isPreview && <Button {...preview} icon={Eye} label={t`Preview Removal`} style={style} />}
         <Button {...preflight} icon={ListChecks} label={t`Guided Preflight`} style={style}>
           {stepsToReview > 0 && <Text color="text3">· {toReview}</Text>}
