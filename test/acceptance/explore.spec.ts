@@ -12,7 +12,7 @@ const files = {
 const inspector = (page) => page.getByRole('region', { name: 'Inspector' });
 const mapOf = (page, name) => page.getByRole('group', { name: `Map of ${name}` });
 
-test('keys, Find, Back and Forward lead through the map @desktop', async ({ app, page }) => {
+test('keys, Find, Back and Forward lead through the map', { tag: '@desktop' }, async ({ app, page }) => {
   await app.open({ files });
   await app.scan();
   await goTo(page, 'Explore', 'Disk Map');
@@ -37,7 +37,7 @@ test('keys, Find, Back and Forward lead through the map @desktop', async ({ app,
   await expect(inspector(page).getByRole('heading')).toHaveText('Café de Flore.mov');
 });
 
-test('the list stands in for the map without WebGL @phone', async ({ app, page }) => {
+test('the list stands in for the map without WebGL', { tag: '@phone' }, async ({ app, page }) => {
   await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
   await app.open({ files });
   await app.scan();
@@ -50,31 +50,32 @@ test('the list stands in for the map without WebGL @phone', async ({ app, page }
   await expect(button(inspector(page), 'Add to plan')).toBeDisabled();
 });
 
-test('Large Files plans the files that were checked, whatever the filter shows @desktop', async ({
-  app,
-  page,
-}) => {
-  await app.open({ files });
-  await app.scan();
-  await goTo(page, 'Explore', 'Large Files');
-  await expect(text(page, /No files of 100.MB or more/)).toBeVisible();
-  const choose = async (filter, name) => {
-    await button(page, filter).click();
-    await page.getByRole('radio', { name }).click();
-  };
-  const row = (name) => page.getByRole('checkbox', { name });
-  const planned = async () => (await app.api.plan.items.query({})).items.map(({ name }) => name);
+test(
+  'Large Files plans the files that were checked, whatever the filter shows',
+  { tag: '@desktop' },
+  async ({ app, page }) => {
+    await app.open({ files });
+    await app.scan();
+    await goTo(page, 'Explore', 'Large Files');
+    await expect(text(page, /No files of 100.MB or more/)).toBeVisible();
+    const choose = async (filter, name) => {
+      await button(page, filter).click();
+      await page.getByRole('radio', { name }).click();
+    };
+    const row = (name) => page.getByRole('checkbox', { name });
+    const planned = async () => (await app.api.plan.items.query({})).items.map(({ name }) => name);
 
-  await choose(/^Large-file threshold/, /^10.MB/);
-  await row('site.zip').click();
-  await row('disk.iso').click({ modifiers: ['Shift'] });
-  await expect.poll(planned).toEqual(['site.zip', 'coast.mp4', 'disk.iso']);
+    await choose(/^Large-file threshold/, /^10.MB/);
+    await row('site.zip').click();
+    await row('disk.iso').click({ modifiers: ['Shift'] });
+    await expect.poll(planned).toEqual(['site.zip', 'coast.mp4', 'disk.iso']);
 
-  await choose(/^Kind/, 'Videos');
-  await choose(/^Age/, '1+ year');
-  await expect(text(page, /Hidden by the filter: 3 files · 38.MB/)).toBeVisible();
-  await expect(row('Select all')).toBeChecked();
-  await row('Select all').click();
-  await expect(text(page, /^Remove 2 items · 24.MB · 2 medium risk$/)).toBeVisible();
-  expect(await planned()).toEqual(['site.zip', 'disk.iso']);
-});
+    await choose(/^Kind/, 'Videos');
+    await choose(/^Age/, '1+ year');
+    await expect(text(page, /Hidden by the filter: 3 files · 38.MB/)).toBeVisible();
+    await expect(row('Select all')).toBeChecked();
+    await row('Select all').click();
+    await expect(text(page, /^Remove 2 items · 24.MB · 2 medium risk$/)).toBeVisible();
+    expect(await planned()).toEqual(['site.zip', 'disk.iso']);
+  },
+);

@@ -1,0 +1,69 @@
+import { appendFileSync } from 'node:fs';
+import { MB } from '../support/folder';
+import { expect, test } from './support/fixture';
+import { button, dialog, goTo, reviewPlan, text } from './support/steps';
+
+const files = { 'Work/a.zip': 3 * MB, 'Work/b.zip': 2 * MB, 'Work/c.zip': MB };
+
+/** Plans the three files, and presses Run before any of them is confirmed. */
+async function runUnreviewed(app, page) {
+  await app.open({ files, tier: 'core' });
+  await app.scan();
+  const { items } = await app.api.explore.find.query({ text: '.zip' });
+  await app.api.plan.add.mutate({ nodeIds: items.map(({ id }) => id) });
+  await button(await reviewPlan(page), 'Run').click();
+  return (name) => expect(dialog(page, 'Guided Preflight').getByRole('heading', { name })).toBeVisible();
+}
+
+test(
+  'Run leads through Guided Preflight, and the receipt tells what was skipped',
+  { tag: '@desktop' },
+  async ({ app, page }) => {
+    const stepFor = await runUnreviewed(app, page);
+    for (const [name, key] of Object.entries({
+      'a.zip': 'ArrowRight',
+      'b.zip': 'ArrowLeft',
+      'c.zip': 'ArrowRight',
+    })) {
+      await stepFor(name);
+      await page.keyboard.press(key);
+    }
+    await expect(dialog(page, 'Guided Preflight')).toBeHidden();
+    expect(Object.keys(files).map(app.has)).toEqual([true, true, true]);
+
+    appendFileSync(app.path('Work/c.zip'), 'changed');
+    await button(page, 'Run').click();
+    await goTo(page, 'Reports', 'History');
+    await expect(page.getByRole('main')).toContainText(/4.MBPlanned=3.MBFreed\+1.MBSkipped\+0.MBFailed/);
+    await expect(text(page, 'Skipped · Changed since the scan')).toBeVisible();
+    expect(Object.keys(files).map(app.has)).toEqual([false, true, true]);
+
+    await button(page, 'Review 1 item again').click();
+    await expect(dialog(page, 'Removal Plan')).toContainText(
+      /Remove 1 item · 1.MB · 1 high risk.*Not reviewed/,
+    );
+  },
+);
+
+test('a swipe answers a step of Guided Preflight', { tag: '@phone' }, async ({ app, page, context }) => {
+  const stepFor = await runUnreviewed(app, page);
+  const browser = await context.newCDPSession(page);
+  async function swipe(...way) {
+    for (const [index, x] of way.entries())
+      await browser.send('Input.dispatchTouchEvent', {
+        type: index ? 'touchMove' : 'touchStart',
+        touchPoints: [{ x, y: 300 }],
+      });
+    await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  await stepFor('a.zip');
+  await swipe(340, 300, 200, 60);
+  await stepFor('b.zip');
+  await swipe(60, 100, 200, 340);
+  await stepFor('c.zip');
+  expect((await app.api.plan.items.query({})).items).toMatchObject([
+    { name: 'b.zip', needsReview: false },
+    { name: 'c.zip', needsReview: true },
+  ]);
+});
