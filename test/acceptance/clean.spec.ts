@@ -60,11 +60,19 @@ test('what is checked in Caches is the plan, through ranges, a new order and Alw
   await expect(text(page, 'Nothing is marked yet')).toBeVisible();
 });
 
-test('a long card renders only what is near, and is planned whole @desktop', async ({ app, page }) => {
+test('a long card is filtered by age, planned whole, and rendered only where it is seen @desktop', async ({
+  app,
+  page,
+}) => {
   const apps = Array.from({ length: 230 }, (_, index) => cache(`app${index}`, 20 * KB));
-  await app.open({ files: Object.assign(cache('smallest', KB), ...apps) });
+  await app.open({ files: Object.assign(cache('smallest', KB, 10), ...apps) });
   await app.scan();
   await goTo(page, 'Clean', 'Caches');
+
+  await page.getByRole('switch', { name: 'Untouched for 30+ days' }).press('Space');
+  await expect(text(page, /^230 items .* match the filter/)).toBeVisible();
+  await expect(text(page, /^Hidden by the filter: 1 item/)).toBeVisible();
+  await button(page, 'Show all').click();
 
   await card(page).click();
   await expect(text(page, '231 in plan')).toBeVisible();

@@ -4,7 +4,7 @@ export { FocusArea } from './focus-area';
 export { Chevron, type Glyph, Icon, IconTile } from './icon';
 export { ListRow, SwitchRow } from './list-row';
 export { itemsOf, LongList, PagedList } from './long-list';
-export { Menu, type MenuItem } from './menu';
+export { Menu } from './menu';
 export { announce, notify, useAnnouncement } from './notices';
 export { NameText, PathText } from './path-text';
 export { type Press, Pressable } from './pressable';
@@ -25,14 +25,5 @@ export { TaskCard, TaskLink } from './task-card';
 export { Text } from './text';
 export { TextField } from './text-field';
 export { useLayout, useTheme } from './theme';
-export {
-  Checkbox,
-  type Checked,
-  checkedOf,
-  CheckMark,
-  Radio,
-  RadioMark,
-  Switch,
-  SwitchMark,
-} from './toggles';
-export { type Color, RADIUS, SHADOW, SIZE } from './tokens';
+export { Checkbox, checkedOf, CheckMark, Radio, RadioMark, Switch, SwitchMark } from './toggles';
+export { RADIUS, SHADOW, SIZE } from './tokens';

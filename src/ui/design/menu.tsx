@@ -10,7 +10,7 @@ import { useLayout, useTheme } from './theme';
 import { RADIUS, SHADOW } from './tokens';
 import { useArrowKeys } from './use-arrow-keys';
 
-export interface MenuItem {
+interface MenuItem {
   label: string;
   icon?: Glyph;
   /** Set on every item of a menu that chooses one value. */

@@ -5,7 +5,7 @@ import { Text } from './text';
 import { useLayout, useTheme } from './theme';
 import { useArrowKeys } from './use-arrow-keys';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   icon?: Glyph;
