@@ -8,7 +8,7 @@ const WRITES = ['files.makeFolder', 'files.rename', 'files.purge', 'journals.app
  * write, or every later operation, until the app is started again.
  */
 export const FAULTS = {
-  'no space': { code: 'no_space' },
+  'no space': { code: 'no_space', onlyWrites: true },
   'no permission': { code: 'permission' },
   'I/O error': { code: 'io_error', effect: 'half' },
   'I/O error after the effect': { code: 'io_error', effect: 'whole', onlyWrites: true },

@@ -24,6 +24,7 @@ async function work() {
   const child = fork(worker, { execArgv: [] });
   child.on('exit', (code) => code && process.exit(code));
   for (let point = points.shift(); point; point = points.shift()) {
+    if (points.length % 100 === 0) console.log(`${points.length} to go`);
     child.send({ point, victim });
     const [{ wasReached, failure }] = await once(child, 'message');
     if (wasReached) tried[point.kind] = (tried[point.kind] ?? 0) + 1;

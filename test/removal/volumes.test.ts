@@ -1,6 +1,9 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
+import { Journal, journalName, replay } from '../../src/engine/removal/journal';
+import { Reserve } from '../../src/engine/removal/reserve';
+import { nodeJournals } from '../../src/platform/desktop/removal/node-journals';
 import { openApp } from '../support/app';
 import { addToPlan, clean, historyOf, moveToTrash, pass, undo } from '../support/cleanup';
 import { readDisk } from '../support/disk';
@@ -96,8 +99,10 @@ describe('an unplugged disk', () => {
     const { app, volume, item } = await withSecondVolume(context);
     const runId = await moveToTrash(app, item);
     volume.unplug();
-    fs.chmodSync(join(app.data, 'journals', `${runId}.journal`), 0o400);
+    const journal = join(app.data, 'journals', journalName(runId));
+    fs.chmodSync(journal, 0o400);
     await undo(app, runId);
+    fs.chmodSync(journal, 0o600);
     volume.plug();
     await app.restart();
     await pass(app);
@@ -142,4 +147,22 @@ test('a scan, an Undo and a cleanup succeed on a full volume that also holds the
   await app.restart();
   expect(await historyOf(app, secondId)).toMatchObject({ state: 'done', receipt: { freed: { count: 200 } } });
   expect(fs.readdirSync(join(app.data, 'journals'))).toHaveLength(8);
+});
+
+test('the reserve of a full volume holds the journal of 10,000 items', async (context) => {
+  const volume = mountVolume(context);
+  const journals = nodeJournals(volume.path);
+  const reserve = new Reserve(journals);
+  await reserve.fill();
+  volume.fill();
+  const app = await openApp({ 'a.bin': 1 });
+  await app.scan();
+  const run = app.engine.removal.runs.require(await moveToTrash(app, 'a.bin'));
+  await new Journal(
+    { ...run, outcomes: Array(10_000).fill(run.outcomes[0]) },
+    journals,
+    reserve,
+    false,
+  ).write();
+  expect(replay(await journals.read(journalName(run.id))).outcomes).toHaveLength(10_000);
 });

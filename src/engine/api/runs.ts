@@ -10,10 +10,16 @@ import { procedure, router } from './procedure';
 const RunId = v.object({ runId: Id });
 
 function summaryOf({ removal }: Engine, run: CleanupRun) {
-  const { id, planId, state, startedAt, finishedAt, undoDeadline, freedBytes, freeSpaceChange } = run;
-  const active = removal.runs.active.get(id);
+  const active = removal.runs.active.get(run.id);
   return {
-    ...{ id, planId, state, startedAt, finishedAt, undoDeadline, freedBytes, freeSpaceChange },
+    id: run.id,
+    planId: run.planId,
+    state: run.state,
+    startedAt: run.startedAt,
+    finishedAt: run.finishedAt,
+    undoDeadline: run.undoDeadline,
+    freedBytes: run.freedBytes,
+    freeSpaceChange: run.freeSpaceChange,
     receipt: receiptOf(run.outcomes),
     obstacles: obstaclesOf(run.outcomes),
     canUndo: active?.canUndo ?? false,
@@ -21,13 +27,19 @@ function summaryOf({ removal }: Engine, run: CleanupRun) {
   };
 }
 
-function shown({ nodeId, path, category, sizeBytes, result, error, program, putAt, ...rest }: Outcome) {
+function shown(outcome: Outcome) {
+  const { path, putAt = path } = outcome;
   return {
-    ...{ nodeId, category, sizeBytes, result, error, program },
+    nodeId: outcome.nodeId,
     path: pathText(path),
-    putAt: putAt && putAt !== path ? pathText(putAt) : undefined,
-    leftBytes: rest.leftBytes,
-    restoreCommand: rest.restoreCommand,
+    category: outcome.category,
+    sizeBytes: outcome.sizeBytes,
+    result: outcome.result,
+    error: outcome.error,
+    program: outcome.program,
+    putAt: putAt === path ? undefined : pathText(putAt),
+    leftBytes: outcome.leftBytes,
+    restoreCommand: outcome.restoreCommand,
   };
 }
 

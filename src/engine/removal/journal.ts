@@ -8,10 +8,15 @@ import type { Reserve } from './reserve';
 const VERSION = 1;
 const SUFFIX = '.journal';
 
-/** One line: the run's own fields, and what changed in each item since the line before. */
+/** A write that runs out of space wastes what it did write, so it must be small beside a piece of the reserve. */
+const LINE_BYTES = 64 * 1024;
+
+type Change = [index: number, change: Partial<Outcome>];
+
+/** What changed in some items. The last line of a write adds the run's own fields, such as its new state. */
 const Line = v.object({
   version: v.literal(VERSION),
-  run: v.looseObject({}),
+  run: v.optional(v.looseObject({})),
   changes: v.array(v.tuple([Count, v.looseObject({})])),
 });
 const Json = v.pipe(v.string(), v.parseJson());
@@ -31,7 +36,7 @@ export function replay(text: string): CleanupRun | 'damaged' | 'newer' {
   let run = {};
   const outcomes: object[] = [];
   for (const line of lines.filter((line) => v.is(Line, line))) {
-    run = line.run;
+    run = line.run ?? run;
     for (const [index, change] of line.changes) {
       if (index > outcomes.length) return 'damaged';
       outcomes[index] = { ...outcomes[index], ...change };
@@ -44,9 +49,17 @@ export function replay(text: string): CleanupRun | 'damaged' | 'newer' {
 const asAscii = (json: string) =>
   json.replace(/[^ -~]/g, (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`);
 
+function firstLineOf(changes: readonly Change[]): Change[] {
+  let count = 0;
+  for (let bytes = 0; count < changes.length && bytes < LINE_BYTES; count++) {
+    bytes += asAscii(JSON.stringify(changes[count])).length;
+  }
+  return changes.slice(0, count);
+}
+
 /** The record of one run that recovery goes by. */
 export class Journal {
-  private unwritten: [number, Partial<Outcome>][];
+  private unwritten: Change[];
   private readonly turns = new Turns();
 
   constructor(
@@ -66,11 +79,15 @@ export class Journal {
   /** Resolves once the run, as it is now, would outlast a crash. */
   write(): Promise<void> {
     return this.turns.take(async () => {
-      const changes = [...this.unwritten];
-      const line = JSON.stringify({ version: VERSION, run: { ...this.run, outcomes: undefined }, changes });
-      // The line break comes first, so that it also ends whatever a failed write left behind.
-      await this.reserve.spendOn(() => this.journals.append(journalName(this.run.id), `\n${asAscii(line)}`));
-      this.unwritten = this.unwritten.slice(changes.length);
+      for (let isLast = false; !isLast;) {
+        const changes = firstLineOf(this.unwritten);
+        isLast = changes.length === this.unwritten.length;
+        const run = isLast ? { ...this.run, outcomes: undefined } : undefined;
+        // The line break comes first, so that it also ends whatever a failed write left behind.
+        const line = `\n${asAscii(JSON.stringify({ version: VERSION, run, changes }))}`;
+        await this.reserve.spendOn(() => this.journals.append(journalName(this.run.id), line));
+        this.unwritten.splice(0, changes.length);
+      }
     });
   }
 }

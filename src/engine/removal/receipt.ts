@@ -20,7 +20,7 @@ export function receiptOf(outcomes: readonly Outcome[]) {
   };
 }
 
-export interface ObstacleGroup {
+interface ObstacleGroup {
   error: Obstacle;
   result: NonNullable<Outcome['result']>;
   /** The program to quit. */

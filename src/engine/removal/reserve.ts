@@ -19,6 +19,7 @@ function noise(): string {
  */
 export class Reserve {
   private pieces: string[] = [];
+  private spent = 0;
   private readonly turns = new Turns();
 
   constructor(private readonly journals: Journals) {}
@@ -30,20 +31,30 @@ export class Reserve {
 
   /** Repeats `write` with more room each time that it runs out of space. */
   async spendOn(write: () => Promise<void>): Promise<void> {
+    const { spent } = this;
     try {
       await write();
     } catch (error) {
-      const piece = fileProblemOf(error) === 'no_space' && this.pieces.pop();
-      if (!piece) throw error;
-      await this.journals.remove(piece);
+      if (fileProblemOf(error) !== 'no_space') throw error;
+      // Writes that fail together share one piece.
+      const hasRoom = await this.turns.take(async () => this.spent > spent || this.giveUpPiece());
+      if (!hasRoom) throw error;
       await this.spendOn(write);
     }
+  }
+
+  private async giveUpPiece(): Promise<boolean> {
+    const piece = this.pieces.pop();
+    if (!piece) return false;
+    await this.journals.remove(piece);
+    this.spent++;
+    return true;
   }
 
   private async addMissingPieces(): Promise<void> {
     const names = await this.journals.names();
     this.pieces = PIECES.filter((piece) => names.includes(piece));
-    let text;
+    let text: string | undefined;
     for (const piece of PIECES.filter((name) => !names.includes(name))) {
       try {
         await this.journals.append(piece, (text ??= noise()));

@@ -17,7 +17,7 @@ const SLEPT_MS = 5000;
 const DISK_POLL_MS = 5000;
 const ITEMS_AT_ONCE = 16;
 
-export interface RunTools {
+interface RunTools {
   ports: Ports;
   remover: Remover;
   checks: readonly Check[];
