@@ -1,9 +1,9 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { resolveTyped } from '../../../engine/locations/typed-path';
-import { systemClock as clock } from '../../../engine/ports/clock';
 import { rootsOf } from '../../../engine/scan/roots';
 import { newSnapshot, scan, type ScanResult } from '../../../engine/scan/scan';
 import { DEFAULT_SETTINGS } from '../../../model/settings';
+import { nodeClock as clock } from '../clock';
 import { desktopDevice } from '../device/device';
 import { nodeFiles } from '../files/node-files';
 import { APP_NAME, dataFolderOf } from '../host/launch-settings';

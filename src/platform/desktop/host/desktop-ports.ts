@@ -1,6 +1,6 @@
 import net from 'node:net';
 import type { Ports, Services } from '../../../engine/ports';
-import { systemClock } from '../../../engine/ports/clock';
+import { nodeClock } from '../clock';
 import { openDatabase } from '../database';
 import { desktopDevice } from '../device/device';
 import { fileSecrets } from '../device/file-secrets';
@@ -14,7 +14,7 @@ export async function desktopPorts(dataFolder: string): Promise<Omit<Ports, keyo
     files: nodeFiles(),
     folderReader: bulkReader(),
     ...nodeRemovalPorts(dataFolder),
-    clock: systemClock,
+    clock: nodeClock,
     device: await desktopDevice(dataFolder),
     secrets: fileSecrets(dataFolder),
     tcp: net,
