@@ -1,4 +1,5 @@
-import { isAtOrBelow, nativeError, phone, PLACES } from './phone';
+import { isAtOrBelow } from '../../support/disk';
+import { nativeError, phone, PLACES } from './phone';
 
 const LOCAL = 'com.android.externalstorage.documents';
 const CLOUD = 'org.example.cloud.documents';

@@ -1,6 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import fs from 'node:fs';
 import { dirname } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { nativeMethods, phone } from './phone';
 
 /** iOS decodes a `file:` address, but escapes a plain path. */
@@ -9,55 +10,52 @@ export function realPathOf(address) {
   return phone.real(path.replace(/^\/var\//, '/private/var/'));
 }
 
+// The connection of a killed app stores nothing, but still answers, so that RxDB can be closed.
 class NativeDatabase {
   constructor(address) {
-    this.path = realPathOf(address);
+    this.connection = new Sqlite(realPathOf(address), { timeout: 0 });
+    // SQLite's own default, which better-sqlite3 raises.
+    this.connection.pragma('cache_size = -2000');
+    phone.databases.add(this.connection);
+  }
+
+  async initAsync() {}
+
+  async closeAsync() {
+    phone.databases.delete(this.connection.close());
+  }
+
+  async prepareAsync(statement, sql) {
+    // No test cuts the power, so none has to wait for the disk.
+    statement.sql = sql.replace(/synchronous = \w+/, 'synchronous = OFF');
   }
 }
 
-class NativeStatement {}
-
-Object.assign(
-  NativeDatabase.prototype,
-  nativeMethods({
-    initAsync() {
-      this.connection = new Sqlite(this.path, { timeout: 0 });
-      // SQLite's own default, which better-sqlite3 raises.
-      this.connection.pragma('cache_size = -2000');
-      phone.databases.add(this.connection);
-    },
-    closeAsync() {
-      phone.databases.delete(this.connection.close());
-    },
-    prepareAsync(statement, sql) {
-      statement.prepared = this.connection.prepare(sql);
-    },
-  }),
-);
-
-Object.assign(
-  NativeStatement.prototype,
-  nativeMethods({
-    runAsync(_database, primitives, blobs) {
-      const values = Object.assign([], primitives, blobs);
-      if (!this.prepared.reader) return { ...this.prepared.run(...values), firstRowValues: [] };
-      const column = (value) => (Buffer.isBuffer(value) ? new Uint8Array(value).buffer : value);
-      const [firstRowValues = [], ...rest] = this.prepared
+class NativeStatement {
+  async runAsync({ connection }, primitives, blobs) {
+    await setImmediate();
+    const values = Object.assign([], primitives, blobs);
+    const column = (value) => (Buffer.isBuffer(value) ? new Uint8Array(value).buffer : value);
+    const prepared = (this.prepared = connection.open ? connection.prepare(this.sql) : undefined);
+    if (prepared?.reader)
+      this.rows = prepared
         .raw()
         .all(...values)
         .map((row) => row.map(column));
-      this.rest = rest;
-      return { firstRowValues };
-    },
-    getAllAsync() {
-      return this.rest;
-    },
-    getColumnNamesAsync() {
-      return this.prepared.columns().map(({ name }) => name);
-    },
-    finalizeAsync() {},
-  }),
-);
+    else prepared?.run(...values);
+    return { firstRowValues: this.rows?.shift() ?? [] };
+  }
+
+  async getAllAsync() {
+    return this.rows;
+  }
+
+  async getColumnNamesAsync() {
+    return this.prepared.columns().map(({ name }) => name);
+  }
+
+  async finalizeAsync() {}
+}
 
 /** expo-sqlite's native side, on real SQLite. */
 export const ExpoSQLite = {

@@ -1,8 +1,7 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { setImmediate, setTimeout } from 'node:timers/promises';
-
-export const isAtOrBelow = (path, folder) => path === folder || path.startsWith(`${folder}/`);
+import { isAtOrBelow } from '../../support/disk';
 
 const CONTAINERS = '/private/var/mobile/Containers';
 

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { basename, dirname, join } from 'node:path';
-import { isAtOrBelow, mapOffThread, nativeError, nativeMethods, phone, PLACES } from './phone';
+import { isAtOrBelow } from '../../support/disk';
+import { mapOffThread, nativeError, nativeMethods, phone, PLACES } from './phone';
 
 const READ_ERRORS = { ENOENT: 260, EACCES: 257, EPERM: 257, ENAMETOOLONG: 258 };
 const WRITE_ERRORS = { ENOENT: 4, EACCES: 513, EPERM: 513, ENAMETOOLONG: 514, EEXIST: 516, ENOSPC: 640 };

@@ -1,0 +1,96 @@
+import fs from 'node:fs';
+import { MB } from '../support/folder';
+import { phone } from './native/phone';
+import { find, front, giveSize, go, holdCall, launch, see, tap } from './support/app';
+import { cachesOnDisk, planCaches, run, runEndsAs, waitOutCountdown } from './support/cleaning';
+import { realPath } from './support/device';
+
+const statusOf = async ({ api }) => (await api.overview.lastScan()).status;
+
+test('1. a fresh install shows the first-launch state', async () => {
+  await launch();
+  await see('See what is using your space');
+  await find('Add a location and scan');
+});
+
+test('2. Overview, the map and the category sums all show 300 MB', async () => {
+  const sizes = { 'Stuff/a.bin': 150 * MB, 'Stuff/b.mp4': 90 * MB, 'Stuff/c.txt': 60 * MB };
+  const app = await launch({ files: Object.fromEntries(Object.keys(sizes).map((name) => [name, name])) });
+  // A phone goes by length, so the files need not take the space.
+  for (const [name, size] of Object.entries(sizes)) fs.truncateSync(realPath(name), size);
+  await app.scan('Stuff');
+  await see(/^300\sMB$/);
+  for (const sum of [/^Large files, 150\sMB/, /^Media, 90\sMB/, /^Other, 60\sMB/]) await find(sum);
+  await go('Explore');
+  await giveSize(/^Map of Stuff/);
+  await see(/^300\sMB$/);
+  await find(/^a\.bin, 150\sMB/);
+});
+
+test('3. Stop ends a scan even while a folder does not answer', async () => {
+  const app = await launch({ files: { 'Stuff/a.bin': MB, 'Stuff/slow/b.bin': MB } });
+  const held = holdCall((method, path) => /Dir$/.test(method) && path.endsWith('slow'));
+  await app.startScan('Stuff');
+  await held;
+  await tap('Stop');
+  await see(/Stopped/);
+  expect(await statusOf(app)).toBe('stopped');
+});
+
+test('4. an unreadable subfolder makes the scan partial, and is listed as a task', async () => {
+  const app = await launch({ files: { 'Stuff/a.bin': MB, 'Stuff/closed/b.bin': MB } });
+  fs.chmodSync(realPath('Stuff/closed'), 0);
+  await app.scan('Stuff');
+  expect(await statusOf(app)).toBe('partial');
+  await go('Settings');
+  await tap(/^Permissions/);
+  await see('Blocked Paths');
+  await see(/closed$/);
+  await find(/^Grant access/);
+});
+
+test('5. on the free tier, Run shows the paywall and deletes nothing', async () => {
+  await planCaches('free');
+  await tap('Run');
+  await find(/^Buy Core/);
+  expect(cachesOnDisk()).toBe(2);
+});
+
+test('6. Dry Run shows what would be freed, and every file stays', async () => {
+  await planCaches('core');
+  await tap('Dry Run');
+  await see(/would free 5\sMB/);
+  expect(cachesOnDisk()).toBe(2);
+});
+
+test('7. Undo restores the files, and the run is undone', async () => {
+  const app = await planCaches('core');
+  await run(app);
+  expect(cachesOnDisk()).toBe(0);
+  await tap('Undo');
+  await runEndsAs(app, 'undone');
+  expect(cachesOnDisk()).toBe(2);
+});
+
+test('8. after a run, the removed nodes are gone from Disk Map without a rescan', async () => {
+  const app = await planCaches('core');
+  const { id } = await app.api.overview.lastScan();
+  await run(app);
+  await waitOutCountdown(app);
+  await go('Explore');
+  await giveSize(/^Map of Stuff/);
+  await find(/^notes\.txt, 4\sMB/);
+  expect(front().queryAllByRole('button', { name: /Caches|org\.example/ })).toEqual([]);
+  expect(await app.api.overview.lastScan()).toMatchObject({ id, totalBytes: 4 * MB });
+  expect(cachesOnDisk()).toBe(0);
+});
+
+test('12. offline, Buy says "Needs connection" and the tier stays', async () => {
+  phone.isOnline = false;
+  const { api } = await launch();
+  await go('Settings');
+  await tap(/Upgrade/);
+  await tap(/^Buy /);
+  await see(/Needs connection/);
+  expect(await api.billing.entitlement()).toMatchObject({ tier: 'free' });
+});
