@@ -1,5 +1,8 @@
+// Expo compiles only this file. This lets it import other TypeScript.
+import 'tsx/cjs';
 import type { ConfigContext } from 'expo/config';
+import { purchaseSettings } from '../purchase-settings';
 
-const purchaseServer = { url: process.env.PURCHASE_SERVER_URL, publicKey: process.env.PURCHASE_PUBLIC_KEY };
+const purchaseServer = purchaseSettings(process.env) ?? {};
 
 export default ({ config }: ConfigContext) => ({ ...config, extra: { purchaseServer } });

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { generateKeyPairSync } from 'node:crypto';
 import fs from 'node:fs';
 import { join, resolve } from 'node:path';
 import { parse } from 'plist';
@@ -26,7 +27,8 @@ let linked;
 beforeAll(() => {
   const filter = (path) => !/^apps\/phone\/(ios|android|dist|\.expo)$/.test(path);
   fs.cpSync('apps/phone', project, { recursive: true, filter });
-  fs.symlinkSync(resolve('node_modules'), join(root, 'node_modules'));
+  for (const shared of ['node_modules', 'apps/purchase-settings.ts'])
+    fs.symlinkSync(resolve(shared), join(root, shared));
   run('expo', 'prebuild', '--no-install');
   linked = linkedLibraries();
 });
@@ -35,6 +37,19 @@ afterAll(() => removeScratch(root));
 
 test('prebuild finds no package to install a second time', () => {
   expect(generated('package.json')).toBe(fs.readFileSync('apps/phone/package.json', 'utf8'));
+});
+
+test("a build takes the purchase server's public key, and refuses its private one", () => {
+  const keys = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const publicKey = keys.publicKey.export({ format: 'der', type: 'spki' }).toString('base64');
+  const url = 'https://shop.example/';
+  const configWith = (key) =>
+    execFileSync(resolve('node_modules/.bin/expo'), ['config', '--json', 'apps/phone'], {
+      env: { ...env, PURCHASE_SERVER_URL: url, PURCHASE_PUBLIC_KEY: key },
+      stdio: 'pipe',
+    });
+  expect(JSON.parse(configWith(publicKey)).extra.purchaseServer).toEqual({ url, publicKey });
+  expect(() => configWith(keys.privateKey.export({ format: 'pem', type: 'pkcs8' }))).toThrow(/private key/);
 });
 
 test('every dependency with native code is linked from the entry folder', () => {

@@ -1,3 +1,4 @@
+import { sum } from '../../model/basics';
 import { CATEGORIES, perCategory, type CategorySums } from '../../model/category';
 import type { PageRequest } from '../../model/page';
 import { baseName, pathText } from '../../model/path';
@@ -58,6 +59,10 @@ export function childrenOf(inventory: Inventory, folder: number, request: PageRe
 }
 
 function categorySumsOf({ tree, categories }: Inventory, folder: number): CategorySums {
+  // The map opens at these, which hold the most and are summed already.
+  const { rootSums } = categories;
+  if (folder === TOP) return perCategory((category) => sum(rootSums, (sums) => sums[category]));
+  if (tree.parent[folder] === TOP) return rootSums[folder - tree.firstChild[TOP]];
   const sums = new Float64Array(CATEGORIES.length);
   tree.visit(folder, (node) => {
     if (!tree.isFolder(node)) sums[categories.column[node]] += tree.bytes(node);

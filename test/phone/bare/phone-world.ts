@@ -19,7 +19,7 @@ export class PhoneWorld extends World {
     return stats.isSymbolicLink() && Platform.OS === 'ios' ? 0 : stats.size;
   };
 
-  async ports(clock) {
+  async ports(clock, tier) {
     phone.reset(Platform.OS, join(this.folder, 'phone'));
     const system = thisSystem();
     const { files, device } = system;
@@ -38,7 +38,7 @@ export class PhoneWorld extends World {
       name,
       (path, ...rest) => call(onPhone(path), ...rest),
     ]);
-    const ports = await phonePorts(system, (secrets) => localServices(secrets, 'developer'));
+    const ports = await phonePorts(system, (secrets) => localServices(secrets, tier));
     return {
       ...ports,
       clock,
