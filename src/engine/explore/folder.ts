@@ -1,4 +1,3 @@
-import { sum } from '../../model/basics';
 import { CATEGORIES, perCategory, type CategorySums } from '../../model/category';
 import type { PageRequest } from '../../model/page';
 import { baseName, pathText } from '../../model/path';
@@ -58,11 +57,11 @@ export function childrenOf(inventory: Inventory, folder: number, request: PageRe
   return pageBySize(inventory, inventory.tree.children(folder), request);
 }
 
-function categorySumsOf({ tree, categories }: Inventory, folder: number): CategorySums {
+function categorySumsOf(inventory: Inventory, folder: number): CategorySums {
+  const { tree, categories } = inventory;
   // The map opens at these, which hold the most and are summed already.
-  const { rootSums } = categories;
-  if (folder === TOP) return perCategory((category) => sum(rootSums, (sums) => sums[category]));
-  if (tree.parent[folder] === TOP) return rootSums[folder - tree.firstChild[TOP]];
+  if (folder === TOP) return inventory.categorySums;
+  if (tree.parent[folder] === TOP) return categories.rootSums[folder - tree.firstChild[TOP]];
   const sums = new Float64Array(CATEGORIES.length);
   tree.visit(folder, (node) => {
     if (!tree.isFolder(node)) sums[categories.column[node]] += tree.bytes(node);

@@ -1,9 +1,10 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NameText, Pressable, RADIUS, Row, Text, useTheme } from '../design';
-import type { PressableProps } from '../design/pressable';
+import type { Signal } from '../design/signal';
 import { useFocusOn } from '../design/use-focus-on';
 import { useFormat } from '../language/use-format';
 import { CATEGORY_NAMES } from '../words/categories';
@@ -13,14 +14,25 @@ import { type Cell, HEADER } from './treemap-layout';
 /** A tile cannot grow with its text. The list, which can, shows the same items. */
 const LABEL = { maxFontSizeMultiplier: 1.3 };
 
-interface TileButtonProps extends Omit<PressableProps, 'label'> {
+interface TileButtonProps {
   cell: Cell;
   isSelected: boolean;
   isPlanned: boolean;
+  /** The map is one stop for the Tab key, and the arrows lead on from there. */
+  isTabStop: boolean;
+  hovered: Signal<Cell | undefined>;
+  onPress: (cell: Cell) => void;
 }
 
 /** Lies over a cell of the canvas, with its label as real text, so that every script renders. */
-export function TileButton({ cell, isSelected, isPlanned, ...props }: TileButtonProps) {
+export const TileButton = memo(function TileButton({
+  cell,
+  isSelected,
+  isPlanned,
+  isTabStop,
+  hovered,
+  onPress,
+}: TileButtonProps) {
   const { t } = useLingui();
   const { colors, categories } = useTheme();
   const format = useFormat();
@@ -39,7 +51,10 @@ export function TileButton({ cell, isSelected, isPlanned, ...props }: TileButton
 
   return (
     <Pressable
-      {...props}
+      tabIndex={isTabStop ? 0 : -1}
+      onPress={() => onPress(cell)}
+      onHoverIn={() => hovered.set(cell)}
+      onHoverOut={() => hovered.set(undefined)}
       ref={ref}
       label={[name, size, node && t(CATEGORY_NAMES[node.category]), isPlanned && t`In the plan`]
         .filter(Boolean)
@@ -90,7 +105,7 @@ export function TileButton({ cell, isSelected, isPlanned, ...props }: TileButton
       )}
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: { position: 'absolute', outlineOffset: 1, userSelect: 'none' },

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { lazy, Suspense, useMemo, useState } from 'react';
+import { lazy, Suspense, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type WebKeyEvent } from 'react-native';
 import { FocusArea, LoadingState, useLayout } from '../design';
 import { Signal } from '../design/signal';
@@ -62,6 +62,11 @@ export function Treemap({ map, browsing, canDraw, onList }: TreemapProps) {
     else browsing.press({ id: folderId, isDir: true });
   }
 
+  // One lasting function, so that a new selection renders two tiles and not hundreds.
+  const latestPress = useRef(press);
+  useEffect(() => void (latestPress.current = press));
+  const onPress = useCallback((cell: Cell) => latestPress.current(cell), []);
+
   return (
     <FocusArea
       label={t`Map of ${name}`}
@@ -81,10 +86,9 @@ export function Treemap({ map, browsing, canDraw, onList }: TreemapProps) {
               cell={cell}
               isSelected={cell === selected}
               isPlanned={plan.has(cell.key)}
-              tabIndex={cell === (selected ?? targets[0]) ? 0 : -1}
-              onPress={() => press(cell)}
-              onHoverIn={() => hovered.set(cell)}
-              onHoverOut={() => hovered.set(undefined)}
+              isTabStop={cell === (selected ?? targets[0])}
+              hovered={hovered}
+              onPress={onPress}
             />
           ))}
           <HoverDetails hovered={hovered} cells={targets} width={width} height={height} />
