@@ -67,3 +67,16 @@ test('a swipe answers a step of Guided Preflight', { tag: '@phone' }, async ({ a
     { name: 'c.zip', needsReview: true },
   ]);
 });
+
+test(
+  'History offers back what an unknown run left in the app trash',
+  { tag: '@desktop' },
+  async ({ app, page }) => {
+    await app.open({ files: { 'Work/.msc-trash-abcdef123456-0-notes.txt': 'notes' } });
+    await app.scan();
+    await goTo(page, 'Reports', 'History');
+    await button(page, 'Put back notes.txt').click();
+    await expect(button(page, 'Put back notes.txt')).toBeHidden();
+    expect(app.has('Work/notes.txt')).toBe(true);
+  },
+);
