@@ -8,5 +8,6 @@ export default defineConfig({
     { path: '<rootDir>/src/ui/locales/{locale}', include: ['<rootDir>/src/ui'], exclude: ['**/*.d.ts'] },
     { path: '<rootDir>/server/locales/{locale}', include: ['<rootDir>/server/mailer.ts'] },
   ],
-  format: formatter({ lineNumbers: false }),
+  // With file names and lines in them, all ten catalogs would change whenever code moves.
+  format: formatter({ origins: false }),
 });

@@ -18,7 +18,11 @@ export function OfferCard({ offer, isChosen, isTooLow, ...props }: OfferCardProp
   const { isWide, cardRadius } = useLayout();
   const size = useFormat().size(offer.reclaimableBytes);
   const price = offer.isOwned ? undefined : offer.price;
-  const terms = offer.isOwned ? t`Your tier` : offer.isUpgrade ? t`to upgrade` : t`one-time`;
+  const terms = offer.isOwned
+    ? t`Your tier`
+    : offer.isUpgrade
+      ? t({ message: 'to upgrade', context: 'after a price' })
+      : t({ message: 'one-time', context: 'after a price' });
   const canBeChosen = !isTooLow && !offer.isOwned;
   const gain = offer.reclaimableBytes > 0 ? t`Could reclaim ${size} on this device` : undefined;
   const remark = isTooLow && !offer.isOwned ? t`Does not include what you chose` : gain;

@@ -43,7 +43,13 @@ export function RestoreSheet(sheet: Unlocking) {
     <Sheet
       {...frame}
       back={{ label: t`Back`, onPress: () => setHasCode(false) }}
-      footer={<RequestFooter request={restore} label={t`Restore`} onPress={codeField.submit} />}
+      footer={
+        <RequestFooter
+          request={restore}
+          label={t({ message: 'Restore', context: 'a purchase' })}
+          onPress={codeField.submit}
+        />
+      }
     >
       <Text color="text2">
         {email

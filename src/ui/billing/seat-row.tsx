@@ -30,8 +30,8 @@ export function SeatRow({ seat, onRemove }: { seat: Seat; onRemove?: () => void 
       {onRemove && (
         <Button
           kind="link"
-          label={t`Remove`}
-          spokenLabel={t`Remove ${name}`}
+          label={t({ message: 'Remove', context: 'from the family' })}
+          spokenLabel={t({ message: `Remove ${name}`, context: 'from the family' })}
           style={{ marginEnd: 0 }}
           onPress={() => openSheet(RemoveSeatSheet, { name, onRemove })}
         />

@@ -20,6 +20,10 @@ export function useSizeWords({
   return {
     size: instead ? t(instead) : format.size(sizeBytes),
     length:
-      Math.abs(lengthBytes - sizeBytes) > Math.max(MB, sizeBytes * NOTABLE_SHARE) && t`${length} in length`,
+      Math.abs(lengthBytes - sizeBytes) > Math.max(MB, sizeBytes * NOTABLE_SHARE) &&
+      t({
+        message: `${length} in length`,
+        comment: 'The size of the contents, as opposed to the space on disk',
+      }),
   };
 }

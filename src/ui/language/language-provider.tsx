@@ -1,9 +1,9 @@
-import { setupI18n } from '@lingui/core';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
 import { I18nProvider } from '@lingui/react';
 import { type ReactNode, useLayoutEffect, useState } from 'react';
 import type { Language } from '../../model/settings';
 import { CATALOGS } from './catalogs';
+import { Translator } from './translator';
 
 interface LanguageProviderProps {
   language: Language;
@@ -15,7 +15,7 @@ interface LanguageProviderProps {
 export function LanguageProvider({ language, locale, children }: LanguageProviderProps) {
   const [i18n] = useState(() =>
     // The compiler is for English sentences that are newer than the catalogs.
-    setupI18n({ locale: language, locales: [locale], messages: CATALOGS }).setMessagesCompiler(
+    new Translator({ locale: language, locales: [locale], messages: CATALOGS }).setMessagesCompiler(
       compileMessage,
     ),
   );

@@ -16,17 +16,21 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 
 const baseOf = (tag: string) => tag.split(/[-_]/)[0].toLowerCase();
 
-/**
- * The language to show, and the locale for numbers and dates. That is the system's own where it has the same
- * language, so that English in Britain keeps its 24-hour clock.
- */
+export const directionOf = (language: string) => (language === 'ar' ? 'rtl' : 'ltr');
+
+/** The language to show, and the locale for numbers and dates. */
 export function chooseLanguage(setting: Settings['language'], systemTags: readonly string[]) {
   const spoken = systemTags.flatMap((tag) => LANGUAGES.filter((ours) => baseOf(ours) === baseOf(tag)));
   const language = setting === 'system' ? (spoken.at(0) ?? 'en') : setting;
-  const region = systemTags
-    .find((tag) => baseOf(tag) === baseOf(language))
-    ?.match(/[-_]([A-Z]{2}|\d{3})\b/)?.[1];
-  const direction = language === 'ar' ? 'rtl' : 'ltr';
-  const locale = region && language !== 'zh-Hans' ? `${baseOf(language)}-${region}` : language;
-  return { language, locale, direction } as const;
+  const systemTag = systemTags.find((tag) => baseOf(tag) === baseOf(language));
+  return { language, locale: localeOf(language, systemTag), direction: directionOf(language) } as const;
+}
+
+/** Keeps the system's region and choice of digits, so that English in Britain has its 24-hour clock. */
+function localeOf(language: Language, systemTag = ''): string {
+  // Taiwan and Hong Kong would bring traditional characters into the dates.
+  if (language === 'zh-Hans') return language;
+  const region = /[-_]([A-Z]{2}|\d{3})\b/.exec(systemTag)?.[1];
+  const digits = /-nu-[a-z]{3,8}\b/.exec(systemTag)?.[0];
+  return (region ? `${baseOf(language)}-${region}` : language) + (digits ? `-u${digits}` : '');
 }

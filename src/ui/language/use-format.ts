@@ -3,6 +3,7 @@ import { msg, plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react';
 import { DAY_MS } from '../../model/basics';
 import { scaleSize, type SizeUnit } from './size-units';
+import { anchored } from './translator';
 
 const SIZES: Record<SizeUnit, (amount: string) => MessageDescriptor> = {
   B: (amount) => msg`${amount} B`,
@@ -27,32 +28,35 @@ function formatFor(i18n: I18n, locale: string) {
   const thisYear = new Intl.DateTimeFormat(locale, { month: 'short', day: 'numeric' });
   const anyYear = new Intl.DateTimeFormat(locale, { year: 'numeric', month: 'short', day: 'numeric' });
 
-  function size(bytes: number, like?: number) {
+  function signedSize(sign: string, bytes: number, like?: number) {
     const { amount, decimals, unit } = scaleSize(bytes, like);
-    return i18n._(SIZES[unit]((decimals ? tenths : whole).format(amount))).replace(/ /g, '\u00A0');
+    return i18n._(SIZES[unit](sign + (decimals ? tenths : whole).format(amount))).replace(/ /g, '\u00A0');
   }
 
   function date(moment: Moment) {
     const day = new Date(moment);
-    return (day.getFullYear() === new Date().getFullYear() ? thisYear : anyYear).format(day);
+    const form = day.getFullYear() === new Date().getFullYear() ? thisYear : anyYear;
+    return anchored(form.format(day), i18n.locale);
   }
+
+  const timeOf = (moment: Moment) => anchored(clock.format(new Date(moment)), i18n.locale);
 
   return {
     /** "3.1 GB". With `like`, in the unit of that other size, so that a receipt keeps to one unit. */
-    size,
+    size: (bytes: number, like?: number) => signedSize('', bytes, like),
     /** "+5.8 GB" or "−1.9 GB". */
     sizeChange: (bytes: number, like?: number) =>
-      (scaleSize(bytes, like).amount === 0 ? '' : bytes > 0 ? '+' : '−') + size(bytes, like),
+      signedSize(scaleSize(bytes, like).amount === 0 ? '' : bytes > 0 ? '+' : '−', bytes, like),
     count: (count: number) => whole.format(count),
     /** From a fraction of 1. */
-    percent: (fraction: number) => share.format(fraction),
+    percent: (fraction: number) => anchored(share.format(fraction), i18n.locale),
     /** "Feb 22", with the year if it is another. */
     date,
-    time: (moment: Moment) => clock.format(new Date(moment)),
+    time: timeOf,
     isToday: (moment: Moment) => date(moment) === date(Date.now()),
     /** "Today at 9:41" or "Mar 5 at 18:20". */
     dateTime(this: void, moment: Moment) {
-      const [day, time] = [date(moment), clock.format(new Date(moment))];
+      const [day, time] = [date(moment), timeOf(moment)];
       return i18n._(day === date(Date.now()) ? msg`Today at ${time}` : msg`${day} at ${time}`);
     },
     /** "34 days". */

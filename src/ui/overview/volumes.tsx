@@ -37,17 +37,14 @@ interface VolumeProps {
 
 function WideVolume({ volume, isOnlyOne }: VolumeProps) {
   const { t } = useLingui();
-  const { free, total, used, scanned, name } = useFigures(volume);
+  const { free, used, scanned, ofTotalOnVolume } = useFigures(volume);
   return (
     <Column gap={12} style={{ marginBottom: 8 }}>
       <Row wrap align="baseline" style={{ columnGap: 10, marginBottom: 4 }}>
         <Text variant={isOnlyOne ? 'display' : 'figure'} level={2}>{t`${free} free`}</Text>
-        <Text
-          variant="heading"
-          weight={400}
-          color="text3"
-          style={{ flexGrow: 1 }}
-        >{t`of ${total} on ${name}`}</Text>
+        <Text variant="heading" weight={400} color="text3" style={{ flexGrow: 1 }}>
+          {ofTotalOnVolume}
+        </Text>
         {volume.scannedBytes > 0 && (
           <Text color="text2">
             <Trans>
@@ -75,13 +72,13 @@ function WideVolume({ volume, isOnlyOne }: VolumeProps) {
 
 function PhoneVolume({ volume, isOnlyOne }: VolumeProps) {
   const { t } = useLingui();
-  const { free, total, name } = useFigures(volume);
+  const { free, ofTotal, ofTotalOnVolume } = useFigures(volume);
   const isScanned = volume.scannedBytes > 0;
   return (
     <Card gap={12}>
       <Row wrap align="baseline" style={{ columnGap: 8 }}>
         <Text variant="figure" level={2}>{t`${free} free`}</Text>
-        <Text color="text3">{isOnlyOne ? t`of ${total}` : t`of ${total} on ${name}`}</Text>
+        <Text color="text3">{isOnlyOne ? ofTotal : ofTotalOnVolume}</Text>
       </Row>
       <UsageBar volume={volume} height={24} />
       <Row wrap justify="space-between" style={{ columnGap: 12 }}>
@@ -105,13 +102,17 @@ function UnmeasuredVolume({ volume }: VolumeProps) {
 }
 
 function useFigures(volume: Volume) {
+  const { t } = useLingui();
   const { size } = useFormat();
+  const [name, total] = [volume.name, size(volume.totalBytes)];
   return {
-    name: volume.name,
+    name,
+    total,
     free: size(volume.freeBytes),
-    total: size(volume.totalBytes),
     used: size(volume.usedBytes),
     scanned: size(volume.scannedBytes),
+    ofTotal: t({ message: `of ${total}`, context: 'after “20 GB free”' }),
+    ofTotalOnVolume: t({ message: `of ${total} on ${name}`, context: 'after “20 GB free”' }),
   };
 }
 

@@ -18,6 +18,7 @@ export function StageList({ progress }: { progress: ScanProgress }) {
     enumerate: t`${plural(found, { one: '# file found', other: '# files found' })}`,
     size: t`${size} measured`,
   };
+  const done = t({ message: 'Done', context: 'scan stage' });
   const reached = SCAN_STAGES.indexOf(progress.stage);
 
   return (
@@ -52,7 +53,7 @@ export function StageList({ progress }: { progress: ScanProgress }) {
               {t(STAGE_NAMES[stage])}
             </Text>
             <Text variant="caption" tabular weight={isActive ? 500 : 400} color={isActive ? 'link' : 'text3'}>
-              {isWaiting ? t`Waiting` : (results[stage] ?? (isActive ? t`In progress` : t`Done`))}
+              {isWaiting ? t`Waiting` : (results[stage] ?? (isActive ? t`In progress` : done))}
             </Text>
           </Row>
         );

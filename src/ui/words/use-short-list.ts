@@ -11,6 +11,10 @@ export function useShortList() {
   return (names: readonly string[], total = names.length) => {
     const named = names.slice(0, total === NAMED + 1 ? total : NAMED);
     const rest = total - named.length;
-    return format.list(rest > 0 ? [...named, t`${plural(rest, { one: '# more', other: '# more' })}`] : named);
+    const others = t({
+      message: plural(rest, { one: '# more', other: '# more' }),
+      context: 'last in a list: A, B and 3 more',
+    });
+    return format.list(rest > 0 ? [...named, others] : named);
   };
 }
