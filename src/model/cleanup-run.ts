@@ -16,6 +16,14 @@ const Site = v.object({
 });
 export type Site = v.InferOutput<typeof Site>;
 
+/** A copy that stays, and that the item, or a part of it, must be identical to. */
+const Keeper = v.object({
+  /** The part's path below the item: empty, or starting with a slash. */
+  part: v.string(),
+  path: RawPath,
+});
+export type Keeper = v.InferOutput<typeof Keeper>;
+
 export const Outcome = v.object({
   nodeId: Id,
   path: RawPath,
@@ -36,6 +44,7 @@ export const Outcome = v.object({
   /** The item's own stamp, and the fingerprint of all that it holds, as they were reviewed. */
   stamp: Count,
   print: v.string(),
+  keepers: v.optional(v.array(Keeper)),
   /** Missing until its fate is final. */
   result: v.optional(v.picklist(['removed', 'skipped', 'failed', 'restored'])),
   /** Without a result, this marks an item on its way back from the app trash. It is never purged. */

@@ -2,7 +2,16 @@ import * as v from 'valibot';
 import { FileProblem } from './problem';
 
 /** The app chose to leave the item. Any other obstacle is a failure: the system would not let it go. */
-const SKIPS = ['changed', 'in_use', 'kept', 'refused', 'disk_absent', 'interrupted'] as const;
+const SKIPS = [
+  'changed',
+  'in_use',
+  'kept',
+  'refused',
+  'disk_absent',
+  'interrupted',
+  'last_copy',
+  'no_keeper',
+] as const;
 
 /** Why an item of a plan is not removed. */
 export const Obstacle = v.picklist([...FileProblem.options, 'locked', 'other_owner', ...SKIPS]);

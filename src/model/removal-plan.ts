@@ -6,7 +6,12 @@ import { Risk } from './risk';
 /** What the user saw when confirming an item. It stops counting if the contents change or the risk rises. */
 const Confirmation = v.object({ print: v.string(), risk: Risk });
 
-const PlanItem = v.object({ path: RawPath, confirmation: v.optional(Confirmation) });
+const PlanItem = v.object({
+  path: RawPath,
+  confirmation: v.optional(Confirmation),
+  /** It was shown as an extra copy, and so leaves the plan when it no longer is one. */
+  isCopy: v.optional(v.boolean()),
+});
 export type PlanItem = v.InferOutput<typeof PlanItem>;
 
 export const RemovalPlan = v.object({

@@ -12,6 +12,7 @@ export const REASON_RISKS = {
   costly: 'medium',
   looks_like_cache: 'medium',
   leftover: 'medium',
+  copy_in_project: 'medium',
   copy_on_other_volume: 'medium',
   unknown: 'medium',
   irreplaceable: 'medium',

@@ -243,10 +243,9 @@ describe('categories', () => {
 
   it('count extra copies as duplicates, except inside a finding', async () => {
     const names = ['copies/a.jpg', 'Documents/a.jpg', '.cache/viewer/a.jpg'];
-    const app = await scanned(Object.fromEntries(names.map((name) => [name, 8000])));
-    await app.engine.snapshots.edit(({ extraCopies }) =>
-      names.forEach((name) => extraCopies.set(app.node(name), 'extra_copy')),
-    );
+    const content = Buffer.alloc(MB, 'a picture');
+    const copies = Object.fromEntries(names.map((name) => [name, content]));
+    const app = await scanned({ ...copies, 'first.jpg': { content, daysOld: 200 } });
     expect(names.map((name) => `${app.record(name).category} ${app.record(name).risk}`)).toEqual([
       'duplicate low',
       'duplicate high',

@@ -14,10 +14,12 @@ import { procedure, router } from './procedure';
 /** No file system has longer names. */
 const NameQuery = v.pipe(v.string(), v.maxLength(255));
 
-const onSnapshot = procedure.use(({ ctx, next }) => next({ ctx: { inventory: ctx.snapshots.require() } }));
+export const onSnapshot = procedure.use(({ ctx, next }) =>
+  next({ ctx: { inventory: ctx.snapshots.require() } }),
+);
 
 /** Gives what a screen must know to offer a node for the plan: its refusal, and the folders that would take it along. */
-function offerOf(context: Core & { inventory: Inventory }) {
+export function offerOf(context: Core & { inventory: Inventory }) {
   const { inventory } = context;
   const refusalOf = refusalsOf(inventory, context);
   return (node: number) => ({

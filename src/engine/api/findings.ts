@@ -106,13 +106,13 @@ export const findingsRouter = router({
   /** Items that come to at least `bytes`, or all that can be suggested. It changes no plan. */
   suggest: procedure.input(v.object({ bytes: Bytes })).query(async ({ ctx, input }) => {
     const inventory = ctx.snapshots.require();
-    const picked = suggest(await offersOf(inventory, ctx), input.bytes);
+    const picked = await suggest(inventory, ctx, input.bytes);
     const total = totalOf(picked);
     return {
       ...total,
       isEnough: total.bytes >= input.bytes,
       maxRisk: picked.at(-1)?.risk,
-      ids: picked.map(({ finding }) => inventory.idOf(finding.node)),
+      ids: picked.map(({ node }) => inventory.idOf(node)),
     };
   }),
 

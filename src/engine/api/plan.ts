@@ -1,9 +1,12 @@
 import * as v from 'valibot';
 import { groupBy, Id, sum } from '../../model/basics';
 import { Category } from '../../model/category';
+import type { Objection } from '../../model/obstacle';
 import { pageOf, PageRequest } from '../../model/page';
+import { pathText } from '../../model/path';
 import { RISKS } from '../../model/risk';
 import { aboutItem } from '../classify/item';
+import { keepersFor } from '../duplicates/keepers';
 import type { Engine } from '../engine';
 import { highestRisk, type PlanEntry } from '../removal/plan';
 import { stepIdOf, stepsOf, stepWithId } from '../removal/preflight';
@@ -19,16 +22,29 @@ const totalsOf = (entries: readonly PlanEntry[]) => ({
   needsReview: entries.some(({ needsReview }) => needsReview),
 });
 
-function itemOf({ snapshots, removal }: Engine, { node, sizeBytes, needsReview }: PlanEntry) {
+function keepersIn({ snapshots: { current }, removal, store }: Engine) {
+  const nodes = removal.plan.entries().map(({ node }) => node);
+  return current && keepersFor(current, nodes, store.runs.all());
+}
+
+function itemOf(
+  { snapshots, removal }: Engine,
+  { node, sizeBytes, needsReview }: PlanEntry,
+  staying: ReturnType<typeof keepersIn>,
+) {
   const inventory = snapshots.require();
+  const keeper = staying?.keepers.get(node)?.find(({ part }) => part === '');
+  const lastCopy: Objection | undefined = staying?.isSpared(node) ? { error: 'last_copy' } : undefined;
   return {
     ...inventory.record(node),
     /** Less than its size where hard links or clones stay behind. */
     freesBytes: sizeBytes,
     needsReview,
     about: aboutItem(inventory, node),
-    /** Why the last check says that it will stay. */
-    objection: removal.checked?.blocked.get(inventory.idOf(node)),
+    /** For a duplicate, the copy that stays. */
+    keeperPath: keeper && pathText(keeper.path),
+    /** Why it will stay, as far as that is known. */
+    objection: removal.checked?.blocked.get(inventory.idOf(node)) ?? lastCopy,
   };
 }
 
@@ -94,7 +110,8 @@ export const planRouter = router({
         );
       });
       entries.sort((a, b) => b.sizeBytes - a.sizeBytes);
-      return pageOf(entries, input, (entry) => itemOf(ctx, entry));
+      const staying = keepersIn(ctx);
+      return pageOf(entries, input, (entry) => itemOf(ctx, entry, staying));
     }),
 
   add: procedure
@@ -123,13 +140,14 @@ export const planRouter = router({
     const steps = stepsIn(ctx, ctx.removal.plan.entries());
     const open = steps.filter((step) => totalsOf(step).needsReview);
     const step = open.at(0);
+    const staying = keepersIn(ctx);
     return {
       stepCount: steps.length,
       confirmedCount: steps.length - open.length,
       step: step && {
         id: stepIdOf(ctx.snapshots.require(), step),
         ...totalsOf(step),
-        items: step.map((entry) => itemOf(ctx, entry)),
+        items: step.map((entry) => itemOf(ctx, entry, staying)),
       },
     };
   }),

@@ -2,6 +2,7 @@ import { observable } from '@trpc/server/observable';
 import type { Topic } from '../../model/topic';
 import { billingRouter } from './billing';
 import { deviceRouter } from './device';
+import { duplicatesRouter } from './duplicates';
 import { exploreRouter } from './explore';
 import { findingsRouter } from './findings';
 import { keepRouter } from './keep';
@@ -19,6 +20,7 @@ import { procedure, router } from './procedure';
 export const apiRouter = router({
   billing: billingRouter,
   device: deviceRouter,
+  duplicates: duplicatesRouter,
   explore: exploreRouter,
   findings: findingsRouter,
   keep: keepRouter,

@@ -31,13 +31,15 @@ export interface Categories {
 }
 
 export async function categorize(inventory: Inventory): Promise<Categories> {
-  const { tree, findings, extraCopies, clock } = inventory;
+  const { tree, findings, duplicates, clock } = inventory;
   const pace = pacer(clock);
   const column = new Uint8Array(tree.count).fill(OTHER);
   const gravity = new Uint8Array(tree.count);
-  for (const [node, reason] of extraCopies) {
-    column[node] = DUPLICATE;
-    gravity[node] = gravityOf(reason);
+  for (const [copy, { reason }] of duplicates.extraCopies) {
+    tree.visit(copy, (node) => {
+      column[node] = DUPLICATE;
+      gravity[node] = gravityOf(reason);
+    });
   }
   for (const { node, category, reason } of findings.all()) {
     if (category !== 'media') column[node] = CATEGORIES.indexOf(category);
@@ -154,7 +156,7 @@ class FolderCensus {
     const { sums } = level;
     const outer = this.levels[Math.max(this.depth, 0)];
     if (this.depth === 0) this.rootSums.push(sums.slice());
-    gravity[folder] = weigh(this.marks[folder], level.gravest);
+    gravity[folder] = weigh(this.marks[folder], level.gravest || gravity[folder]);
     outer.gravest = Math.max(outer.gravest, gravity[folder]);
     level.gravest = 0;
     for (let category = 0, most = 0; category < sums.length; category++) {

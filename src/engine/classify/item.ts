@@ -30,9 +30,9 @@ export function programsOf({ findings }: Inventory, node: number): string[] {
   );
 }
 
-/** Items with the same key are one step of Guided Preflight, as one project's outputs are. */
-export function stepKeyOf({ findings }: Inventory, node: number): string | undefined {
-  return findings.at(node)?.groupKey;
+/** Items with the same key are one step of Guided Preflight, as one project's outputs or one file's copies are. */
+export function stepKeyOf({ findings, duplicates }: Inventory, node: number): string | undefined {
+  return findings.at(node)?.groupKey ?? duplicates.matches.of(node)?.hash;
 }
 
 /** Whether something needs a file to be where it is, so that an identical one elsewhere does not replace it. */

@@ -1,18 +1,14 @@
 import { groupBy } from '../../model/basics';
 import { RISKS } from '../../model/risk';
 import type { Core } from '../core';
+import { copyOffersOf, isEasyGain } from '../duplicates/copy-offers';
 import type { Inventory } from '../inventory/inventory';
-import { Flag } from '../tree/flags';
-import { offersOf, totalOf, type Offer } from './offers';
-import { refusalsOf } from './refusals';
-import { riskOf } from './risk';
+import { offersOf, totalOf } from './offers';
 
 const SOURCES = ['dev', 'cache', 'leftover', 'duplicate'] as const;
 
 /** Low and medium findings and extra copies, and beside them the rebuildable data that is high risk for now. */
 export async function reclaimable(inventory: Inventory, core: Pick<Core, 'ports' | 'store'>) {
-  const { tree, findings, extraCopies } = inventory;
-  const refusalOf = refusalsOf(inventory, core);
   const found = (await offersOf(inventory, core))
     .filter(({ isRemovable, finding }) => isRemovable && finding.category !== 'media')
     .map(({ finding, risk, sizeBytes }) => ({
@@ -21,14 +17,7 @@ export async function reclaimable(inventory: Inventory, core: Pick<Core, 'ports'
       risk,
       sizeBytes,
     }));
-  const copies = [...extraCopies]
-    .filter(([node]) => !tree.has(node, Flag.Removed) && !findings.at(node) && !refusalOf(node))
-    .map(([node, reason]) => ({
-      category: 'duplicate',
-      reason,
-      risk: riskOf(inventory, node).risk,
-      sizeBytes: tree.bytes(node),
-    }));
+  const copies = (await copyOffersOf(inventory, core)).map((offer) => ({ ...offer, category: 'duplicate' }));
 
   function totals(items: (typeof found | typeof copies)[number][]) {
     return {
@@ -48,17 +37,25 @@ export async function reclaimable(inventory: Inventory, core: Pick<Core, 'ports'
   };
 }
 
-/** Picks findings until they come to `bytes`: lowest risk and oldest first, and only what can be got again. */
-export function suggest(offers: readonly Offer[], bytes: number): Offer[] {
-  const eligible = offers
+/** Picks items until they come to `bytes`: lowest risk and oldest first, and only what can be got again. */
+export async function suggest(inventory: Inventory, core: Pick<Core, 'ports' | 'store'>, bytes: number) {
+  const found = (await offersOf(inventory, core))
     .filter(({ isRemovable, risk, finding }) => isRemovable && risk !== 'high' && !finding.isUnproven)
     .filter(({ finding }) => finding.reason === 'rebuildable' || finding.reason === 'costly')
-    .sort((a, b) => RISKS.indexOf(a.risk) - RISKS.indexOf(b.risk) || a.touched - b.touched);
-  const picked: Offer[][] = [];
+    .map(({ finding: { node, whole, groupKey }, ...offer }) => ({
+      ...offer,
+      node,
+      key: whole ? groupKey : node,
+    }));
+  const copies = (await copyOffersOf(inventory, core))
+    .filter(isEasyGain)
+    .map((offer) => ({ ...offer, key: offer.node }));
+  const eligible = [...found, ...copies].sort(
+    (a, b) => RISKS.indexOf(a.risk) - RISKS.indexOf(b.risk) || a.touched - b.touched,
+  );
+  const picked: (typeof eligible)[] = [];
   let missing = bytes;
-  for (const parts of groupBy(eligible, ({ finding }) =>
-    finding.whole ? finding.groupKey : finding.node,
-  ).values()) {
+  for (const parts of groupBy(eligible, ({ key }) => key).values()) {
     if (missing <= 0) break;
     picked.push(parts);
     missing -= totalOf(parts).bytes;

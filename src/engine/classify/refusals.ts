@@ -48,15 +48,12 @@ export function refusalsOf(
 ): (node: number) => Refusal | undefined {
   const { tree, classification, findings } = inventory;
   const { home, dataFolder } = ports.device;
-  const ownFolders = home
-    ? [home, ...STANDARD_FOLDERS.flatMap(expand).map((name) => joinPath(home, name))]
-    : [];
   const library = home && comparable(joinPath(home, 'Library'));
   const keptPaths = store.pathRules.all().flatMap(({ kind, path }) => (kind === 'keep' ? [path] : []));
   const locationPaths = [...inventory.roots, ...store.locations.all()].map(({ path }) => path);
 
   const guarded = new Guarded()
-    .add('standard_folder', 'themselves', [...ownFolders, ...classification.standardFolders])
+    .add('standard_folder', 'themselves', standardFoldersOf(inventory, home))
     .add('location', 'themselves', locationPaths)
     .add('live_state', 'withContents', classification.liveState)
     .add('app_data', 'withContents', [dataFolder])
@@ -78,6 +75,11 @@ export function refusalsOf(
       return { code: 'tool_managed', command: finding.about.cleanCommand };
     return guarded.heldBy(path) ?? credentials.heldBy(path) ?? unseen(inventory, node);
   };
+}
+
+export function standardFoldersOf({ classification }: Inventory, home?: RawPath): RawPath[] {
+  const own = home ? [home, ...STANDARD_FOLDERS.flatMap(expand).map((name) => joinPath(home, name))] : [];
+  return [...own, ...classification.standardFolders];
 }
 
 function unseen({ tree }: Inventory, node: number): Refusal | undefined {

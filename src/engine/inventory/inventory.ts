@@ -8,29 +8,37 @@ import { categorize, type Categories } from '../classify/categories';
 import type { Classification } from '../classify/classify';
 import { Findings } from '../classify/findings';
 import { riskOf } from '../classify/risk';
+import { NOT_COMPARED, type Comparison } from '../duplicates/comparison';
+import { groupDuplicates, type Duplicates } from '../duplicates/groups';
+import { KEEP_OLDEST, type KeeperChoice } from '../duplicates/keeper-choice';
 import type { Clock } from '../ports/clock';
 import { Flag } from '../tree/flags';
 import { TOP, type Tree } from '../tree/tree';
 import type { Details, Root } from './details';
+
+type Contents = Details & { comparison?: Comparison; keeperChoice?: KeeperChoice };
 
 /** One snapshot, opened: its tallied tree, and what is known about the nodes. */
 export class Inventory {
   readonly roots: Root[];
   readonly classification: Classification;
   readonly findings: Findings;
-  /** The duplicates that are not their group's keeper, each with the reason for its risk. */
-  readonly extraCopies = new Map<number, 'extra_copy' | 'copy_on_other_volume'>();
+  comparison: Comparison;
+  keeperChoice: KeeperChoice;
   /** The items that went to the app trash after the scan. */
   readonly removed = new Set<number>();
+  duplicates!: Duplicates;
   categories!: Categories;
 
   private constructor(
     public snapshot: Snapshot,
     readonly tree: Tree,
-    details: Details,
+    details: Contents,
     public largeThresholdBytes: number,
     readonly clock: Clock,
   ) {
+    this.comparison = details.comparison ?? NOT_COMPARED;
+    this.keeperChoice = details.keeperChoice ?? KEEP_OLDEST;
     this.roots = details.roots;
     this.classification = details.classification;
     this.findings = new Findings(tree, details.classification.findings);
@@ -39,7 +47,7 @@ export class Inventory {
   static async of(
     snapshot: Snapshot,
     tree: Tree,
-    details: Details,
+    details: Contents,
     largeThresholdBytes: number,
     clock: Clock,
   ): Promise<Inventory> {
@@ -48,8 +56,9 @@ export class Inventory {
     return inventory;
   }
 
-  /** Brings the categories and the snapshot's totals in line with the tree and the threshold. */
+  /** Brings the duplicates, the categories and the snapshot's totals in line with the tree and the threshold. */
   async recount(): Promise<void> {
+    this.duplicates = await groupDuplicates(this);
     this.categories = await categorize(this);
     this.snapshot = {
       ...this.snapshot,
@@ -105,6 +114,7 @@ export class Inventory {
       ecosystem: finding?.category === 'dev' ? finding.about?.ecosystem : undefined,
       ...riskOf(this, node),
       modifiedAt: dateTime(tree.modified[node] * 1000),
+      hash: this.duplicates.matches.of(node)?.hash,
     };
   }
 }

@@ -3,6 +3,7 @@ import { MB } from '../../model/basics';
 import { Problem } from '../../model/problem';
 import type { Snapshot } from '../../model/snapshot';
 import type { Core } from '../core';
+import { loadComparison, saveComparison } from '../duplicates/saved-comparison';
 import { pacer, takeSteps } from '../pace';
 import { tally, tallySteps } from '../tree/tally';
 import { Turns } from '../turns';
@@ -22,6 +23,8 @@ export class Snapshots {
   readonly replaced = new Subject<{ previous?: Inventory; current: Inventory }>();
   /** An older snapshot that is open to be looked at. */
   older?: Inventory;
+  /** The current snapshot, until its comparison is saved. That ends later than the rest of its scan. */
+  private comparing?: Inventory;
   private readonly saving = new Turns();
   private readonly editing = new Turns();
 
@@ -62,14 +65,14 @@ export class Snapshots {
   private async load(id: string): Promise<Inventory | undefined> {
     const { store, settings, ports } = this.core;
     const snapshot = store.snapshots.get(id);
-    const removedNodes = store.savedTrees.get(id)?.removedNodes;
+    const { removedNodes, keeperChoice } = store.savedTrees.get(id) ?? {};
     const saved = removedNodes && (await loadTree(store.chunks, id));
     if (!snapshot || !saved) return undefined;
     await takeSteps(tallySteps(saved.tree, removedNodes), pacer(ports.clock));
     const inventory = await Inventory.of(
       snapshot,
       saved.tree,
-      saved.details,
+      { ...saved.details, keeperChoice, comparison: await loadComparison(store.chunks, id) },
       settings.value.largeThresholdBytes,
       ports.clock,
     );
@@ -80,7 +83,7 @@ export class Snapshots {
   /** Puts a scan's result on screen. Its tree is saved behind that. */
   async show(current: Inventory): Promise<void> {
     const previous = this.current;
-    this.current = current;
+    this.current = this.comparing = current;
     this.older = undefined;
     this.replaced.next({ previous, current });
     await this.applyThreshold(this.core.settings.value.largeThresholdBytes);
@@ -105,7 +108,7 @@ export class Snapshots {
       tally(inventory.tree, inventory.removed);
       await inventory.recount();
       await this.update(inventory);
-      if (this.isSaved(inventory)) await this.saveRemoved(inventory);
+      if (this.isSaved(inventory)) await this.saveEdits(inventory);
     });
   }
 
@@ -115,17 +118,25 @@ export class Snapshots {
 
   /** Saves the current tree, unless it is saved or there is no room. Worth calling when space has come back. */
   saveCurrent(): Promise<void> {
-    const { store, ports } = this.core;
     return this.saving.take(async () => {
       const inventory = this.current;
-      if (!inventory || this.isSaved(inventory)) return;
-      const volume = await ports.files.volume(ports.device.dataFolder).catch(() => undefined);
-      this.lacksRoom = !volume || volume.freeBytes < savedBytes(inventory.tree) + SPARE_BYTES;
-      if (this.lacksRoom) return this.core.changes.next('all');
-      await saveTree(store.chunks, inventory.snapshot.id, inventory.tree, inventory);
-      await this.saveRemoved(inventory);
-      await this.dropOld();
+      if (!inventory) return;
+      if (!this.isSaved(inventory)) await this.saveIfRoom(inventory);
+      const { snapshot, comparison } = inventory;
+      if (inventory !== this.comparing || comparison.status === 'running' || !this.isSaved(inventory)) return;
+      this.comparing = undefined;
+      await saveComparison(this.core.store.chunks, snapshot.id, comparison);
     });
+  }
+
+  private async saveIfRoom(inventory: Inventory): Promise<void> {
+    const { store, ports } = this.core;
+    const volume = await ports.files.volume(ports.device.dataFolder).catch(() => undefined);
+    this.lacksRoom = !volume || volume.freeBytes < savedBytes(inventory.tree) + SPARE_BYTES;
+    if (this.lacksRoom) return this.core.changes.next('all');
+    await saveTree(store.chunks, inventory.snapshot.id, inventory.tree, inventory);
+    await this.saveEdits(inventory);
+    await this.dropOld();
   }
 
   /** Frees what a deleted report held on to. */
@@ -138,8 +149,8 @@ export class Snapshots {
       await this.edit((inventory) => (inventory.largeThresholdBytes = bytes));
   }
 
-  private saveRemoved({ snapshot, removed }: Inventory): Promise<void> {
-    return this.core.store.savedTrees.put({ id: snapshot.id, removedNodes: [...removed] });
+  private saveEdits({ snapshot, removed, keeperChoice }: Inventory): Promise<void> {
+    return this.core.store.savedTrees.put({ id: snapshot.id, removedNodes: [...removed], keeperChoice });
   }
 
   /** Keeps the newest saved tree, and the next few that a report leads to. */

@@ -1,4 +1,5 @@
 import type { Clock } from './clock';
+import type { Comparer } from './comparer';
 import type { Database } from './database';
 import type { Device } from './device';
 import type { Files } from './files';
@@ -16,6 +17,8 @@ export interface ScanPorts {
   files: Files;
   /** Where there is none, a walk reads through `files`, on the engine's own thread. */
   folderReader?: FolderReader;
+  /** Where there is none, files are compared by their hashes, through `files`. */
+  comparer?: Comparer;
   clock: Clock;
   device: Pick<Device, 'platform' | 'home' | 'dataFolder' | 'variables' | 'newId' | 'fullDiskAccess'>;
 }

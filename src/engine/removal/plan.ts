@@ -7,6 +7,7 @@ import { higherRisk, type Risk } from '../../model/risk';
 import { refusalsOf } from '../classify/refusals';
 import { riskOf } from '../classify/risk';
 import type { Core } from '../core';
+import { isExtraCopy } from '../duplicates/groups';
 import type { Snapshots } from '../inventory/snapshots';
 import { fingerprint } from '../tree/fingerprint';
 import { bytesFreed } from '../tree/shared';
@@ -20,6 +21,8 @@ export interface PlanEntry {
   sizeBytes: number;
   /** It is of medium or high risk, and the user has not confirmed it as it is now. */
   needsReview: boolean;
+  /** It is in the plan as an extra copy. */
+  isCopy?: boolean;
 }
 
 const OPEN_STATES: RemovalPlan['state'][] = ['draft', 'dry_run', 'previewed', 'preflighted'];
@@ -50,7 +53,7 @@ export class Plan {
 
   /** Risk is asked anew each time, since it can rise while the plan stands. */
   entries(): PlanEntry[] {
-    return [...this.items].map(([node, { confirmation }], index) => {
+    return [...this.items].map(([node, { confirmation, isCopy }], index) => {
       const { risk } = riskOf(this.snapshots.require(), node);
       const accepted = confirmation?.risk ?? 'low';
       return {
@@ -58,6 +61,7 @@ export class Plan {
         risk,
         sizeBytes: this.sizes[index],
         needsReview: higherRisk(accepted, risk) !== accepted,
+        isCopy,
       };
     });
   }
@@ -114,7 +118,8 @@ export class Plan {
   confirm(entries: readonly PlanEntry[]): Promise<void> {
     const { tree } = this.snapshots.require();
     for (const { node, risk } of entries) {
-      this.items.set(node, { path: tree.path(node), confirmation: { risk, print: fingerprint(tree, node) } });
+      const confirmation = { risk, print: fingerprint(tree, node) };
+      this.items.set(node, { ...this.items.get(node), path: tree.path(node), confirmation });
     }
     const isReviewed = !this.entries().some(({ needsReview }) => needsReview);
     return this.save({
@@ -124,20 +129,21 @@ export class Plan {
   }
 
   /** Finds the items again, after the snapshot or the rules have changed. */
-  async revise(): Promise<void> {
+  async revise({ isByScan = false } = {}): Promise<void> {
     const inventory = this.snapshots.current;
     if (!inventory) return;
     const find = nodeFinder(inventory.tree);
     const refusalOf = refusalsOf(inventory, this.core);
     const items = new Map<number, PlanItem>();
-    for (const { path, confirmation } of this.record.items) {
+    for (const { path, confirmation, isCopy } of this.record.items) {
       const node = find(path);
-      if (node === undefined || refusalOf(node)) continue;
+      if (node === undefined || refusalOf(node) || (isCopy && !isExtraCopy(inventory, node))) continue;
       const isAsSeen = confirmation && confirmation.print === fingerprint(inventory.tree, node);
       items.set(node, isAsSeen ? { path, confirmation } : { path });
     }
     const isRescan = inventory.snapshot.id !== this.record.snapshotId;
-    await this.replace(items, isRescan ? this.record.items.length - items.size : this.droppedCount);
+    const dropped = this.record.items.length - items.size;
+    await this.replace(items, isRescan ? dropped : this.droppedCount + (isByScan ? dropped : 0));
   }
 
   mark(state: RemovalPlan['state']): Promise<void> {
@@ -155,6 +161,8 @@ export class Plan {
     const inventory = this.snapshots.require();
     const { tree, snapshot } = inventory;
     const nodes = [...items.keys()];
+    for (const [node, item] of items)
+      if (isExtraCopy(inventory, node)) items.set(node, { ...item, isCopy: true });
     this.items = items;
     this.droppedCount = droppedCount;
     this.sizes = bytesFreed(tree, nodes);

@@ -1,10 +1,12 @@
 import { dateTime } from '../../model/basics';
 import type { CleanupRun, Outcome, Site } from '../../model/cleanup-run';
+import type { Obstacle } from '../../model/obstacle';
 import { pathText } from '../../model/path';
 import { fileProblemOf } from '../../model/problem';
 import { aboutItem, isSynced, programsOf } from '../classify/item';
 import { refusalsOf } from '../classify/refusals';
 import type { Core } from '../core';
+import { keepersFor } from '../duplicates/keepers';
 import type { Root } from '../inventory/details';
 import type { Inventory } from '../inventory/inventory';
 import { fingerprint } from '../tree/fingerprint';
@@ -33,8 +35,18 @@ export async function prepareRun(
   const locationAt = ({ path }: Root) =>
     core.store.locations.all().find((location) => location.path === path);
   const refusalOf = refusalsOf(inventory, core);
+  const nodes = entries.map(({ node }) => node);
+  const { keepers, isSpared } = keepersFor(inventory, nodes, core.store.runs.all());
 
-  const outcomes = entries.map(({ node, sizeBytes }): Outcome => {
+  function obstacleTo({ node, isCopy }: PlanEntry): Obstacle | undefined {
+    if (refusalOf(node) || !locationAt(inventory.rootOf(node))) return 'refused';
+    if (isSpared(node)) return 'last_copy';
+    return isCopy && !keepers.has(node) ? 'no_keeper' : undefined;
+  }
+
+  const outcomes = entries.map((entry): Outcome => {
+    const { node, sizeBytes } = entry;
+    const error = obstacleTo(entry);
     const root = inventory.rootOf(node);
     return {
       nodeId: inventory.idOf(node),
@@ -48,7 +60,8 @@ export async function prepareRun(
       isShared: holdsShared(tree, node) || undefined,
       stamp: tree.stamp[node],
       print: fingerprint(tree, node),
-      ...((refusalOf(node) || !locationAt(root)) && { result: 'skipped', error: 'refused' }),
+      keepers: keepers.get(node),
+      ...(error && { result: 'skipped', error }),
     };
   });
 

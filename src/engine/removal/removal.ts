@@ -5,6 +5,7 @@ import { Problem } from '../../model/problem';
 import type { Billing } from '../billing/billing';
 import { tierOf } from '../classify/item';
 import type { Core } from '../core';
+import { hasKeepers } from '../duplicates/has-keepers';
 import type { Snapshots } from '../inventory/snapshots';
 import type { Scans } from '../scan/scans';
 import { Turns } from '../turns';
@@ -42,7 +43,13 @@ export class Removal {
     const { ports } = core;
     this.keep = new KeepList(core);
     this.plan = new Plan(core, snapshots);
-    this.checks = [isInPlace(ports), canGoWhole(ports), isUnused(ports), isNotKept(this.keep)];
+    this.checks = [
+      isInPlace(ports),
+      canGoWhole(ports),
+      hasKeepers(ports),
+      isUnused(ports),
+      isNotKept(this.keep),
+    ];
     this.reserve = new Reserve(ports.journals);
     this.map = new MapFollower(core, snapshots, scans);
     this.runs = new Runs(core, {
@@ -68,6 +75,7 @@ export class Removal {
       void this.plan.revise();
       void this.edit((plan) => this.map.hideTrash().then(() => plan.revise()));
     });
+    this.scans.compared.subscribe(() => void this.edit((plan) => plan.revise({ isByScan: true })));
   }
 
   /** Changes the plan. No change slips in between Run's look at the plan and its start. */
@@ -122,8 +130,9 @@ export class Removal {
   async reviewAgain(runId: string) {
     const left = this.runs.require(runId).outcomes.filter(({ error, result }) => error && result);
     const paths = left.map(({ path, putAt = path }) => putAt);
+    const lostKeepers = left.flatMap(({ error, keepers = [] }) => (error === 'no_keeper' ? keepers : []));
     await this.map.idle();
-    await this.scans.refresh(paths);
+    await this.scans.refresh([...paths, ...lostKeepers.map(({ path }) => path)]);
     return this.edit((plan) => {
       const inventory = this.snapshots.require();
       const nodes = paths.map(nodeFinder(inventory.tree)).filter((node) => node !== undefined);

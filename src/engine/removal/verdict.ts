@@ -5,6 +5,8 @@ import type { Item } from './remover';
 
 const BATCH_ITEMS = 500;
 const BATCH_FILES = 50_000;
+/** Comparing this much of a duplicate takes about as long as checking one file. */
+const BYTES_PER_FILE = 20_000;
 
 export interface Candidate extends Item {
   /** Where it is now: at its own path before the move, and in the app trash before the purge. */
@@ -44,10 +46,12 @@ export function batchesOf(items: readonly Item[]): Item[][] {
   const batches: Item[][] = [];
   let files = Infinity;
   for (const item of items) {
-    files += item.outcome.fileCount;
+    const { fileCount, keepers, sizeBytes } = item.outcome;
+    const cost = fileCount + (keepers ? sizeBytes / BYTES_PER_FILE : 0);
+    files += cost;
     if (files > BATCH_FILES || batches[batches.length - 1].length === BATCH_ITEMS) {
       batches.push([]);
-      files = item.outcome.fileCount;
+      files = cost;
     }
     batches[batches.length - 1].push(item);
   }

@@ -5,6 +5,9 @@ import type { ScanProgress } from '../../model/scan-progress';
 import type { Snapshot } from '../../model/snapshot';
 import { classify } from '../classify/classify';
 import { rulebookFor } from '../classify/rulebook';
+import type { Comparison } from '../duplicates/comparison';
+import { carryOver } from '../duplicates/earlier';
+import { findDuplicates } from '../duplicates/find-duplicates';
 import type { Root } from '../inventory/details';
 import { Inventory } from '../inventory/inventory';
 import type { ScanPorts } from '../ports';
@@ -25,12 +28,18 @@ export interface ScanRequest {
   excluded?: ReadonlySet<RawPath>;
   largeThresholdBytes: number;
   findDuplicates: boolean;
+  /** The snapshot before this one. Its duplicates and keepers stand until this one has its own. */
+  earlier?: Inventory;
+  /** Set if `readTree` takes all but these paths from `earlier`. */
+  reread?: readonly RawPath[];
   signal?: AbortSignal;
   /** Another way to get the tree than walking all the roots. */
   readTree?: (options: WalkOptions) => Promise<Walk>;
   onProgress?: (change: Partial<ScanProgress>) => void;
   /** The result can be browsed from here on, while duplicates are still being looked for. */
   onClassified?: (result: ScanResult) => Promise<void>;
+  /** Takes over putting the duplicates into a result that is being browsed and edited. */
+  onCompared?: (comparison: Comparison) => Promise<void>;
 }
 
 export function newSnapshot(id: string, startedAt: number, roots: readonly Root[]): Snapshot {
@@ -49,7 +58,7 @@ export function newSnapshot(id: string, startedAt: number, roots: readonly Root[
 
 /** A scan's stages, in order. It saves nothing. */
 export async function scan(request: ScanRequest, ports: ScanPorts): Promise<ScanResult> {
-  const { snapshot, roots, signal, onProgress } = request;
+  const { snapshot, roots, earlier, signal, onProgress } = request;
   const {
     readTree = (options) =>
       walk(
@@ -70,18 +79,31 @@ export async function scan(request: ScanRequest, ports: ScanPorts): Promise<Scan
 
   onProgress?.({ stage: 'classify' });
   const classification = await classify(walked.tree, ports, request);
+  const comparison = await carryOver(earlier, walked.tree);
   const inventory = await Inventory.of(
     snapshot,
     walked.tree,
-    { roots, classification },
+    { roots, classification, comparison, keeperChoice: earlier?.keeperChoice },
     request.largeThresholdBytes,
     ports.clock,
   );
   const blocked = blockedPathsOf(walked, snapshot.id);
   await request.onClassified?.({ inventory, blocked });
 
+  if (request.findDuplicates) await addDuplicates(inventory, request, ports);
+
   onProgress?.({ stage: 'finalize' });
   const status = signal?.aborted ? 'stopped' : finishedStatus(blocked);
   inventory.snapshot = { ...inventory.snapshot, status, finishedAt: dateTime(ports.clock.now()) };
   return { inventory, blocked };
+}
+
+async function addDuplicates(inventory: Inventory, request: ScanRequest, ports: ScanPorts): Promise<void> {
+  const onProgress = (share: number) =>
+    request.onProgress?.({ stage: 'duplicates', duplicatesPercent: Math.floor(100 * share) });
+  onProgress(0);
+  const comparison = await findDuplicates(inventory, ports, { ...request, onProgress });
+  if (request.onCompared) return request.onCompared(comparison);
+  inventory.comparison = comparison;
+  await inventory.recount();
 }

@@ -14,12 +14,16 @@ import { newSnapshot, scan, type ScanRequest } from './scan';
 
 const PROGRESS_INTERVAL_MS = 100;
 
+type Refresh = Pick<ScanRequest, 'readTree' | 'reread'>;
+
 /** Runs one scan at a time, and makes its result the current snapshot. */
 export class Scans {
   /** Set while a scan runs. */
   progress?: ScanProgress;
   /** Tells of each scan of all the locations that has ended with a result. */
   readonly finished = new Subject<Inventory>();
+  /** Tells when the current snapshot has got its own duplicates. */
+  readonly compared = new Subject<void>();
   /** Tells of each error that made a scan fail. */
   readonly failed = new Subject<unknown>();
   private stopper = new AbortController();
@@ -46,7 +50,10 @@ export class Scans {
       .all()
       .filter(({ snapshotId }) => snapshotId === inventory.snapshot.id);
     const stale = [...paths, ...blocked.map(({ path }) => path)];
-    this.launch(inventory.roots, (options) => rewalk(inventory.tree, stale, this.core.ports, options));
+    this.launch(inventory.roots, {
+      reread: stale,
+      readTree: (options) => rewalk(inventory.tree, stale, this.core.ports, options),
+    });
     await this.running;
   }
 
@@ -60,18 +67,18 @@ export class Scans {
     return this.running;
   }
 
-  private launch(roots: Root[], readTree?: ScanRequest['readTree']): void {
+  private launch(roots: Root[], refresh?: Refresh): void {
     if (this.progress) throw new Problem('scan_running');
     this.progress = NO_PROGRESS;
     this.stopper = new AbortController();
-    this.running = this.run(roots, readTree).finally(() => {
+    this.running = this.run(roots, refresh).finally(() => {
       this.progress = undefined;
       this.core.changes.next('all');
     });
     this.core.changes.next('all');
   }
 
-  private async run(roots: Root[], readTree: ScanRequest['readTree']): Promise<void> {
+  private async run(roots: Root[], refresh?: Refresh): Promise<void> {
     const { ports, store, settings } = this.core;
     // Snapshots are ordered by their start, which must hold when the clock has been set back.
     const startedAt = Math.max(
@@ -83,14 +90,15 @@ export class Scans {
     );
     const snapshot = newSnapshot(ports.device.newId(), startedAt, roots);
     // Reading a few paths again does not make an unfinished snapshot whole.
-    const inherited = readTree && this.snapshots.current?.snapshot.status;
+    const inherited = refresh && this.snapshots.current?.snapshot.status;
     try {
       await store.snapshots.put(snapshot);
       const { inventory } = await scan(
         {
           snapshot,
           roots,
-          readTree,
+          ...refresh,
+          earlier: this.snapshots.current,
           granted: this.locations.all().flatMap(({ enabled, path }) => (enabled ? [path] : [])),
           excluded: new Set(
             store.pathRules.all().flatMap(({ kind, path }) => (kind === 'exclude' ? [path] : [])),
@@ -103,6 +111,11 @@ export class Scans {
             await store.blockedPaths.put(result.blocked);
             await this.snapshots.show(result.inventory);
           },
+          onCompared: async (comparison) => {
+            await this.snapshots.edit((current) => (current.comparison = comparison));
+            this.compared.next();
+            void this.snapshots.saveCurrent();
+          },
         },
         ports,
       );
@@ -110,7 +123,7 @@ export class Scans {
         inventory,
         inherited === 'stopped' || inherited === 'failed' ? { status: inherited } : {},
       );
-      if (!readTree) this.finished.next(inventory);
+      if (!refresh) this.finished.next(inventory);
     } catch (error) {
       const failure = { status: 'failed', finishedAt: dateTime(ports.clock.now()) } as const;
       const { current } = this.snapshots;

@@ -62,7 +62,7 @@ export async function walk(
 }
 
 /** Does not wait for `work` once it is stopped, since a read may never answer. */
-async function untilStopped(
+export async function untilStopped(
   signal: AbortSignal | undefined,
   work: (stopper: AbortController) => Promise<void>,
 ): Promise<void> {

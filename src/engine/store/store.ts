@@ -11,6 +11,7 @@ import { RemovalPlan } from '../../model/removal-plan';
 import { Report } from '../../model/report';
 import { Settings } from '../../model/settings';
 import { Snapshot } from '../../model/snapshot';
+import { KeeperChoice } from '../duplicates/keeper-choice';
 import type { Database } from '../ports/database';
 import { CHUNK_SCHEMA, Chunks, type ChunkDocument } from './chunks';
 import { RECORD_SCHEMA, Records, type RecordDocument } from './records';
@@ -49,7 +50,10 @@ export async function openStore(sqlite: Database) {
     pathRules: records('pathRule', PathRule),
     snapshots: records('snapshot', Snapshot),
     /** One for each snapshot whose tree is saved, under that snapshot's id. */
-    savedTrees: records('savedTree', v.object({ id: Id, removedNodes: v.array(Count) })),
+    savedTrees: records(
+      'savedTree',
+      v.object({ id: Id, removedNodes: v.array(Count), keeperChoice: v.optional(KeeperChoice) }),
+    ),
     reports: records('report', Report),
     blockedPaths: records('blockedPath', BlockedPath),
     plans: records('plan', RemovalPlan),

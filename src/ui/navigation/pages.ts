@@ -2,6 +2,7 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { ComponentType } from 'react';
 import { CachesScreen, DevCleanupScreen } from '../clean/findings-screen';
+import { DuplicatesScreen } from '../duplicates/duplicates-screen';
 import { DiskMapScreen } from '../explore/disk-map-screen';
 import { LargeFilesScreen } from '../explore/large-files-screen';
 import { HistoryScreen } from '../history/history-screen';
@@ -30,6 +31,7 @@ export const PAGES = {
 
   diskMap: listed('Explore', 'explore/map', msg`Disk Map`, DiskMapScreen),
   largeFiles: listed('Explore', 'explore/large-files', msg`Large Files`, LargeFilesScreen),
+  duplicates: listed('Explore', 'explore/duplicates', msg`Duplicates`, DuplicatesScreen),
 
   devCleanup: listed('Clean', 'clean/dev', msg`Dev Cleanup`, DevCleanupScreen),
   caches: listed('Clean', 'clean/caches', msg`Caches`, CachesScreen),

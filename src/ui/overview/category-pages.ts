@@ -6,7 +6,7 @@ export const CATEGORY_PAGES: Record<Category, PageName> = {
   dev: 'devCleanup',
   leftover: 'diskMap',
   cache: 'caches',
-  duplicate: 'diskMap',
+  duplicate: 'duplicates',
   large: 'largeFiles',
   media: 'diskMap',
   other: 'diskMap',

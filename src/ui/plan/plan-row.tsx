@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
 import { api, type Inputs } from '../api/client';
 import { Column, IconButton, PathText, RiskBadge, Row, SizeText, Text, useLayout } from '../design';
+import { KeeperLine } from '../duplicates/keeper-line';
 import { Thumbnail } from '../explore/node-icon';
 import { lossText } from '../words/losses';
 import { displayName } from '../words/names';
@@ -69,6 +70,7 @@ export function PlanRow({ filter, group, place, isLast }: PlanRowProps) {
             {t(lossText(item))}
           </Text>
         )}
+        {!objection && <KeeperLine path={item.keeperPath} />}
         {!isWide && status}
       </Column>
       {isWide && status}

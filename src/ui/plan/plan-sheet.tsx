@@ -47,8 +47,9 @@ export function PlanSheet({ onClose }: { onClose: () => void }) {
       {droppedCount > 0 && (
         <Note>
           {t`${plural(droppedCount, {
-            one: 'The last scan took # item out of the plan: it is gone, or is now protected.',
-            other: 'The last scan took # items out of the plan: they are gone, or are now protected.',
+            one: 'The last scan took # item out of the plan: it is gone, is now protected, or is no longer an extra copy.',
+            other:
+              'The last scan took # items out of the plan: they are gone, are now protected, or are no longer extra copies.',
           })}`}
         </Note>
       )}

@@ -15,6 +15,7 @@ import {
   useLayout,
   useOpenSheet,
 } from '../design';
+import { KeeperLine } from '../duplicates/keeper-line';
 import { ContentsSheet } from '../explore/contents-sheet';
 import { CategoryName, Fact } from '../explore/fact';
 import { NodeIcon } from '../explore/node-icon';
@@ -90,6 +91,7 @@ function ItemCard({ item }: { item: PlanItem }) {
           <SizeText bytes={item.sizeBytes} variant="title" />
         </Row>
         <PathText path={item.path} variant="caption" muted wraps />
+        {!item.objection && <KeeperLine path={item.keeperPath} />}
       </Column>
       <Fact label={t`Category`}>
         <CategoryName category={item.category} />

@@ -26,6 +26,8 @@ const REASONS: Record<Obstacle, MessageDescriptor> = {
   refused: msg`Protected from removal`,
   disk_absent: msg`The disk is not connected`,
   interrupted: msg`The cleanup was interrupted`,
+  last_copy: msg`One copy of each duplicate stays: remove the others first`,
+  no_keeper: msg`No identical copy could be verified`,
 };
 
 export function obstacleText({ error, program }: Objection): MessageDescriptor {

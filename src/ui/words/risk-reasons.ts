@@ -9,6 +9,7 @@ const SENTENCES: Record<RiskReason, (file: string) => MessageDescriptor> = {
   costly: () => msg`Getting it back takes time or a large download.`,
   looks_like_cache: () => msg`It looks like a cache, but no known app or tool owns it.`,
   leftover: () => msg`The app that it belongs to is no longer installed.`,
+  copy_in_project: () => msg`An identical copy stays, but a project may need this one where it is.`,
   copy_on_other_volume: () => msg`The copy that stays is on another disk, so one of them may be a backup.`,
   unknown: () => msg`It is not a known cache or build output, so it may be your only copy.`,
   irreplaceable: () => msg`It may hold data that cannot be made or downloaded again.`,

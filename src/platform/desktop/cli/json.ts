@@ -1,3 +1,4 @@
+import { fileGroups, leftOutRows } from '../../../engine/duplicates/rows';
 import { findingRow, findingsBySize } from '../../../engine/explore/finding-rows';
 import type { ScanResult } from '../../../engine/scan/scan';
 import { pathText } from '../../../model/path';
@@ -7,11 +8,14 @@ const byPath = (a: { path: string }, b: { path: string }) => (a.path < b.path ? 
 /** The result as plain data, in an order that does not depend on which worker was first. */
 export function reportOf({ inventory, blocked }: ScanResult) {
   const { snapshot, categorySums } = inventory;
+  const leftOut = leftOutRows(inventory);
   return {
     snapshot,
     categorySums,
     findings: findingsBySize(inventory).map((finding) => findingRow(inventory, finding)),
+    duplicates: fileGroups(inventory),
     blocked: blocked.map(({ path, reason }) => ({ path: pathText(path), reason })).sort(byPath),
+    notCompared: leftOut.length > 0 ? leftOut : undefined,
   };
 }
 

@@ -7,6 +7,7 @@ import { nodeClock as clock } from '../clock';
 import { desktopDevice } from '../device/device';
 import { nodeFiles } from '../files/node-files';
 import { APP_NAME, dataFolderOf } from '../host/launch-settings';
+import { bulkComparer } from '../readers/bulk-comparer';
 import { bulkReader } from '../readers/bulk-reader';
 import type { WorkerPool } from '../workers/pool';
 import { progressLine } from './progress-line';
@@ -41,7 +42,8 @@ export async function scanFolders(
     signal: interruption(),
     onProgress: line?.show,
   };
-  return scan(request, { files, folderReader: bulkReader(pool), clock, device }).finally(line?.clear);
+  const ports = { files, folderReader: bulkReader(pool), comparer: bulkComparer(pool), clock, device };
+  return scan(request, ports).finally(line?.clear);
 }
 
 function interruption(): AbortSignal {

@@ -1,9 +1,10 @@
 import type { ScanResult } from '../../../engine/scan/scan';
 import { Flag } from '../../../engine/tree/flags';
 import { TOP } from '../../../engine/tree/tree';
-import { GB } from '../../../model/basics';
+import { GB, sum } from '../../../model/basics';
 import type { BlockedPath } from '../../../model/blocked-path';
 import { CATEGORIES, type Category } from '../../../model/category';
+import type { LeftOutReason } from '../../../model/duplicate-group';
 import { pathText } from '../../../model/path';
 import type { Snapshot } from '../../../model/snapshot';
 import { displayName } from '../../../ui/words/names';
@@ -30,6 +31,13 @@ const BLOCKED_REASONS: Record<BlockedPath['reason'], string> = {
   too_large: 'holds more than one scan takes; scan smaller folders',
 };
 
+const LEFT_OUT_REASONS: Partial<Record<LeftOutReason, string>> = {
+  ...BLOCKED_REASONS,
+  changed: 'changed during the scan',
+  missing: 'no longer there',
+  cloud_only: 'only in the cloud',
+};
+
 const STATUS_NOTES: Partial<Record<Snapshot['status'], string>> = {
   partial: ' Partial: some of it could not be read.',
   stopped: ' Stopped: this is only what was read until then.',
@@ -37,7 +45,7 @@ const STATUS_NOTES: Partial<Record<Snapshot['status'], string>> = {
 
 export function summaryOf(result: ScanResult): string {
   const { tree } = result.inventory;
-  const { snapshot, categorySums, findings, blocked } = reportOf(result);
+  const { snapshot, categorySums, findings, duplicates, blocked, notCompared = [] } = reportOf(result);
   const pathOf = (node: number) => pathText(tree.path(node));
   const sized = (bytes: number) => sizeText(bytes).padStart(8);
   const share = (bytes: number) =>
@@ -66,6 +74,17 @@ export function summaryOf(result: ScanResult): string {
       'Findings, with the risk of removing them',
       findings,
       ({ sizeBytes, risk, path }) => `${sized(sizeBytes)}  ${risk.padEnd(6)}  ${path}`,
+    ),
+    ...section(
+      `Duplicates: ${countText(duplicates.length, 'group')}, ${sizeText(sum(duplicates, (group) => group.wastedBytes))} wasted`,
+      duplicates,
+      ({ wastedBytes, paths }) =>
+        `${sized(wastedBytes)}  ${countText(paths.length, 'file')} like ${paths[0]}`,
+    ),
+    ...section(
+      'Could not compare',
+      notCompared,
+      ({ path, reason }) => `${path} (${LEFT_OUT_REASONS[reason] ?? BLOCKED_REASONS.io_error})`,
     ),
     ...section('Could not read', blocked, ({ path, reason }) => `${path} (${BLOCKED_REASONS[reason]})`),
     ...section('Other volumes, not scanned', tree.flagged(Flag.Mount).map(pathOf).sort(), String),

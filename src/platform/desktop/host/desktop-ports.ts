@@ -5,6 +5,7 @@ import { openDatabase } from '../database';
 import { desktopDevice } from '../device/device';
 import { fileSecrets } from '../device/file-secrets';
 import { nodeFiles } from '../files/node-files';
+import { bulkComparer } from '../readers/bulk-comparer';
 import { bulkReader } from '../readers/bulk-reader';
 import { nodeRemovalPorts } from '../removal';
 
@@ -13,6 +14,7 @@ export async function desktopPorts(dataFolder: string): Promise<Omit<Ports, keyo
   return {
     files: nodeFiles(),
     folderReader: bulkReader(),
+    comparer: bulkComparer(),
     ...nodeRemovalPorts(dataFolder),
     clock: nodeClock,
     device: await desktopDevice(dataFolder),

@@ -5,6 +5,7 @@ import { forbidDownloads, IS_MAC } from '../files/libc';
 import { chooseLister } from '../readers/choose-lister';
 import { linuxLister } from '../readers/linux-lister';
 import { macCalls, macLister } from '../readers/mac-lister';
+import { compareFiles } from './compare-task';
 import { purgeEntries, type PurgeJob } from './purge-task';
 import { listFolders, sizeEntries } from './read-tasks';
 
@@ -18,6 +19,7 @@ const lister = chooseLister(() => (IS_MAC ? macLister(macCalls()) : linuxLister(
 export const tasks = {
   list: (job: ListJob) => listFolders(job, lister()),
   size: (job: SizeJob) => sizeEntries(job, lister()),
+  compare: compareFiles,
   purge: (job: PurgeJob) => purgeEntries(job, lister()),
 };
 

@@ -1,0 +1,72 @@
+import { isWithin, type RawPath } from '../../model/path';
+import { Mark } from '../classify/marks';
+import { standardFoldersOf } from '../classify/refusals';
+import type { Inventory } from '../inventory/inventory';
+import { pacer } from '../pace';
+import type { ScanPorts } from '../ports';
+import { Flag } from '../tree/flags';
+import { sameLengthSets } from './candidates';
+import { compare, type CompareOptions } from './compare';
+import type { Comparison, Match } from './comparison';
+import { recaller } from './earlier';
+import { matchFolders } from './folders';
+
+export interface DuplicateSearch extends CompareOptions {
+  granted?: readonly RawPath[];
+  earlier?: Inventory;
+  reread?: readonly RawPath[];
+}
+
+/** A scan's duplicates stage: by length, then by content, then whole folders. */
+export async function findDuplicates(
+  inventory: Inventory,
+  ports: ScanPorts,
+  { granted = [], earlier, reread, signal, onProgress }: DuplicateSearch,
+): Promise<Comparison> {
+  const { tree, comparison: carried } = inventory;
+  if (signal?.aborted) return { ...carried, status: 'stopped' };
+  const pace = pacer(ports.clock);
+  const recall = earlier && reread && recaller(inventory, earlier, reread);
+  const leftOut = new Map<number, Comparison['leftOut'][number]>();
+
+  async function matchesIn(sets: number[][], options?: CompareOptions): Promise<Match[]> {
+    const recalled: Match[][] = [];
+    const unknown: number[][] = [];
+    for (const set of sets) {
+      for (const node of set)
+        if (tree.has(node, Flag.CloudOnly)) leftOut.set(node, { node, reason: 'cloud_only' });
+      const readable = set.filter((node) => !leftOut.has(node));
+      const known = recall?.(readable);
+      if (known) recalled.push(known);
+      else if (readable.length > 1) unknown.push(readable);
+      await pace();
+    }
+    const read = await compare(tree, unknown, ports, { ...options, signal });
+    for (const file of read.leftOut) leftOut.set(file.node, file);
+    return [...recalled.flat(), ...read.matches];
+  }
+
+  const files = await matchesIn(await sameLengthSets(inventory, ports), { onProgress });
+  const canFold = foldable(inventory, [...granted, ...standardFoldersOf(inventory, ports.device.home)]);
+  const folders = signal?.aborted
+    ? []
+    : await matchFolders({ tree, pace, canFold, compare: matchesIn }, files);
+  if (!signal?.aborted) {
+    const status = recall ? earlier.comparison.status : 'completed';
+    return { status, matches: [...folders, ...files], leftOut: [...leftOut.values()] };
+  }
+  const found = new Set(files.flatMap(({ nodes }) => nodes));
+  const notReached = carried.matches.filter(({ nodes }) => !nodes.some((node) => found.has(node)));
+  return { status: 'stopped', matches: [...notReached, ...files], leftOut: [...leftOut.values()] };
+}
+
+/** A folder that can never go whole, or that holds a finding, leaves its duplicates as rows of their own. */
+function foldable({ tree, roots, findings, classification }: Inventory, fixed: readonly RawPath[]) {
+  const staying = [...fixed, ...roots.map(({ path }) => path)];
+  return (folder: number): boolean => {
+    if (tree.has(folder, Flag.Incomplete) || classification.marks[folder] & Mark.HoldsKept) return false;
+    if (findings.at(folder) || findings.within(folder).length > 0) return false;
+    const path = tree.path(folder);
+    return !staying.some((other) => isWithin(other, path));
+  };
+}
