@@ -37,8 +37,7 @@ async function work() {
   child.kill();
 }
 
-// A trial waits for the disk about half of its time.
-await Promise.all(Array.from({ length: availableParallelism() * 2 }, work));
+await Promise.all(Array.from({ length: availableParallelism() }, work));
 console.table(tried);
 const held = Object.values(tried).reduce((total, count) => total + count, 0);
 console.log(`Tried ${held + failures} points. The five promises held at ${held}.`);

@@ -45,7 +45,8 @@ export class Run {
   /** How far the purge of each item has come, by its index. */
   readonly filesDeleted = new Map<number, number>();
   private isUndoAsked = false;
-  private isCountdownOver = false;
+  /** It is due after the last move. A restart, sleep or absent disk breaks it, and it starts afresh. */
+  private countdown: 'due' | 'over' | 'broken' = 'broken';
   private isClosed = false;
   private cancelTimer?: () => void;
   private readonly items: Item[];
@@ -122,26 +123,31 @@ export class Run {
       });
       if (this.isUndoAsked) return this.enter('restoring');
     }
+    this.countdown = 'due';
     return this.pending.length > 0 ? this.enter('waiting') : this.end();
   }
 
   private async wait(): Promise<void> {
-    const { record, tools } = this;
-    const { clock } = tools.ports;
-    const isOver = this.isCountdownOver;
-    this.isCountdownOver = false;
+    const { countdown } = this;
+    this.countdown = 'broken';
+    if (countdown === 'due') return this.countDown();
     const staged: Candidate[] = [];
     await inParallel(this.pending, async (item) => {
       const at = await this.steps.find(item);
       if (at) staged.push({ ...item, at });
     });
     if (staged.length < this.pending.filter(({ outcome }) => !outcome.error).length) return this.awaitDisk();
-    if (isOver) return this.commit(staged);
+    if (countdown === 'over') return this.commit(staged);
     // An item that is back already may be the first of an Undo that the journal could not record.
     if (this.pending.some(({ outcome }) => outcome.error === 'interrupted')) return this.abort('interrupted');
+    this.countDown();
+  }
+
+  private countDown(): void {
+    const { clock } = this.tools.ports;
     const deadline = clock.now() + UNDO_MS;
-    record.undoDeadline = dateTime(deadline);
-    this.advanceIn(UNDO_MS, () => (this.isCountdownOver = clock.now() < deadline + SLEPT_MS));
+    this.record.undoDeadline = dateTime(deadline);
+    this.advanceIn(UNDO_MS, () => (this.countdown = clock.now() < deadline + SLEPT_MS ? 'over' : 'broken'));
   }
 
   /** The last check, and the point of no return. */

@@ -40,12 +40,20 @@ async function resolve(typed: RawPath): Promise<RawPath> {
   return path;
 }
 
+let lastMounts: Map<RawPath, string> | undefined;
+
+/** Reading the table costs several times a `stat`, so the calls that end together share one reading. */
+function mountsOfThisTurn(): Map<RawPath, string> {
+  if (!lastMounts) setImmediate(() => (lastMounts = undefined));
+  return (lastMounts ??= knownMounts());
+}
+
 async function entryAt(path: RawPath, mounts?: Map<RawPath, string>): Promise<Entry> {
   const stats = await lstat(diskPath(path), { bigint: true });
   const entry = entryOf(baseName(path), stats);
   if (entry.kind !== 'folder') return entry;
   const above = await stat(diskPath(parentPath(path)), { bigint: true });
-  return { ...entry, isMount: above.dev !== stats.dev || (mounts ?? knownMounts()).has(path) };
+  return { ...entry, isMount: above.dev !== stats.dev || (mounts ?? mountsOfThisTurn()).has(path) };
 }
 
 async function list(folder: RawPath): Promise<Entry[]> {
