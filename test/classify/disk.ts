@@ -18,9 +18,12 @@ const absolute = (name) => (name.startsWith('/') ? name : name === '.' ? HOME : 
 
 /**
  * Scans real files in a scratch folder that stands for a whole disk, so that system paths can be tried too.
- * Names that are not absolute are in the user's home.
+ * Names that are not absolute are in the user's home. `traits` adds to what is listed for a name.
  */
-export async function scanDisk(files, { locations = ['.'], keep = [], prepare, ...device } = {}) {
+export async function scanDisk(
+  files,
+  { locations = ['.'], keep = [], prepare, traits = {}, ...device } = {},
+) {
   const disk = mkdtempSync(`${disks}/`);
   writeFiles(disk, Object.fromEntries(Object.entries(files).map(([name, value]) => [absolute(name), value])));
   await prepare?.(disk + HOME);
@@ -32,7 +35,9 @@ export async function scanDisk(files, { locations = ['.'], keep = [], prepare, .
   const ports = {
     clock: manualClock(),
     files: {
-      ...Object.fromEntries(['list', 'stat', 'read', 'volume'].map((method) => [method, onDisk(method)])),
+      ...Object.fromEntries(['stat', 'read', 'volume'].map((method) => [method, onDisk(method)])),
+      list: async (folder) =>
+        (await onDisk('list')(folder)).map((entry) => ({ ...entry, ...traits[entry.name] })),
       resolve: async (path) => (await real.resolve(disk + path)).slice(rawPath(disk).length),
     },
     device: {

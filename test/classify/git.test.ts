@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { readGitIndex } from '../../src/engine/classify/git-index';
 import { scratch } from '../support/app';
+import { writeFiles } from '../support/folder';
 import { scanDisk } from './disk';
 
 const SETTINGS = ['user.name=Test', 'user.email=test@example.org', 'protocol.file.allow=always'];
@@ -42,6 +43,15 @@ describe('what Git tracks is not offered', () => {
     ['a Git folder elsewhere', ['init --separate-git-dir ../store', ADD]],
   ])('with %s', async (_, commands) => {
     expect(await offeredAfter(commands)).toEqual(['repo/free/node_modules']);
+  });
+
+  it('in a folder that a sparse index names only as a whole', async () => {
+    const commands = ['init', ADD, 'commit -m x', 'sparse-checkout set --cone --sparse-index free'];
+    function after(repo) {
+      expect(git(repo, 'ls-files --sparse').toString().split('\n')).toContain('kept/');
+      writeFiles(repo, { 'kept/package.json': '{}', 'kept/node_modules/patched/index.js': 'x' });
+    }
+    expect(await offeredAfter(commands, { after })).toEqual(['repo/free/node_modules']);
   });
 
   it('in a linked work tree', async () => {

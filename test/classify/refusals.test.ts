@@ -139,6 +139,17 @@ describe('refusals', () => {
     expect(disk.refusal('.local/share/containers/storage').command).toBe('podman image prune');
   });
 
+  it.each([
+    ['a mount', 'media/far', { far: { isMount: true } }, 'mount'],
+    ['a cloud-only folder', 'media/far', { far: { isCloudOnly: true } }, 'cloud_only'],
+    ['a cloud-only file', 'media/far/a.mov', { 'a.mov': { isCloudOnly: true } }, 'cloud_only'],
+  ])('cover %s and the folder that holds it', async (_, name, traits, code) => {
+    const disk = await scanDisk({ 'media/far/a.mov': 'x', 'media/near/b.mov': 'x' }, { traits });
+    expect(disk.refusal(name)).toEqual({ code });
+    expect(disk.refusal('media')).toEqual({ code: 'not_seen_whole' });
+    expect(disk.refusal('media/near')).toBeUndefined();
+  });
+
   it('cover a folder that the scan did not see whole', async () => {
     const files = { '.cache/viewer/closed/x': 'x', '.cache/viewer/open/x': 'x' };
     const disk = await scanDisk(files, { prepare: (home) => chmodSync(`${home}/.cache/viewer/closed`, 0) });

@@ -14,10 +14,15 @@ export async function readPropertyList(
 ): Promise<Record<string, unknown> | undefined> {
   const bytes = await lookups.bytes(path, LIMIT);
   if (isLack(bytes)) return undefined;
+  // The XML parser under `plist` prints each fault that it meets, and `plist` has no option against that.
+  const { error, warn } = console;
+  console.error = console.warn = () => undefined;
   try {
     return v.parse(Dictionary, parse(bytes));
   } catch {
     return undefined;
+  } finally {
+    Object.assign(console, { error, warn });
   }
 }
 
