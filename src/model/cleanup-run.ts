@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { Belonging } from './app';
 import { Bytes, Count, DateTime, Id } from './basics';
 import { Category } from './category';
 import { Obstacle } from './obstacle';
@@ -45,6 +46,9 @@ export const Outcome = v.object({
   stamp: Count,
   print: v.string(),
   keepers: v.optional(v.array(Keeper)),
+  belonging: v.optional(Belonging),
+  /** Its apps that the same run removes. If one of them is put back, so is the item. */
+  goesWith: v.optional(v.array(RawPath)),
   /** Missing until its fate is final. */
   result: v.optional(v.picklist(['removed', 'skipped', 'failed', 'restored'])),
   /** Without a result, this marks an item on its way back from the app trash. It is never purged. */

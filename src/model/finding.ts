@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { Belonging } from './app';
 import { Count, Id } from './basics';
 import { Consequence, Ecosystem, ProfileKind } from './cleanup-profile';
 import { RiskReason } from './risk';
@@ -43,5 +44,7 @@ export const Finding = v.object({
   /** Nothing but its place says what it is, so no suggestion takes it. */
   isUnproven: v.optional(v.boolean()),
   about: v.optional(About),
+  /** A leftover's suspected app. */
+  belonging: v.optional(Belonging),
 });
 export type Finding = v.InferOutput<typeof Finding>;

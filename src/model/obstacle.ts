@@ -11,6 +11,8 @@ const SKIPS = [
   'interrupted',
   'last_copy',
   'no_keeper',
+  'app_installed',
+  'apps_unknown',
 ] as const;
 
 /** Why an item of a plan is not removed. */

@@ -51,6 +51,7 @@ export type ProblemCode =
   | 'preflight_required'
   | 'journal_failed'
   | 'undo_too_late'
+  | 'app_immovable'
   | 'unknown_item';
 
 /** What a screen needs to make the sentence. Paths here are text. */

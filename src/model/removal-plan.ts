@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { Belonging } from './app';
 import { Bytes, Id } from './basics';
 import { RawPath } from './path';
 import { Risk } from './risk';
@@ -11,6 +12,8 @@ const PlanItem = v.object({
   confirmation: v.optional(Confirmation),
   /** It was shown as an extra copy, and so leaves the plan when it no longer is one. */
   isCopy: v.optional(v.boolean()),
+  /** It was chosen as an app's, and so stays for as long as that app does, whatever a later scan makes of it. */
+  belonging: v.optional(Belonging),
 });
 export type PlanItem = v.InferOutput<typeof PlanItem>;
 

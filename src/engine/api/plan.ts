@@ -5,6 +5,7 @@ import type { Objection } from '../../model/obstacle';
 import { pageOf, PageRequest } from '../../model/page';
 import { pathText } from '../../model/path';
 import { RISKS } from '../../model/risk';
+import { ownerOf } from '../apps/listing';
 import { aboutItem } from '../classify/item';
 import { keepersFor } from '../duplicates/keepers';
 import type { Engine } from '../engine';
@@ -29,7 +30,7 @@ function keepersIn({ snapshots: { current }, removal, store }: Engine) {
 
 function itemOf(
   { snapshots, removal }: Engine,
-  { node, sizeBytes, needsReview }: PlanEntry,
+  { node, sizeBytes, needsReview, belonging }: PlanEntry,
   staying: ReturnType<typeof keepersIn>,
 ) {
   const inventory = snapshots.require();
@@ -41,6 +42,7 @@ function itemOf(
     freesBytes: sizeBytes,
     needsReview,
     about: aboutItem(inventory, node),
+    owner: belonging && ownerOf(belonging),
     /** For a duplicate, the copy that stays. */
     keeperPath: keeper && pathText(keeper.path),
     /** Why it will stay, as far as that is known. */
@@ -55,7 +57,8 @@ function groupsOf({ snapshots }: Engine, entries: readonly PlanEntry[]) {
     .map(([category, group]) => {
       const about = aboutItem(snapshots.require(), group[0].node);
       // One sentence may speak for the group only if it is true of every item, known to a profile or not.
-      const isMixed = group.some(({ node }) => {
+      const isMixed = group.some(({ node, belonging }) => {
+        if (belonging && !belonging.isLeftover) return true;
         const other = aboutItem(snapshots.require(), node);
         return other?.consequence !== about?.consequence || other?.name !== about?.name;
       });

@@ -1,5 +1,6 @@
 import { observable } from '@trpc/server/observable';
 import type { Topic } from '../../model/topic';
+import { appsRouter } from './apps';
 import { billingRouter } from './billing';
 import { deviceRouter } from './device';
 import { duplicatesRouter } from './duplicates';
@@ -18,6 +19,7 @@ import { telemetryRouter } from './telemetry';
 import { procedure, router } from './procedure';
 
 export const apiRouter = router({
+  apps: appsRouter,
   billing: billingRouter,
   device: deviceRouter,
   duplicates: duplicatesRouter,

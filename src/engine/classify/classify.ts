@@ -1,7 +1,9 @@
 import * as v from 'valibot';
+import { AppListGap, InstalledApp, type App } from '../../model/app';
 import { CATEGORIES } from '../../model/category';
 import { Finding } from '../../model/finding';
 import { isWithin, joinPath, RawPath, rawPath } from '../../model/path';
+import { findApps } from '../apps/find-apps';
 import { pacer } from '../pace';
 import type { ScanPorts } from '../ports';
 import { TOP, type Tree } from '../tree/tree';
@@ -25,19 +27,23 @@ export const Classification = v.object({
   liveState: v.array(RawPath),
   /** Those that the user's own home has. */
   credentials: v.array(RawPath),
+  apps: v.optional(v.array(InstalledApp), []),
+  appListGap: v.optional(AppListGap),
 });
 export type Classification = v.InferOutput<typeof Classification>;
 
 export interface ClassifyOptions {
   /** The paths of granted folders that lie inside the tree's locations. */
   granted?: readonly RawPath[];
+  /** The apps that earlier scans came across. */
+  seenApps?: readonly App[];
   signal?: AbortSignal;
 }
 
 export async function classify(
   tree: Tree,
   ports: ScanPorts,
-  { granted = [], signal }: ClassifyOptions = {},
+  { granted = [], seenApps = [], signal }: ClassifyOptions = {},
 ): Promise<Classification> {
   const marks = new Uint16Array(tree.count);
   const search: Search = {
@@ -50,13 +56,18 @@ export async function classify(
   };
   const standardFolders = await markUserFolders(search);
   const survey = await Survey.of(search);
-  const homes = survey.anchors.filter((anchor) => anchor.prefix === '~' && isRealAnchor(search, anchor));
+  const homes = survey.anchors
+    .filter((anchor) => anchor.prefix === '~' && isRealAnchor(search, anchor))
+    .map(({ path }) => path);
+  const matches = await findMatches(search, survey);
+  const { leftovers, ...installed } = await findApps(search, homes, matches, seenApps);
   const guardedAs = (wanted: string) =>
     [...survey.guarded].flatMap(([node, role]) => (role === wanted ? [tree.path(node)] : []));
   return {
-    findings: await outermost(search, await findMatches(search, survey)),
+    findings: await outermost(search, matches.concat(leftovers)),
+    ...installed,
     marks,
-    homes: homes.map(({ path }) => path),
+    homes,
     standardFolders,
     liveState: guardedAs('live_state'),
     credentials: guardedAs('credentials'),

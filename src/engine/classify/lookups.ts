@@ -52,6 +52,12 @@ export class Lookups {
     return this.ask(() => this.ports.files.stat(path));
   }
 
+  async list(folder: RawPath): Promise<Entry[] | Lack> {
+    const entry = await this.stat(folder);
+    if (isLack(entry)) return entry;
+    return entry.isCloudOnly ? 'unknown' : this.ask(() => this.ports.files.list(folder));
+  }
+
   /** The folder that a link leads to. */
   async target(link: RawPath): Promise<{ path: RawPath } | Lack> {
     const entry = await this.stat(link);

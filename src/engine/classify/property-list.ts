@@ -18,7 +18,8 @@ export async function readPropertyList(
   const { error, warn } = console;
   console.error = console.warn = () => undefined;
   try {
-    return v.parse(Dictionary, parse(bytes));
+    const list = parse(bytes);
+    return Array.isArray(list) ? undefined : v.parse(Dictionary, list);
   } catch {
     return undefined;
   } finally {

@@ -1,5 +1,6 @@
+import type { Belonging } from '../../model/app';
 import { sum } from '../../model/basics';
-import { pathText } from '../../model/path';
+import { pathText, type RawPath } from '../../model/path';
 import { Problem } from '../../model/problem';
 import type { Refusal } from '../../model/refusal';
 import type { PlanItem, RemovalPlan } from '../../model/removal-plan';
@@ -23,6 +24,7 @@ export interface PlanEntry {
   needsReview: boolean;
   /** It is in the plan as an extra copy. */
   isCopy?: boolean;
+  belonging?: Belonging;
 }
 
 const OPEN_STATES: RemovalPlan['state'][] = ['draft', 'dry_run', 'previewed', 'preflighted'];
@@ -53,7 +55,7 @@ export class Plan {
 
   /** Risk is asked anew each time, since it can rise while the plan stands. */
   entries(): PlanEntry[] {
-    return [...this.items].map(([node, { confirmation, isCopy }], index) => {
+    return [...this.items].map(([node, { confirmation, isCopy, belonging }], index) => {
       const { risk } = riskOf(this.snapshots.require(), node);
       const accepted = confirmation?.risk ?? 'low';
       return {
@@ -62,6 +64,7 @@ export class Plan {
         sizeBytes: this.sizes[index],
         needsReview: higherRisk(accepted, risk) !== accepted,
         isCopy,
+        belonging,
       };
     });
   }
@@ -82,7 +85,8 @@ export class Plan {
     return this.save({ isScanConfirmed: true });
   }
 
-  async add(nodeIds: readonly string[]) {
+  /** `belongings` ties items, by their paths, to the app that they go with. */
+  async add(nodeIds: readonly string[], belongings = new Map<RawPath, Belonging | undefined>()) {
     const inventory = this.snapshots.require();
     const nodes = new Set(nodeIds.map((id) => inventory.nodeOf(id)));
     this.requireConfirmedScan();
@@ -93,6 +97,8 @@ export class Plan {
       const path = inventory.tree.path(node);
       const refusal = refusalOf(node);
       if (refusal) refused.push({ nodeId: inventory.idOf(node), path: pathText(path), refusal });
+      else if (belongings.has(path))
+        items.set(node, { ...items.get(node), path, belonging: belongings.get(path) });
       else if (!items.has(node)) items.set(node, { path });
     }
     for (const node of items.keys()) {
@@ -100,7 +106,7 @@ export class Plan {
         items.delete(node);
     }
     const addedCount = [...items.keys()].filter((node) => !this.items.has(node)).length;
-    if (addedCount > 0) await this.replace(items);
+    if (addedCount + belongings.size > 0) await this.replace(items);
     return { addedCount, refused };
   }
 
@@ -135,11 +141,11 @@ export class Plan {
     const find = nodeFinder(inventory.tree);
     const refusalOf = refusalsOf(inventory, this.core);
     const items = new Map<number, PlanItem>();
-    for (const { path, confirmation, isCopy } of this.record.items) {
+    for (const { path, confirmation, isCopy, belonging } of this.record.items) {
       const node = find(path);
       if (node === undefined || refusalOf(node) || (isCopy && !isExtraCopy(inventory, node))) continue;
       const isAsSeen = confirmation && confirmation.print === fingerprint(inventory.tree, node);
-      items.set(node, isAsSeen ? { path, confirmation } : { path });
+      items.set(node, isAsSeen ? { path, belonging, confirmation } : { path, belonging });
     }
     const isRescan = inventory.snapshot.id !== this.record.snapshotId;
     const dropped = this.record.items.length - items.size;
@@ -161,8 +167,10 @@ export class Plan {
     const inventory = this.snapshots.require();
     const { tree, snapshot } = inventory;
     const nodes = [...items.keys()];
-    for (const [node, item] of items)
-      if (isExtraCopy(inventory, node)) items.set(node, { ...item, isCopy: true });
+    for (const [node, item] of items) {
+      const { belonging = inventory.findings.at(node)?.belonging } = item;
+      items.set(node, { ...item, belonging, isCopy: isExtraCopy(inventory, node) || item.isCopy });
+    }
     this.items = items;
     this.droppedCount = droppedCount;
     this.sizes = bytesFreed(tree, nodes);

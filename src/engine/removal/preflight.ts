@@ -9,7 +9,12 @@ import type { PlanEntry } from './plan';
 /** The medium and high risk items, in the order of the plan. Items that belong together are one step. */
 export function stepsOf(inventory: Inventory, entries: readonly PlanEntry[]): PlanEntry[][] {
   const risky = entries.filter(({ risk }) => risk !== 'low');
-  return [...groupBy(risky, ({ node }) => stepKeyOf(inventory, node) ?? node).values()];
+  return [
+    ...groupBy(
+      risky,
+      ({ node, belonging }) => belonging?.appId ?? stepKeyOf(inventory, node) ?? node,
+    ).values(),
+  ];
 }
 
 /** Changes with the step's items, with what they hold and with their risk. */

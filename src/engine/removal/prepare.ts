@@ -3,6 +3,7 @@ import type { CleanupRun, Outcome, Site } from '../../model/cleanup-run';
 import type { Obstacle } from '../../model/obstacle';
 import { pathText } from '../../model/path';
 import { fileProblemOf } from '../../model/problem';
+import { appsGoingWith } from '../apps/check';
 import { aboutItem, isSynced, programsOf } from '../classify/item';
 import { refusalsOf } from '../classify/refusals';
 import type { Core } from '../core';
@@ -36,6 +37,7 @@ export async function prepareRun(
     core.store.locations.all().find((location) => location.path === path);
   const refusalOf = refusalsOf(inventory, core);
   const nodes = entries.map(({ node }) => node);
+  const paths = new Set(nodes.map((node) => tree.path(node)));
   const { keepers, isSpared } = keepersFor(inventory, nodes, core.store.runs.all());
 
   function obstacleTo({ node, isCopy }: PlanEntry): Obstacle | undefined {
@@ -45,7 +47,7 @@ export async function prepareRun(
   }
 
   const outcomes = entries.map((entry): Outcome => {
-    const { node, sizeBytes } = entry;
+    const { node, sizeBytes, belonging } = entry;
     const error = obstacleTo(entry);
     const root = inventory.rootOf(node);
     return {
@@ -54,13 +56,15 @@ export async function prepareRun(
       site: roots.indexOf(root),
       category: inventory.categoryOf(node),
       restoreCommand: aboutItem(inventory, node)?.restoreCommand,
-      owners: programsOf(inventory, node),
+      owners: programsOf(inventory, node).concat(belonging?.isLeftover === false ? belonging.appId : []),
       sizeBytes,
       fileCount: tree.fileCount[node],
       isShared: holdsShared(tree, node) || undefined,
       stamp: tree.stamp[node],
       print: fingerprint(tree, node),
       keepers: keepers.get(node),
+      belonging,
+      goesWith: appsGoingWith(belonging, paths),
       ...(error && { result: 'skipped', error }),
     };
   });

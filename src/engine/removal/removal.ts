@@ -2,6 +2,7 @@ import type { CleanupRun } from '../../model/cleanup-run';
 import type { PaidTier } from '../../model/entitlement';
 import type { RawPath } from '../../model/path';
 import { Problem } from '../../model/problem';
+import { hasLostItsApp } from '../apps/check';
 import type { Billing } from '../billing/billing';
 import { tierOf } from '../classify/item';
 import type { Core } from '../core';
@@ -49,6 +50,7 @@ export class Removal {
       hasKeepers(ports),
       isUnused(ports),
       isNotKept(this.keep),
+      hasLostItsApp(ports),
     ];
     this.reserve = new Reserve(ports.journals);
     this.map = new MapFollower(core, snapshots, scans);
@@ -89,7 +91,11 @@ export class Removal {
   }
 
   get neededTier(): PaidTier {
-    const tiers = this.plan.entries().map(({ node }) => tierOf(this.snapshots.require(), node));
+    // Whatever goes with its app is part of an uninstall.
+    const tiers = this.plan
+      .entries()
+      .filter(({ belonging }) => !belonging)
+      .map(({ node }) => tierOf(this.snapshots.require(), node));
     return tiers.includes('developer') ? 'developer' : 'core';
   }
 
@@ -136,7 +142,11 @@ export class Removal {
     return this.edit((plan) => {
       const inventory = this.snapshots.require();
       const nodes = paths.map(nodeFinder(inventory.tree)).filter((node) => node !== undefined);
-      return plan.add(nodes.map((node) => inventory.idOf(node)));
+      const belongings = new Map(left.map(({ belonging }, index) => [paths[index], belonging]));
+      return plan.add(
+        nodes.map((node) => inventory.idOf(node)),
+        belongings,
+      );
     });
   }
 

@@ -112,7 +112,11 @@ export class Run {
   }
 
   private async move(): Promise<void> {
-    for (const batch of batchesOf(this.pending)) {
+    // An app's files are checked after the app has moved, or has failed to.
+    const rounds = [false, true].map((follows) =>
+      this.pending.filter(({ outcome }) => Boolean(outcome.belonging?.keptBy) === follows),
+    );
+    for (const batch of rounds.flatMap(batchesOf)) {
       const objections = await objectionsTo(batch.map(atHome), this.tools.checks);
       await inParallel(batch, async (item) => {
         if (this.isUndoAsked) return;

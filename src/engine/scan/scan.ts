@@ -1,3 +1,4 @@
+import type { App } from '../../model/app';
 import { dateTime, sum } from '../../model/basics';
 import type { BlockedPath } from '../../model/blocked-path';
 import type { RawPath } from '../../model/path';
@@ -25,6 +26,7 @@ export interface ScanRequest {
   roots: Root[];
   /** The paths of all locations, those that lie inside a root too. */
   granted?: readonly RawPath[];
+  seenApps?: readonly App[];
   excluded?: ReadonlySet<RawPath>;
   largeThresholdBytes: number;
   findDuplicates: boolean;

@@ -3,6 +3,7 @@ import { dateTime } from '../../model/basics';
 import type { RawPath } from '../../model/path';
 import { Problem } from '../../model/problem';
 import { advanced, NO_PROGRESS, type ScanProgress } from '../../model/scan-progress';
+import { rememberApps } from '../apps/seen-apps';
 import type { Core } from '../core';
 import type { Root } from '../inventory/details';
 import type { Inventory } from '../inventory/inventory';
@@ -103,12 +104,14 @@ export class Scans {
           excluded: new Set(
             store.pathRules.all().flatMap(({ kind, path }) => (kind === 'exclude' ? [path] : [])),
           ),
+          seenApps: store.seenApps.all().map(({ app }) => app),
           largeThresholdBytes: settings.value.largeThresholdBytes,
           findDuplicates: true,
           signal: this.stopper.signal,
           onProgress: (change) => this.advance(change),
           onClassified: async (result) => {
             await store.blockedPaths.put(result.blocked);
+            await rememberApps(this.core, result.inventory.classification.apps);
             await this.snapshots.show(result.inventory);
           },
           onCompared: async (comparison) => {

@@ -2,6 +2,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { createRxDatabase, type RxCollection } from 'rxdb/plugins/core';
 import * as v from 'valibot';
+import { SeenApp } from '../../model/app';
 import { Count, groupBy, Id } from '../../model/basics';
 import { BlockedPath } from '../../model/blocked-path';
 import { CleanupRun } from '../../model/cleanup-run';
@@ -56,6 +57,7 @@ export async function openStore(sqlite: Database) {
     ),
     reports: records('report', Report),
     blockedPaths: records('blockedPath', BlockedPath),
+    seenApps: records('seenApp', SeenApp),
     plans: records('plan', RemovalPlan),
     runs: records('run', CleanupRun),
   };

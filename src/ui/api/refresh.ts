@@ -3,8 +3,8 @@ import type { Topic } from '../../model/topic';
 
 const PROCEDURES: Record<Topic, RegExp> = {
   scan: /^scan\./,
-  // A list of findings counts those that are in the plan.
-  plan: /^plan\.|^findings\.list$/,
+  // A list of findings counts those that are in the plan, and a planned app lets go of shared files.
+  plan: /^plan\.|^findings\.list$|^apps\.installed$/,
   runs: /^runs\./,
   all: /./,
 };

@@ -25,5 +25,14 @@ export { TaskCard, TaskLink } from './task-card';
 export { Text } from './text';
 export { TextField } from './text-field';
 export { useLayout, useTheme } from './theme';
-export { Checkbox, checkedOf, CheckMark, Radio, RadioMark, Switch, SwitchMark } from './toggles';
+export {
+  Checkbox,
+  type Checked,
+  checkedOf,
+  CheckMark,
+  Radio,
+  RadioMark,
+  Switch,
+  SwitchMark,
+} from './toggles';
 export { RADIUS, SHADOW, SIZE } from './tokens';

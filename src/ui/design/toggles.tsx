@@ -7,7 +7,7 @@ import { Column, Row } from './stack';
 import { useLayout, useTheme } from './theme';
 import { RADIUS } from './tokens';
 
-type Checked = boolean | 'mixed';
+export type Checked = boolean | 'mixed';
 
 /** The state of a checkbox that stands for several items. */
 export function checkedOf(checkedCount: number, count: number): Checked {

@@ -1,6 +1,8 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { ComponentType } from 'react';
+import { LeftoversScreen } from '../apps/leftovers-screen';
+import { UninstallerScreen } from '../apps/uninstaller-screen';
 import { CachesScreen, DevCleanupScreen } from '../clean/findings-screen';
 import { DuplicatesScreen } from '../duplicates/duplicates-screen';
 import { DiskMapScreen } from '../explore/disk-map-screen';
@@ -34,6 +36,8 @@ export const PAGES = {
   duplicates: listed('Explore', 'explore/duplicates', msg`Duplicates`, DuplicatesScreen),
 
   devCleanup: listed('Clean', 'clean/dev', msg`Dev Cleanup`, DevCleanupScreen),
+  leftovers: listed('Clean', 'clean/leftovers', msg`App Leftovers`, LeftoversScreen),
+  uninstaller: listed('Clean', 'clean/uninstaller', msg`App Uninstaller`, UninstallerScreen),
   caches: listed('Clean', 'clean/caches', msg`Caches`, CachesScreen),
 
   reports: listed('Reports', 'reports', msg`Saved Reports`, ReportsScreen),

@@ -4,7 +4,7 @@ import type { PageName } from '../navigation/pages';
 /** Where each category is best looked at. */
 export const CATEGORY_PAGES: Record<Category, PageName> = {
   dev: 'devCleanup',
-  leftover: 'diskMap',
+  leftover: 'leftovers',
   cache: 'caches',
   duplicate: 'duplicates',
   large: 'largeFiles',

@@ -1,31 +1,14 @@
-import { msg, plural } from '@lingui/core/macro';
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Outputs } from '../api/client';
-import {
-  Button,
-  Card,
-  Column,
-  FocusArea,
-  NameText,
-  PathText,
-  RiskBadge,
-  Row,
-  SizeText,
-  Text,
-  useLayout,
-  useOpenSheet,
-} from '../design';
-import { KeeperLine } from '../duplicates/keeper-line';
-import { ContentsSheet } from '../explore/contents-sheet';
-import { CategoryName, Fact } from '../explore/fact';
-import { NodeIcon } from '../explore/node-icon';
+import { Card, Column, FocusArea, Text, useLayout } from '../design';
 import { useFormat } from '../language/use-format';
 import { lossText } from '../words/losses';
 import { displayName } from '../words/names';
 import { obstacleText } from '../words/obstacles';
 import { riskReasonText } from '../words/risk-reasons';
 import { RISK_NAMES } from '../words/risks';
-import type { PlanItem } from './use-plan';
+import { ItemCard } from './item-card';
 
 export type Step = NonNullable<Outputs['plan']['nextStep']['step']>;
 
@@ -71,42 +54,5 @@ export function PreflightStep({ step: { id, items, maxRisk, totalBytes } }: { st
         )}
       </Card>
     </FocusArea>
-  );
-}
-
-function ItemCard({ item }: { item: PlanItem }) {
-  const { t } = useLingui();
-  const format = useFormat();
-  const openSheet = useOpenSheet();
-  const count = item.itemCount;
-  return (
-    <Card style={{ paddingBottom: 0 }}>
-      <Row justify="space-between" gap={12}>
-        <NodeIcon node={item} size={44} pictureSize={160} />
-        <RiskBadge risk={item.risk} />
-      </Row>
-      <Column gap={2} style={{ marginVertical: 14 }}>
-        <Row gap={12}>
-          <NameText name={item.name} variant="title" level={3} numberOfLines={2} grow />
-          <SizeText bytes={item.sizeBytes} variant="title" />
-        </Row>
-        <PathText path={item.path} variant="caption" muted wraps />
-        {!item.objection && <KeeperLine path={item.keeperPath} />}
-      </Column>
-      <Fact label={t`Category`}>
-        <CategoryName category={item.category} />
-      </Fact>
-      <Fact label={t`Modified`}>{format.ago(item.modifiedAt)}</Fact>
-      {item.isDir && (
-        <Fact label={t`Contents`}>
-          <Button
-            kind="link"
-            chevron
-            label={t`${plural(count, { one: 'See # file', other: 'See # files' })}`}
-            onPress={() => openSheet(ContentsSheet, { folder: item })}
-          />
-        </Fact>
-      )}
-    </Card>
   );
 }

@@ -25,6 +25,8 @@ const REASONS: Record<Obstacle, MessageDescriptor> = {
   kept: msg`Marked “Always keep”`,
   refused: msg`Protected from removal`,
   disk_absent: msg`The disk is not connected`,
+  app_installed: msg`Kept while its app is installed`,
+  apps_unknown: msg`The installed apps could not be checked`,
   interrupted: msg`The cleanup was interrupted`,
   last_copy: msg`One copy of each duplicate stays: remove the others first`,
   no_keeper: msg`No identical copy could be verified`,

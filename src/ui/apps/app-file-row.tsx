@@ -1,0 +1,48 @@
+import { useLingui } from '@lingui/react/macro';
+import { CheckRow } from '../clean/check-row';
+import { useOpenSheet } from '../design';
+import { ItemMenu } from '../explore/item-menu';
+import { APP_FILE_KINDS, EVIDENCE } from '../words/app-files';
+import { dotted, filesText } from '../words/counts';
+import { refusalText } from '../words/refusals';
+import { riskReasonText } from '../words/risk-reasons';
+import { useInlinePath } from '../words/use-inline-path';
+import { AppFileSheet } from './app-file-sheet';
+import type { AppFile } from './groups';
+
+interface AppFileRowProps {
+  file: AppFile;
+  isLast: boolean;
+  isPlanned: boolean;
+  isLocked: boolean;
+  onCheck: (isChecked: boolean) => void;
+}
+
+export function AppFileRow({ file, isLast, isPlanned, isLocked, onCheck }: AppFileRowProps) {
+  const { t } = useLingui();
+  const openSheet = useOpenSheet();
+  const inlinePath = useInlinePath();
+  const {
+    owner: { kind, evidence },
+    refusal,
+  } = file;
+  const app = file.sharedWith && inlinePath(file.sharedWith);
+  const notes = [
+    dotted(kind !== 'app' && t(EVIDENCE[evidence]), file.isDir && t(filesText(file.itemCount))),
+    app && t`It stays, because ${app} may use it too.`,
+    refusal ? t(refusalText(refusal)) : file.risk === 'high' && t(riskReasonText(file)),
+  ].flatMap((note) => note || []);
+
+  return (
+    <CheckRow
+      row={{ ...file, label: t(APP_FILE_KINDS[kind].name) }}
+      notes={notes}
+      isLast={isLast}
+      checked={isPlanned}
+      disabled={isLocked && !isPlanned}
+      onCheck={onCheck}
+      onOpen={() => openSheet(AppFileSheet, { file })}
+      menu={<ItemMenu node={file} />}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { Node } from '../../model/node';
+import { Button, Card, Column, NameText, PathText, RiskBadge, Row, SizeText, useOpenSheet } from '../design';
+import { KeeperLine } from '../duplicates/keeper-line';
+import { ContentsSheet } from '../explore/contents-sheet';
+import { CategoryName, Fact } from '../explore/fact';
+import { NodeIcon } from '../explore/node-icon';
+import { useFormat } from '../language/use-format';
+import type { PlanItem } from './use-plan';
+
+export function ItemCard({ item }: { item: Node & Partial<PlanItem> }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const openSheet = useOpenSheet();
+  const count = item.itemCount;
+  return (
+    <Card style={{ paddingBottom: 0 }}>
+      <Row justify="space-between" gap={12}>
+        <NodeIcon node={item} size={44} pictureSize={160} />
+        <RiskBadge risk={item.risk} />
+      </Row>
+      <Column gap={2} style={{ marginVertical: 14 }}>
+        <Row gap={12}>
+          <NameText name={item.name} variant="title" level={3} numberOfLines={2} grow />
+          <SizeText bytes={item.sizeBytes} variant="title" />
+        </Row>
+        <PathText path={item.path} variant="caption" muted wraps />
+        {!item.objection && <KeeperLine path={item.keeperPath} />}
+      </Column>
+      <Fact label={t`Category`}>
+        <CategoryName category={item.category} />
+      </Fact>
+      {item.owner && item.owner.kind !== 'app' && (
+        <Fact label={item.owner.isLeftover ? t`Suspected app` : t`Belongs to`}>
+          <NameText name={item.owner.appName} />
+        </Fact>
+      )}
+      <Fact label={t`Modified`}>{format.ago(item.modifiedAt)}</Fact>
+      {item.isDir && (
+        <Fact label={t`Contents`}>
+          <Button
+            kind="link"
+            chevron
+            label={t`${plural(count, { one: 'See # file', other: 'See # files' })}`}
+            onPress={() => openSheet(ContentsSheet, { folder: item })}
+          />
+        </Fact>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,282 @@
+import { appendFileSync, chmodSync, existsSync, readdirSync, renameSync, rmSync } from 'node:fs';
+import { describe, expect, it } from 'vitest';
+import { Problem } from '../../src/model/problem';
+import { nodeFiles } from '../../src/platform/desktop/files/node-files';
+import { expectProblem, openApp, scratch } from '../support/app';
+import { addToPlan, historyOf, moveToTrash, pass, runPlan, undo } from '../support/cleanup';
+import { bytesOnDisk, writeFiles } from '../support/folder';
+import { bundle, cacheOf, CACHES, filesByApp, SUPPORT, supportOf } from './fixtures';
+
+const ID = 'org.example.shop';
+const APP = 'Applications/Shop.app';
+const DATA = `${SUPPORT}/${ID}`;
+const CACHE = `${CACHES}/${ID}`;
+const SHOP = { ...bundle(APP, ID, { CFBundleShortVersionString: '2.1' }), ...supportOf(ID), ...cacheOf(ID) };
+
+async function scanned(files, options) {
+  const app = await openApp(files, { tier: 'core', ...options });
+  await app.scan();
+  return app;
+}
+
+const uninstall = (app, path, ...names) =>
+  app.api.apps.plan({ appId: app.id(path), nodeIds: names.map(app.id) });
+const staying = (app, ...names) => names.filter((name) => existsSync(app.path(name)));
+
+async function outcomesOf(app, runId) {
+  await pass(app);
+  const { outcomes } = await historyOf(app, runId);
+  return Object.fromEntries(
+    outcomes.map(({ path, result, error }) => [path.replace(`${app.home}/`, ''), error ?? result]),
+  );
+}
+
+describe('what the Uninstaller lists', () => {
+  it('is each app with its size, and what carries its id or its exact name', async () => {
+    const app = await scanned({
+      ...SHOP,
+      ...bundle(`${APP}/Contents/PlugIns/Share.appex`, 'org.example.sharing'),
+      'Library/Containers/org.example.sharing/Data/x': 10,
+      'Library/Logs/Shop/today.log': 10,
+    });
+    const list = await app.api.apps.installed({});
+    expect(filesByApp(app, list)).toEqual({
+      Shop: [APP, DATA, CACHE, 'Library/Containers/org.example.sharing', 'Library/Logs/Shop'],
+    });
+    expect(list).toMatchObject({ total: 1, bytes: bytesOnDisk(app.home), items: [{ detail: '2.1' }] });
+    await app.restart();
+    expect(await app.api.apps.installed({})).toEqual(list);
+  });
+
+  it('is nothing that only resembles the app', async () => {
+    const ids = {
+      Config: 'org.example.config',
+      Quill: 'org.example.quill',
+      Otter: 'org.example.otter',
+      Tiny: 'ar',
+      Vendor: 'org.example',
+      Google: 'org.example.search',
+      Mimic: 'com.apple.mail',
+    };
+    const app = await scanned({
+      ...Object.assign(
+        {},
+        ...Object.entries(ids).map(([name, id]) => bundle(`Applications/${name}.app`, id)),
+      ),
+      ...bundle('Applications/Draw.app', 'org.example.draw'),
+      ...bundle('Applications/Draws.app', 'org.example.draws'),
+      ...bundle('Applications/Draw Beta.app', 'org.example.draw.beta'),
+      ...Object.assign(
+        {},
+        ...['draw', 'draws', 'draw.beta', 'garden'].map((name) => cacheOf(`org.example.${name}`)),
+      ),
+      ...supportOf('Google'),
+      'Library/Preferences/com.apple.mail.plist': 'x',
+      '.config/othertool/settings': 'x',
+      'Documents/letter.quill': 'x',
+      'Documents/quill-ideas.txt': 'x',
+      '.otter/notes.md': 'x',
+      '.local/share/otter/log': 'x',
+    });
+    expect(filesByApp(app, await app.api.apps.installed({}))).toEqual({
+      ...Object.fromEntries(Object.keys(ids).map((name) => [name, [`Applications/${name}.app`]])),
+      Draw: ['Applications/Draw.app', `${CACHES}/org.example.draw`],
+      Draws: ['Applications/Draws.app', `${CACHES}/org.example.draws`],
+      'Draw Beta': ['Applications/Draw Beta.app', `${CACHES}/org.example.draw.beta`],
+    });
+    await uninstall(app, 'Applications/Draw Beta.app', `${CACHES}/org.example.draw.beta`);
+    expect(await app.api.plan.dryRun()).toMatchObject({ removableCount: 2 });
+  });
+
+  it('leaves out builds and trashed apps, and offers no files for a damaged app', async () => {
+    const app = await scanned({
+      ...bundle('.Trash/Old.app', 'org.example.old'),
+      ...bundle('code/node_modules/shell/dist/Shell.app', 'org.example.shell'),
+      'Applications/Broken.app/Contents/Info.plist': '<plist',
+      ...supportOf('Broken'),
+    });
+    expect(filesByApp(app, await app.api.apps.installed({}))).toEqual({
+      Broken: ['Applications/Broken.app'],
+    });
+  });
+
+  it('keeps the apps of another home away from the user’s own data', async () => {
+    const other = scratch(SHOP);
+    const app = await openApp(supportOf(ID));
+    await app.scan('.', other);
+    const { Shop } = filesByApp(app, await app.api.apps.installed({}));
+    expect(Shop).toEqual([APP, DATA, CACHE].map((name) => `${other}/${name}`));
+  });
+});
+
+describe('uninstalling', () => {
+  it('is one step of Preflight, can be undone, and leaves what was not chosen', async () => {
+    const app = await scanned(SHOP);
+    await uninstall(app, APP, DATA);
+    expect(await app.api.plan.nextStep()).toMatchObject({
+      stepCount: 1,
+      step: { items: [{ owner: { appName: 'Shop', kind: 'app' } }, { owner: { kind: 'user_data' } }] },
+    });
+    await undo(app, await moveToTrash(app));
+    expect(staying(app, APP, DATA)).toEqual([APP, DATA]);
+
+    await uninstall(app, APP, CACHE);
+    expect(await outcomesOf(app, await moveToTrash(app))).toEqual({ [APP]: 'removed', [CACHE]: 'removed' });
+    expect(staying(app, APP, DATA, CACHE)).toEqual([DATA]);
+    expect((await app.api.apps.installed({})).items).toMatchObject([
+      { standing: 'removed', files: [{ name: ID }] },
+    ]);
+  });
+
+  it('is free to inspect, and needs only Core even for developer data', async () => {
+    const DERIVED = 'Library/Developer/Xcode/DerivedData';
+    const XCODE = 'Applications/Xcode.app';
+    const files = {
+      ...bundle(XCODE, 'com.apple.dt.Xcode'),
+      [`${DERIVED}/Atlas-${'a'.repeat(28)}/Build/a.o`]: 10,
+    };
+    const app = await scanned(files, { tier: undefined, files: withoutOwnApps() });
+    await addToPlan(app, DERIVED);
+    expect((await app.api.plan.current()).neededTier).toBe('developer');
+    await uninstall(app, XCODE, DERIVED);
+    await expectProblem(runPlan(app), 'tier_required', { tier: 'core' });
+  });
+
+  it.each([
+    ['a second copy', bundle('Downloads/Shop 2.app', ID), 'Downloads/Shop 2.app'],
+    [
+      'an app with the same helper',
+      {
+        ...bundle('Applications/Beta.app', 'org.example.beta'),
+        ...bundle('Applications/Beta.app/Contents/XPCServices/Shop.xpc', ID),
+      },
+      'Applications/Beta.app',
+    ],
+  ])('keeps the data for %s, unless that goes too', async (_, files, other) => {
+    const app = await scanned({ ...SHOP, ...files });
+    const { items } = await app.api.apps.installed({});
+    const data = items.find(({ name }) => name === 'Shop').files.find(({ id }) => id === app.id(DATA));
+    expect(data.sharedWith).toBe(app.path(other));
+    expect(await uninstall(app, APP, DATA)).toMatchObject({ addedCount: 1 });
+
+    await uninstall(app, other, DATA);
+    expect(await app.api.plan.dryRun()).toMatchObject({ removableCount: 3 });
+    await app.api.plan.remove({ nodeIds: [app.id(other)] });
+    expect(await outcomesOf(app, await moveToTrash(app))).toEqual({
+      [APP]: 'removed',
+      [DATA]: 'app_installed',
+    });
+  });
+
+  it('refuses an app that is running', async () => {
+    const running = [];
+    const app = await scanned(SHOP, {
+      programs: { running: async () => running, openPaths: async () => [] },
+    });
+    running.push({ program: 'main', path: app.path(`${APP}/Contents/MacOS/main`) });
+    expect(await app.api.apps.states()).toMatchObject([{ isRunning: true }]);
+    await uninstall(app, APP, DATA);
+    expect(await outcomesOf(app, await moveToTrash(app))).toEqual({ [APP]: 'in_use', [DATA]: 'in_use' });
+  });
+
+  it('says before any paywall that an app cannot be moved, and goes on once it is gone', async () => {
+    const app = await scanned(SHOP);
+    chmodSync(app.path('Applications'), 0o555);
+    expect(await app.api.apps.states()).toMatchObject([{ obstacle: 'permission' }]);
+    await expectProblem(uninstall(app, APP, DATA), 'app_immovable');
+    expect((await app.api.plan.current()).itemCount).toBe(0);
+
+    chmodSync(app.path('Applications'), 0o755);
+    rmSync(app.path(APP), { recursive: true });
+    await uninstall(app, APP, DATA);
+    expect(await outcomesOf(app, await moveToTrash(app))).toEqual({ [DATA]: 'removed' });
+  });
+
+  it('gives the true cause when the app stays after all, and never moves its data', async () => {
+    const real = nodeFiles();
+    const rename = async (from, to) => {
+      if (from.endsWith('.app')) throw new Problem('sandbox');
+      return real.rename(from, to);
+    };
+    const app = await scanned(SHOP, { files: { ...real, rename } });
+    await uninstall(app, APP, DATA);
+    const runId = await moveToTrash(app);
+    expect(staying(app, APP, DATA)).toEqual([APP, DATA]);
+    expect(await outcomesOf(app, runId)).toEqual({ [APP]: 'sandbox', [DATA]: 'app_installed' });
+
+    await app.api.runs.reviewAgain({ runId });
+    expect(await outcomesOf(app, await moveToTrash(app))).toEqual({
+      [APP]: 'sandbox',
+      [DATA]: 'app_installed',
+    });
+  });
+
+  it('brings the data back with an app that is put back, also after a restart', async () => {
+    const app = await scanned(SHOP);
+    await uninstall(app, APP, DATA);
+    const runId = await moveToTrash(app);
+    const staged = readdirSync(`${app.data}/trash`).find((name) => name.endsWith('.app'));
+    appendFileSync(`${app.data}/trash/${staged}/Contents/MacOS/main`, 'update');
+    await app.restart();
+    expect(await outcomesOf(app, runId)).toEqual({ [APP]: 'changed', [DATA]: 'app_installed' });
+    expect(staying(app, APP, DATA)).toEqual([APP, DATA]);
+  });
+});
+
+describe('a leftover', () => {
+  it('names its suspected app in Preflight, and is removed', async () => {
+    const app = await scanned({ ...supportOf(ID), ...cacheOf(ID) });
+    expect(await app.api.findings.suggest({ bytes: 1e9 })).toMatchObject({ ids: [] });
+    await addToPlan(app, DATA, CACHE);
+    const { stepCount, step } = await app.api.plan.nextStep();
+    expect([stepCount, step.items[0].owner]).toMatchObject([1, { appName: 'Shop', isLeftover: true }]);
+    expect(await outcomesOf(app, await moveToTrash(app))).toEqual({ [DATA]: 'removed', [CACHE]: 'removed' });
+    expect(await app.api.apps.leftovers({})).toMatchObject({ total: 0, bytes: 0 });
+  });
+
+  it('comes back if its app is installed again before the purge', async () => {
+    const app = await scanned(supportOf(ID));
+    const runId = await moveToTrash(app, DATA);
+    writeFiles(app.home, bundle('Applications/New.app', ID));
+    expect(await outcomesOf(app, runId)).toEqual({ [DATA]: 'app_installed' });
+    expect(staying(app, DATA)).toEqual([DATA]);
+  });
+
+  it('stays if its app is installed again while it is in the plan, through a new scan too', async () => {
+    const app = await scanned({ ...supportOf(ID), '.var/app/org.example.Paint/data/x': 10 });
+    await addToPlan(app, DATA, '.var/app/org.example.Paint/data');
+    writeFiles(app.home, { ...bundle(APP, ID), '.local/share/flatpak/app/org.example.Paint/': null });
+    await app.scan();
+    expect(await app.api.plan.dryRun()).toMatchObject({ removableCount: 0 });
+  });
+
+  it('is uncertain while the disk that had its app is absent', async () => {
+    const volumes = scratch(bundle('Spare/Castle.app', 'org.example.castle'));
+    const app = await openApp(supportOf('org.example.castle'));
+    await app.scan('.', `${volumes}/Spare`);
+    expect((await app.api.apps.leftovers({})).total).toBe(0);
+
+    renameSync(`${volumes}/Spare`, `${volumes}/unplugged`);
+    await app.restart();
+    await app.scan();
+    expect((await app.api.apps.leftovers({})).items).toMatchObject([{ standing: 'uncertain', risk: 'high' }]);
+  });
+
+  it('is found by its exact name once the app that was seen is gone', async () => {
+    const app = await scanned({ ...bundle('Applications/Café Timer.app', ID), ...supportOf('Café Timer') });
+    rmSync(app.path('Applications/Café Timer.app'), { recursive: true });
+    await app.scan();
+    expect(filesByApp(app, await app.api.apps.leftovers({}))).toEqual({
+      'Café Timer': [`${SUPPORT}/Café Timer`],
+    });
+  });
+});
+
+/** The machine that runs the tests may have the real app. */
+function withoutOwnApps() {
+  const real = nodeFiles();
+  return {
+    ...real,
+    list: async (folder) => (/^\/(Applications|Volumes)/.test(folder) ? [] : real.list(folder)),
+  };
+}
