@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sum } from '../src/model/basics';
 
-const SCRIPTS = ['lint', 'typecheck', 'imports', 'test:unit', 'test:phone', 'test:acceptance'];
+const SCRIPTS = ['lint', 'typecheck', 'imports', 'languages', 'test:unit', 'test:phone', 'test:acceptance'];
 
 interface Counts {
   passed: number;
