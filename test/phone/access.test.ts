@@ -114,6 +114,13 @@ if (isIos) {
     expect(fs.readdirSync(realPath('Trips'))).toEqual([]);
   });
 
+  test("a folder that Undo has to make again stays in the user's backups", async () => {
+    put({ 'Trips/a.jpg': 10 });
+    const { files, root } = await granted('Trips');
+    await files.makeFolder(`${root}/day`);
+    expect([has('Trips/day'), phone.notBackedUp]).toEqual([true, undefined]);
+  });
+
   test('a link that leads nowhere is purged', async () => {
     put({ 'Trips/link': { link: 'nowhere' } });
     const { files, root } = await granted('Trips');

@@ -17,11 +17,14 @@ const HARMLESS: Record<string, string[] | undefined> = {
   valibot: ['newer Intl services'],
   '@formatjs/intl-locale': ['newer Intl services'],
   '@formatjs/intl-pluralrules': ['newer Intl services'],
+  '@shopify/react-native-skia': ['Buffer'],
   '@noble/hashes': ['Web Crypto'],
   // Behind a test for it. RxDB is handed a hash function.
   '@scure/base': ['well-formed strings'],
   rxdb: ['FinalizationRegistry', 'Web Crypto'],
-  // The npm package of that name, which is plain JavaScript.
+  // The npm package of that name, or a copy of it, which is plain JavaScript.
+  'csv-stringify': ['Buffer'],
+  'react-native-tcp-socket': ['buffer', 'Buffer'],
   '@dr.pogodin/react-native-fs': ['buffer', 'Buffer'],
   buffer: ['Buffer'],
 };

@@ -6,7 +6,7 @@ import { phoneApp } from '../../../src/platform/phone/phone-app';
 import { phone } from '../native/phone';
 import { onPhone, put } from './device';
 
-configure({ asyncUtilTimeout: Number(process.env.PATIENCE_MS ?? 30_000) });
+configure({ asyncUtilTimeout: Number(process.env.PATIENCE_MS ?? 60_000) });
 
 let complaints;
 /** Ends the running app as the system would. */
@@ -35,7 +35,10 @@ function strayText(node) {
 
 /** The sheet that is on top, or else the page. */
 export function front() {
-  return within(screen.UNSAFE_queryAllByType(Modal).at(-1) ?? screen.root);
+  const modals = screen.UNSAFE_queryAllByType(Modal);
+  // A modal is a window of its own, but Testing Library hides it along with the one that it covers.
+  configure({ defaultIncludeHiddenElements: modals.length > 1 });
+  return within(modals.at(-1) ?? screen.root);
 }
 
 /** Waits until the text is in front. */

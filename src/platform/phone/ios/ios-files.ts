@@ -77,7 +77,7 @@ export function iosFiles(deviceName: string): Files {
       // The library accepts a folder that is there already, and makes the missing ones above it.
       if (await exists(files, path)) throw problemAt(path, 'exists');
       await files.stat(parentPath(path));
-      await fs.mkdir(changeablePath(path), { NSURLIsExcludedFromBackupKey: true }).catch(failAt(path));
+      await fs.mkdir(changeablePath(path)).catch(failAt(path));
     },
 
     async rename(from, to) {
