@@ -9,11 +9,13 @@ import { Removal } from './removal/removal';
 import { Reports } from './reports/reports';
 import { Scans } from './scan/scans';
 import { Reporter } from './telemetry/reporter';
+import { withToolLocations } from './tools/tool-locations';
 
 export type Engine = Awaited<ReturnType<typeof openEngine>>;
 
 /** Wires the engine's parts together. */
-export async function openEngine(ports: Ports) {
+export async function openEngine(given: Ports) {
+  const ports = withToolLocations(given);
   const core = await openCore(ports);
   const billing = await Billing.open(ports, core.changes);
   const locations = new Locations(core);

@@ -42,6 +42,11 @@ export const ProfileKind = v.picklist([
   'snapshots',
   'images',
   'disks',
+  'containers',
+  'container_images',
+  'shared_layers',
+  'volumes',
+  'runtimes',
   'browsers',
   'headers',
   'plugins',
@@ -106,6 +111,7 @@ export const CONSEQUENCE_REASONS = {
   games_stutter: 'costly',
   installer_gone: 'costly',
   tool_cleans: 'costly',
+  go_with_images: 'costly',
   offline_media_lost: 'costly',
   may_hold_releases: 'costly',
   tagged_as_cache: 'looks_like_cache',
@@ -123,6 +129,8 @@ export const CONSEQUENCE_REASONS = {
   gone_for_good: 'irreplaceable',
   may_be_lost_photos: 'irreplaceable',
   personal_files: 'irreplaceable',
+  container_files_lost: 'irreplaceable',
+  volume_data_lost: 'user_data',
 } as const satisfies Record<string, RiskReason>;
 
 export type Consequence = keyof typeof CONSEQUENCE_REASONS;

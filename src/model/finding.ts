@@ -41,6 +41,10 @@ export const Finding = v.object({
   project: v.optional(v.object({ node: Count, modifiedSeconds: Count })),
   /** The names or bundle ids of the programs that must not run while it is removed. */
   programs: v.array(v.string()),
+  /** A tool's object that runs, or that something running uses. */
+  isRunning: v.optional(v.boolean()),
+  /** The rows of the tool's objects that have to go before it can. */
+  neededBy: v.optional(v.array(Count)),
   /** Nothing but its place says what it is, so no suggestion takes it. */
   isUnproven: v.optional(v.boolean()),
   about: v.optional(About),

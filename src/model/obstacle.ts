@@ -13,6 +13,8 @@ const SKIPS = [
   'no_keeper',
   'app_installed',
   'apps_unknown',
+  'needed',
+  'tool_silent',
 ] as const;
 
 /** Why an item of a plan is not removed. */

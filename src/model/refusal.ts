@@ -13,6 +13,7 @@ export const Refusal = v.object({
     'app_data',
     'always_keep',
     'tool_managed',
+    'running',
     'mount',
     'cloud_only',
     'not_seen_whole',

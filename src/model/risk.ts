@@ -20,6 +20,7 @@ export const REASON_RISKS = {
   media: 'high',
   recent: 'high',
   documents: 'high',
+  user_data: 'high',
   precious: 'high',
   synced: 'high',
 } as const satisfies Record<string, Risk>;

@@ -7,6 +7,7 @@ import { isProjectPath } from '../../src/engine/classify/rulebook';
 import { CleanupProfile, Consequence, ProfileKind } from '../../src/model/cleanup-profile';
 import { PROFILES } from '../../src/rules/catalog';
 import { Rule } from '../../src/rules/rule';
+import { TOOL_PROFILES } from '../../src/rules/tool-profiles';
 import { VARIABLES } from '../../src/rules/variables';
 import { HOME, scanDisk } from './disk';
 
@@ -60,8 +61,9 @@ describe('the catalog', () => {
     expect(new Set(variables)).toEqual(
       new Set(Object.keys(VARIABLES).filter((name) => !VARIABLES[name].standsFor)),
     );
-    expect(new Set(PROFILES.map(({ kind }) => kind))).toEqual(new Set(ProfileKind.options));
-    expect(new Set(PROFILES.map(({ consequence }) => consequence))).toEqual(new Set(Consequence.options));
+    const described = [...PROFILES, ...Object.values(TOOL_PROFILES)];
+    expect(new Set(described.map(({ kind }) => kind))).toEqual(new Set(ProfileKind.options));
+    expect(new Set(described.map(({ consequence }) => consequence))).toEqual(new Set(Consequence.options));
   });
 
   it('takes all of a moved store only if nothing else is in its folder', () => {

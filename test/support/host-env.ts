@@ -8,6 +8,7 @@ export function hostEnv(folder) {
   return {
     ...env,
     PATH: process.env.PATH,
+    DOCKER_HOST: `unix://${join(folder, 'docker.sock')}`,
     MSC_DATA_DIR: join(folder, 'data'),
     MSC_PORT: '0',
     MSC_HEADLESS: '1',

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { Id } from '../../model/basics';
 import { pathText } from '../../model/path';
 import { Problem } from '../../model/problem';
+import { toolAt } from '../../model/tool';
 import type { Engine } from '../engine';
 import { procedure, router } from './procedure';
 
@@ -9,7 +10,9 @@ const OneNode = v.object({ nodeId: Id });
 
 function pathOf({ snapshots }: Engine, nodeId: string) {
   const inventory = snapshots.require();
-  return inventory.tree.path(inventory.nodeOf(nodeId));
+  const path = inventory.tree.path(inventory.nodeOf(nodeId));
+  if (toolAt(path)) throw new Problem('unknown_item');
+  return path;
 }
 
 export const deviceRouter = router({

@@ -11,6 +11,7 @@ import { unscannedStores } from '../classify/stores';
 import type { Engine } from '../engine';
 import type { Inventory } from '../inventory/inventory';
 import { pathsInUse } from '../removal/in-use';
+import { Flag } from '../tree/flags';
 import { procedure, router } from './procedure';
 
 /** A row names its largest parts. The plan lists every one. */
@@ -40,6 +41,12 @@ function shownRow(inventory: Inventory, { id, about, risk, sizeBytes, touched, o
     riskDetail,
     refusal,
     restoreCommand: about.restoreCommand,
+    /** Its size leaves out the objects that its tool lists. */
+    isRemainder: tree.has(finding.node, Flag.Remainder),
+    /** The labels of a tool's objects that have to go with it. */
+    neededBy: (finding.neededBy ?? [])
+      .filter((node) => !tree.has(node, Flag.Removed))
+      .flatMap((node) => inventory.findings.at(node)?.about?.label ?? []),
     /** What adding the row to the plan adds. It is empty if the row cannot be removed. */
     nodeIds: isRemovable ? offers.map((offer) => inventory.idOf(offer.finding.node)) : [],
     partCount: offers.length,

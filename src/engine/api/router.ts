@@ -16,6 +16,7 @@ import { runsRouter } from './runs';
 import { scanRouter } from './scan';
 import { settingsRouter } from './settings';
 import { telemetryRouter } from './telemetry';
+import { toolsRouter } from './tools';
 import { procedure, router } from './procedure';
 
 export const apiRouter = router({
@@ -35,6 +36,7 @@ export const apiRouter = router({
   scan: scanRouter,
   settings: settingsRouter,
   telemetry: telemetryRouter,
+  tools: toolsRouter,
   changes: procedure.subscription(({ ctx }) =>
     observable<Topic>((observer) => ctx.changes.subscribe(observer)),
   ),

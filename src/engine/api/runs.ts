@@ -3,6 +3,7 @@ import { Id, sum } from '../../model/basics';
 import type { CleanupRun, Outcome } from '../../model/cleanup-run';
 import { pageOf, PageRequest } from '../../model/page';
 import { pathText } from '../../model/path';
+import { toolAt } from '../../model/tool';
 import type { Engine } from '../engine';
 import { obstaclesOf, receiptOf } from '../removal/receipt';
 import { procedure, router } from './procedure';
@@ -24,6 +25,10 @@ function summaryOf({ removal }: Engine, run: CleanupRun) {
     obstacles: obstaclesOf(run.outcomes),
     canUndo: active?.canUndo ?? false,
     waitsForDisk: active?.waitsForDisk ?? false,
+    /** Set if what it waits for is a tool. */
+    waitsForTool: active?.waitsForDisk
+      ? toolAt(run.outcomes.find(({ result }) => !result)?.path ?? '')
+      : undefined,
   };
 }
 

@@ -1,4 +1,5 @@
 import { baseName, pathText } from '../../model/path';
+import { runtimeName } from '../../model/tool';
 import type { Tree } from '../tree/tree';
 import { expand, WILDCARD } from './glob';
 import { isLack, resolvePath } from './lookups';
@@ -49,7 +50,5 @@ async function recordedNames(
 }
 
 function readable(value: string): string {
-  return value
-    .replace(/^\/.*\/|\.(xcodeproj|xcworkspace)$/g, '')
-    .replace(/^com\.apple\.CoreSimulator\.SimRuntime\.(\w+)-(\d+)-(\d+)$/, '$1 $2.$3');
+  return runtimeName(value.replace(/^\/.*\/|\.(xcodeproj|xcworkspace)$/g, ''));
 }

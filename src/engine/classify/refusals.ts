@@ -1,8 +1,11 @@
+import type { Finding } from '../../model/finding';
 import { joinPath, pathText, type RawPath } from '../../model/path';
 import type { Refusal } from '../../model/refusal';
+import { toolAt } from '../../model/tool';
 import { STANDARD_FOLDERS } from '../../rules/refused';
 import type { Core } from '../core';
 import type { Inventory } from '../inventory/inventory';
+import { keptInTools, storageOf } from '../tools/storage';
 import { Flag } from '../tree/flags';
 import { TOP } from '../tree/tree';
 import { expand } from './glob';
@@ -57,7 +60,12 @@ export function refusalsOf(
     .add('location', 'themselves', locationPaths)
     .add('live_state', 'withContents', classification.liveState)
     .add('app_data', 'withContents', [dataFolder])
-    .add('always_keep', 'withContents', keptPaths);
+    .add('always_keep', 'withContents', [...keptPaths, ...keptInTools(inventory.roots, keptPaths)]);
+  const toolStorage = new Guarded().add(
+    'tool_managed',
+    'withContents',
+    storageOf(inventory.roots).map(({ onDisk }) => onDisk),
+  );
   const credentials = new Guarded().add('credentials', 'withContents', classification.credentials);
 
   return (node) => {
@@ -71,10 +79,26 @@ export function refusalsOf(
     if (refusal) return refusal;
     if (tree.isFolder(node) && ancestorsOf(path)[0] === library) return { code: 'standard_folder' };
     if (classification.marks[node] & Mark.InPackage) return { code: 'inside_package' };
-    if (finding?.category === 'dev' && finding.about?.isReportOnly)
-      return { code: 'tool_managed', command: finding.about.cleanCommand };
-    return guarded.heldBy(path) ?? credentials.heldBy(path) ?? unseen(inventory, node);
+    if (toolAt(raw) && !finding) return { code: 'root' };
+    if (finding?.isRunning) return { code: 'running' };
+    if (finding && isToolManaged(finding))
+      return { code: 'tool_managed', command: finding.about?.cleanCommand };
+    return (
+      guarded.heldBy(path) ??
+      credentials.heldBy(path) ??
+      heldToolData(inventory, node) ??
+      toolStorage.covering(path) ??
+      toolStorage.heldBy(path) ??
+      unseen(inventory, node)
+    );
   };
+}
+
+const isToolManaged = ({ category, about }: Finding) => category === 'dev' && about?.isReportOnly;
+
+function heldToolData({ tree, findings }: Inventory, node: number): Refusal | undefined {
+  const held = findings.within(node).find(isToolManaged);
+  return held && { code: 'tool_managed', path: pathText(tree.path(held.node)) };
 }
 
 export function standardFoldersOf({ classification }: Inventory, home?: RawPath): RawPath[] {

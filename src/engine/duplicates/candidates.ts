@@ -20,7 +20,10 @@ export async function sameLengthSets(
   const large: number[] = [];
   const gather = (from: number, to: number) => {
     for (let node = from; node < to; node++)
-      if (length[node] >= SMALLEST_DUPLICATE && !(flags[node] & (NOT_REGULAR_FILE | Flag.Removed)))
+      if (
+        length[node] >= SMALLEST_DUPLICATE &&
+        !(flags[node] & (NOT_REGULAR_FILE | Flag.Removed | Flag.Remainder))
+      )
         large.push(node);
   };
   await takeSteps(inSteps(tree.count, gather), pace);

@@ -6,6 +6,7 @@ const GAPS = [
   ['cloud_only', Flag.CloudOnly],
   ['unread', Flag.Unread],
   ['partly_read', Flag.Incomplete],
+  ['remainder', Flag.Remainder],
   ['counted_elsewhere', Flag.Uncounted],
   ['shared', Flag.Shared],
 ] as const;

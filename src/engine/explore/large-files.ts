@@ -3,6 +3,7 @@ import { Count, DAY_MS } from '../../model/basics';
 import { FileKind, fileKindOf } from '../../model/file-kind';
 import type { PageRequest } from '../../model/page';
 import type { Inventory } from '../inventory/inventory';
+import { NOT_REGULAR_FILE } from '../tree/flags';
 import { bytesOf, pageBySize } from './largest';
 
 export const LargeFilter = v.object({
@@ -21,7 +22,7 @@ export function largeNodes(
   const shown: number[] = [];
   const hidden: number[] = [];
   for (let node = 0; node < tree.count; node++) {
-    if (tree.bytes(node) < largeThresholdBytes || tree.isFolder(node)) continue;
+    if (tree.bytes(node) < largeThresholdBytes || tree.has(node, NOT_REGULAR_FILE)) continue;
     const passes = tree.modified[node] <= latestSeconds && (!kind || fileKindOf(tree.name(node)) === kind);
     (passes ? shown : hidden).push(node);
   }

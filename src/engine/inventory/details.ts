@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { Bytes, Id } from '../../model/basics';
 import { RawPath } from '../../model/path';
+import { ToolListing } from '../../model/tool';
 import { Classification } from '../classify/classify';
 
 /** A folder that a scan starts from. Locations that repeat it or lie inside it share it. */
@@ -8,6 +9,8 @@ export const Root = v.object({
   path: RawPath,
   locationIds: v.array(Id),
   volume: v.object({ id: v.string(), name: v.string(), totalBytes: Bytes, freeBytes: Bytes }),
+  /** For a tool's location, once the tool has been asked. */
+  listing: v.optional(ToolListing),
 });
 export type Root = v.InferOutput<typeof Root>;
 

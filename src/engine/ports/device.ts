@@ -3,7 +3,7 @@ import type { Platform } from '../../model/platform';
 
 /** A place that "Add location" offers. */
 export interface Place {
-  kind: 'home' | 'startup_disk' | 'applications' | 'volume' | 'folder';
+  kind: 'home' | 'startup_disk' | 'applications' | 'volume' | 'folder' | 'tool';
   /** Its own name. Screens have their own words for the home, the startup disk and Applications. */
   name: string;
   /** Where it is, if that is known before it is granted. */

@@ -11,6 +11,7 @@ import type { Removability } from './removability';
 import type { Secrets } from './secrets';
 import type { Tcp } from './tcp';
 import type { Telemetry } from './telemetry';
+import type { Tools } from './tool';
 
 /** What a scan needs from outside. */
 export interface ScanPorts {
@@ -19,6 +20,7 @@ export interface ScanPorts {
   folderReader?: FolderReader;
   /** Where there is none, files are compared by their hashes, through `files`. */
   comparer?: Comparer;
+  tools?: Tools;
   clock: Clock;
   device: Pick<Device, 'platform' | 'home' | 'dataFolder' | 'variables' | 'newId' | 'fullDiskAccess'>;
 }

@@ -7,6 +7,7 @@ import type { Scans } from '../scan/scans';
 import { fingerprint } from '../tree/fingerprint';
 import { Turns } from '../turns';
 import { nodeFinder } from './node-finder';
+import { rowOf } from './remover';
 import { dataTrashFolder, TRASH_PREFIX } from './trash-names';
 
 const isFrom = ({ snapshot }: Inventory, { outcomes }: CleanupRun) =>
@@ -88,9 +89,9 @@ export class MapFollower {
     const isRemoved = new Map<number, boolean>();
     const runs = this.core.store.runs.all();
     for (const run of runs.filter((one) => isFrom(inventory, one))) {
-      for (const { nodeId, isAway } of run.outcomes) {
-        const node = Number(nodeId.slice(nodeId.lastIndexOf(':') + 1));
-        isRemoved.set(node, Boolean(isAway || isRemoved.get(node)));
+      for (const outcome of run.outcomes) {
+        const node = rowOf(outcome);
+        isRemoved.set(node, Boolean(outcome.isAway || isRemoved.get(node)));
       }
     }
     // A scan that began before another snapshot's run has seen that run's items at home.

@@ -78,7 +78,7 @@ export async function prepareRun(
   }
 
   const siteOf = (root: Root): Site => ({
-    uri: locationAt(root)?.uri ?? pathText(root.path),
+    uri: root.listing?.address ?? locationAt(root)?.uri ?? pathText(root.path),
     path: root.path,
     volumeId: root.volume.id,
     trashFolder: trashFolderOf(root),

@@ -9,6 +9,8 @@ import type { Core } from '../core';
 import { hasKeepers } from '../duplicates/has-keepers';
 import type { Snapshots } from '../inventory/snapshots';
 import type { Scans } from '../scan/scans';
+import { only, routed } from '../tools/routing';
+import { ToolRemover } from '../tools/tool-remover';
 import { Turns } from '../turns';
 import { AppTrash } from './app-trash';
 import { canGoWhole, isInPlace, isNotKept, isUnused } from './checks';
@@ -44,18 +46,18 @@ export class Removal {
     const { ports } = core;
     this.keep = new KeepList(core);
     this.plan = new Plan(core, snapshots);
+    const tools = new ToolRemover(ports, this.keep);
     this.checks = [
-      isInPlace(ports),
-      canGoWhole(ports),
-      hasKeepers(ports),
-      isUnused(ports),
+      // A tool can be slow to answer, and the other checks must be fresh.
+      only('objects', tools.check),
+      ...[isInPlace, canGoWhole, hasKeepers, isUnused].map((check) => only('files', check(ports))),
       isNotKept(this.keep),
       hasLostItsApp(ports),
     ];
     this.reserve = new Reserve(ports.journals);
     this.map = new MapFollower(core, snapshots, scans);
     this.runs = new Runs(core, {
-      remover: new AppTrash(ports, this.reserve),
+      remover: routed(new AppTrash(ports, this.reserve), tools),
       checks: this.checks,
       reserve: this.reserve,
       follow: (run) => this.map.follow(run).then(() => this.edit((plan) => plan.revise())),

@@ -11,6 +11,14 @@ export interface Item {
   readonly site: Site;
 }
 
+/** The item's row in the snapshot that it was planned from. */
+export const rowOf = ({ nodeId }: Outcome) => Number(nodeId.slice(nodeId.lastIndexOf(':') + 1));
+
+/** In a snapshot, a tool's object comes before those that can only go after it. */
+export function inPurgeOrder(items: readonly Item[]): Item[] {
+  return [...items].sort((a, b) => rowOf(a.outcome) - rowOf(b.outcome));
+}
+
 export function itemsOf({ id, outcomes, sites }: CleanupRun): Item[] {
   return outcomes.map((outcome, index) => ({
     index,

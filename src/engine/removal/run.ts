@@ -8,7 +8,7 @@ import { Turns } from '../turns';
 import { ItemSteps } from './item-steps';
 import type { Journal } from './journal';
 import { receiptOf } from './receipt';
-import { itemsOf, type Item, type Remover } from './remover';
+import { inPurgeOrder, itemsOf, type Item, type Remover } from './remover';
 import { freeBytesAt } from './sites';
 import { atHome, batchesOf, objectionsTo, type Candidate, type Check } from './verdict';
 
@@ -174,7 +174,7 @@ export class Run {
     if (isPurging) {
       const before = await freeBytesAt(tools.ports.files, record.sites);
       const doomed = this.pending.filter(({ outcome }) => !outcome.error);
-      await inParallel(doomed, async (item) => {
+      await inParallel(inPurgeOrder(doomed), async (item) => {
         await steps.purge(item, (count) => {
           this.filesDeleted.set(item.index, count);
           tools.onProgress();

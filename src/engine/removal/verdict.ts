@@ -1,6 +1,7 @@
 import type { Objection } from '../../model/obstacle';
 import type { RawPath } from '../../model/path';
 import { fileProblemOf } from '../../model/problem';
+import { toolAt } from '../../model/tool';
 import type { Item } from './remover';
 
 const BATCH_ITEMS = 500;
@@ -45,7 +46,7 @@ export const atHome = (item: Item): Candidate => ({ ...item, at: item.outcome.pa
 export function batchesOf(items: readonly Item[]): Item[][] {
   const batches: Item[][] = [];
   let files = Infinity;
-  for (const item of items) {
+  for (const item of items.filter(({ site }) => !toolAt(site.path))) {
     const { fileCount, keepers, sizeBytes } = item.outcome;
     const cost = fileCount + (keepers ? sizeBytes / BYTES_PER_FILE : 0);
     files += cost;
@@ -55,5 +56,6 @@ export function batchesOf(items: readonly Item[]): Item[][] {
     }
     batches[batches.length - 1].push(item);
   }
-  return batches;
+  // A tool's objects depend on each other, and one listing covers them all.
+  return [...batches, items.filter(({ site }) => toolAt(site.path))];
 }

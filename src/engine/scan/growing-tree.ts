@@ -1,5 +1,6 @@
 import { pathBytes, type RawPath } from '../../model/path';
 import type { FileProblem } from '../../model/problem';
+import { toolAt } from '../../model/tool';
 import type { Batch } from '../ports/folder-reader';
 import { appendListings, copySizes } from '../tree/append';
 import type { Rows } from '../tree/columns';
@@ -40,7 +41,11 @@ export class GrowingTree {
     tree.flags[TOP] = Folder;
     tree.firstChild[TOP] = 1;
     tree.childCount[TOP] = roots.length;
-    for (let root = 1; root < tree.count; root++) this.awaitSize(root);
+    for (let root = 1; root < tree.count; root++) {
+      // A tool's location is not on the disk. It stays unread until the tool has answered.
+      if (toolAt(roots[root - 1])) tree.setFolder(root, 0, 0, 0);
+      else this.awaitSize(root);
+    }
   }
 
   addListings(folders: readonly number[], depth: number, { rows, problems }: Batch): void {

@@ -1,4 +1,5 @@
 import { isWithin, type RawPath } from '../../model/path';
+import { toolAt } from '../../model/tool';
 import type { Root } from '../inventory/details';
 import type { Files } from '../ports/files';
 
@@ -17,5 +18,6 @@ export async function rootsOf(locations: readonly ScanLocation[], files: Files):
     if (outer) outer.locationIds.push(id);
     else roots.push({ path, locationIds: [id], volume });
   }
-  return roots;
+  // A volume is asked about through its first root, which had better be a folder.
+  return [...roots.filter(({ path }) => !toolAt(path)), ...roots.filter(({ path }) => toolAt(path))];
 }

@@ -12,6 +12,7 @@ import { findDuplicates } from '../duplicates/find-duplicates';
 import type { Root } from '../inventory/details';
 import { Inventory } from '../inventory/inventory';
 import type { ScanPorts } from '../ports';
+import { Inquiry } from '../tools/inquiry';
 import { blockedPathsOf, finishedStatus } from './blocked';
 import { walk, type Walk, type WalkOptions } from './walk';
 
@@ -72,6 +73,7 @@ export async function scan(request: ScanRequest, ports: ScanPorts): Promise<Scan
 
   // The rules are compiled while the disk is read.
   void rulebookFor(ports);
+  const inquiry = new Inquiry(request, ports);
   const walked = await readTree({
     skipped: request.excluded,
     signal,
@@ -80,12 +82,12 @@ export async function scan(request: ScanRequest, ports: ScanPorts): Promise<Scan
   });
 
   onProgress?.({ stage: 'classify' });
-  const classification = await classify(walked.tree, ports, request);
+  const details = await inquiry.addTo(walked.tree, await classify(walked.tree, ports, request));
   const comparison = await carryOver(earlier, walked.tree);
   const inventory = await Inventory.of(
     snapshot,
     walked.tree,
-    { roots, classification, comparison, keeperChoice: earlier?.keeperChoice },
+    { ...details, comparison, keeperChoice: earlier?.keeperChoice },
     request.largeThresholdBytes,
     ports.clock,
   );

@@ -9,6 +9,7 @@ import type { Root } from '../inventory/details';
 import type { Inventory } from '../inventory/inventory';
 import type { Snapshots } from '../inventory/snapshots';
 import type { Locations } from '../locations/locations';
+import { withStaleTools } from '../tools/stale-tools';
 import { rewalk } from './rewalk';
 import { rootsOf } from './roots';
 import { newSnapshot, scan, type ScanRequest } from './scan';
@@ -50,8 +51,8 @@ export class Scans {
     const blocked = this.core.store.blockedPaths
       .all()
       .filter(({ snapshotId }) => snapshotId === inventory.snapshot.id);
-    const stale = [...paths, ...blocked.map(({ path }) => path)];
-    this.launch(inventory.roots, {
+    const { roots, stale } = withStaleTools(inventory, [...paths, ...blocked.map(({ path }) => path)]);
+    this.launch(roots, {
       reread: stale,
       readTree: (options) => rewalk(inventory.tree, stale, this.core.ports, options),
     });

@@ -16,6 +16,8 @@ export const Flag = {
   Locked: 1 << 7,
   /** Only its name is known. If it stays so, because it vanished or the scan stopped, it is left out. */
   Unsized: 1 << 8,
+  /** A tool's objects lie in it. They count in the tool's location, and this is what is left. */
+  Remainder: 1 << 9,
 
   // The rest is derived by `tally`.
   /** It, or a folder above it, was removed after the scan, or it was never sized. */

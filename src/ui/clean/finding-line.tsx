@@ -5,6 +5,7 @@ import { ItemMenu } from '../explore/item-menu';
 import { Thumbnail } from '../explore/node-icon';
 import { useFormat } from '../language/use-format';
 import { dotted } from '../words/counts';
+import { GAPS } from '../words/gaps';
 import { displayName } from '../words/names';
 import { refusalText } from '../words/refusals';
 import { riskReasonText } from '../words/risk-reasons';
@@ -53,7 +54,9 @@ export function FindingLine({ line, plannedParts, onCheck, onOpen }: FindingLine
 function useNotes({ row, card, program }: RowLine): string[] {
   const { t } = useLingui();
   const format = useFormat();
-  const parts = useShortList()(
+  const shortList = useShortList();
+  const users = shortList(row.neededBy.map(displayName));
+  const parts = shortList(
     row.parts.map((part) => displayName(part.name)),
     row.partCount,
   );
@@ -65,5 +68,7 @@ function useNotes({ row, card, program }: RowLine): string[] {
     app && t`In use by ${app}. Quit it before you run the plan.`,
     row.refusal && !card.isReportOnly && t(refusalText(row.refusal)),
     !row.refusal && row.risk === 'high' && t(riskReasonText(row)),
+    !row.refusal && row.neededBy.length > 0 && t`It can only go together with what uses it: ${users}`,
+    row.isRemainder && t(GAPS.remainder.sentence),
   ].flatMap((note) => note || []);
 }

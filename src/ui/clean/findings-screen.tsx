@@ -11,6 +11,7 @@ import { useScan } from '../scan/use-scan';
 import { EcosystemChips, EcosystemPane } from './ecosystem-picker';
 import { FilterControls, FilterNote } from './filter-controls';
 import { FindingList } from './finding-list';
+import { SilentTools, UnaddedTools } from './tool-tasks';
 import { UnscannedStores } from './unscanned-stores';
 import { type Filter, type Findings, useFindings } from './use-findings';
 import { useTotalText } from './use-total-text';
@@ -46,11 +47,18 @@ function FindingsScreen({ category }: Pick<Filter, 'category'>) {
       : totalText(list.data),
     actions: <FilterControls {...findings} />,
   };
+  const notListed = (
+    <>
+      {category === 'dev' && <SilentTools />}
+      {category === 'dev' && <UnaddedTools />}
+      <UnscannedStores category={category} />
+    </>
+  );
   if (!group) {
     return (
       <Screen narrow {...(isFiltered && header)}>
         <NoFindings {...findings} />
-        <UnscannedStores category={category} />
+        {notListed}
         <PhoneLimits />
       </Screen>
     );
@@ -62,7 +70,7 @@ function FindingsScreen({ category }: Pick<Filter, 'category'>) {
         {isRoomy && <EcosystemPane {...findings} />}
         <FindingList key={group.ecosystem} group={group} filter={filter}>
           {!isRoomy && <FilterNote {...findings} />}
-          <UnscannedStores category={category} />
+          {notListed}
         </FindingList>
       </Row>
     </Screen>

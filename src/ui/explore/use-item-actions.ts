@@ -4,6 +4,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Lock from 'lucide-react-native/icons/lock';
 import type { Node } from '../../model/node';
+import { toolAt } from '../../model/tool';
 import { api } from '../api/client';
 import { useDevice } from '../api/use-device';
 import { notify } from '../design';
@@ -34,12 +35,14 @@ export function useItemActions({ id: nodeId, name: rawName, path }: Item) {
     onSuccess: () => notify(t`“${name}” will always be kept. You can change that in Settings.`),
   });
   return {
-    reveal: device.canReveal
-      ? { label: t`Reveal`, icon: FolderOpen, onPress: () => reveal.mutate({ nodeId }) }
-      : undefined,
-    quickLook: device.canQuickLook
-      ? { label: t`Quick Look`, icon: Eye, onPress: () => quickLook.mutate({ nodeId }) }
-      : undefined,
+    reveal:
+      device.canReveal && !toolAt(path)
+        ? { label: t`Reveal`, icon: FolderOpen, onPress: () => reveal.mutate({ nodeId }) }
+        : undefined,
+    quickLook:
+      device.canQuickLook && !toolAt(path)
+        ? { label: t`Quick Look`, icon: Eye, onPress: () => quickLook.mutate({ nodeId }) }
+        : undefined,
     copyPath: { label: t`Copy path`, icon: Copy, onPress: () => copy(path) },
     keep: { label: t`Always keep`, icon: Lock, onPress: () => keep.mutate({ nodeId }) },
   };

@@ -7,7 +7,7 @@ import { dotted } from '../words/counts';
 export type Run = Outputs['runs']['history']['items'][number];
 
 /** A run's state in words. "Freed" is said only after the purge. */
-export function useRunWords({ state, receipt, waitsForDisk }: Run) {
+export function useRunWords({ state, receipt, waitsForDisk, waitsForTool: tool }: Run) {
   const { t } = useLingui();
   const format = useFormat();
   const size = format.size(receipt[state === 'done' ? 'freed' : 'pending'].bytes);
@@ -26,8 +26,11 @@ export function useRunWords({ state, receipt, waitsForDisk }: Run) {
     undone: t`Undone`,
     failed: t`Cleanup failed`,
   };
+  const remedy = tool
+    ? t`Start ${tool} again to finish this cleanup`
+    : t`Connect the disk again to finish this cleanup`;
   return {
-    headline: waitsForDisk ? t`Connect the disk again to finish this cleanup` : headlines[state],
+    headline: waitsForDisk ? remedy : headlines[state],
     outcome: dotted(
       removed > 0 && t`${plural(removed, { one: '# item removed', other: '# items removed' })}`,
       restored > 0 && t`${plural(restored, { one: '# item put back', other: '# items put back' })}`,

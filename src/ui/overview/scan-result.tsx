@@ -4,6 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SaveOff from 'lucide-react-native/icons/save-off';
 import type { Snapshot } from '../../model/snapshot';
 import { api, type Outputs } from '../api/client';
+import { SilentTools } from '../clean/tool-tasks';
 import { Button, ListCard, ListRow, Screen, SideBySide, TaskCard, useLayout } from '../design';
 import { useSizeWords } from '../explore/use-size-words';
 import { useScan } from '../scan/use-scan';
@@ -54,6 +55,7 @@ export function ScanResult({
         {growth && <WhatGrew {...growth} />}
       </SideBySide>
       <BlockedPaths />
+      <SilentTools />
       <SkippedMounts />
       {isUnsaved && (
         <TaskCard

@@ -2,6 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useState } from 'react';
+import { toolAt } from '../../model/tool';
 import { api } from '../api/client';
 import { Button, Column, EmptyState, Pending, ProgressBar, Row, Sheet, Text, useLayout } from '../design';
 import { useIsLate } from '../design/use-is-late';
@@ -85,7 +86,8 @@ function Answers({ step, onAnswer }: { step: Step; onAnswer: (isConfirmed: boole
     return true;
   });
 
-  const keepOne = step.items[0].isDir ? t`Keep this folder` : t`Keep this file`;
+  const [{ isDir, path }] = step.items;
+  const keepOne = toolAt(path) ? t`Keep this item` : isDir ? t`Keep this folder` : t`Keep this file`;
   return (
     <Column gap={10} style={{ flexGrow: 1, flexShrink: 1, pointerEvents: isSettled ? 'auto' : 'none' }}>
       <Row gap={8} align="stretch">

@@ -1,7 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
+import Wrench from 'lucide-react-native/icons/wrench';
 import X from 'lucide-react-native/icons/x';
+import { toolAt } from '../../model/tool';
 import { api, type Outputs } from '../api/client';
 import { Button, IconButton, ListCard, ListRow, PathText, Pending, Row, Switch, Text } from '../design';
 import { useGrant } from '../permissions/use-grant';
@@ -34,11 +36,11 @@ function LocationRow({ location }: { location: Outputs['locations']['list'][numb
   const remove = api.locations.remove.useMutation();
   return (
     <ListRow
-      icon={accessState === 'granted' ? Folder : FolderLock}
+      icon={toolAt(path) ? Wrench : accessState === 'granted' ? Folder : FolderLock}
       title={name}
       detail={
         <>
-          <PathText path={path} variant="caption" muted />
+          {!toolAt(path) && <PathText path={path} variant="caption" muted />}
           {task && (
             <Row>
               <Button

@@ -4,6 +4,7 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import Folder from 'lucide-react-native/icons/folder';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import House from 'lucide-react-native/icons/house';
+import Wrench from 'lucide-react-native/icons/wrench';
 import { api, FROM_OUTSIDE, type Outputs } from '../api/client';
 import { ListCard } from '../design';
 import { displayName } from '../words/names';
@@ -17,6 +18,7 @@ const KINDS = {
   applications: { icon: AppWindow, name: msg`Applications` },
   volume: { icon: HardDrive, name: undefined },
   folder: { icon: Folder, name: undefined },
+  tool: { icon: Wrench, name: undefined },
 } satisfies Record<Place['kind'], unknown>;
 
 export function SuggestedPlaces() {
@@ -40,7 +42,7 @@ function PlaceRow({ place }: { place: Place }) {
     <SuggestionRow
       icon={icon}
       name={name ? t(name) : displayName(place.name)}
-      path={place.path}
+      path={place.kind === 'tool' ? undefined : place.path}
       isBusy={add.isPending}
       onAdd={() => add.mutate({ id: place.id })}
     />

@@ -36,6 +36,10 @@ const SENTENCES: Record<Consequence, (tool: string) => MessageDescriptor> = {
   games_stutter: () => msg`Games and apps may stutter while their shaders are compiled again.`,
   installer_gone: () => msg`Installed apps stay. To install one again, you need a new download.`,
   tool_cleans: (tool) => msg`${tool} keeps records of these files, so let it clean them.`,
+  go_with_images: () => msg`Several images use these layers. Each goes with the last image that uses it.`,
+  container_files_lost: () =>
+    msg`Files written inside these containers are lost; their volumes and images stay.`,
+  volume_data_lost: () => msg`Databases and all other data in these volumes are lost for good.`,
   offline_media_lost: (tool) =>
     msg`What you saved for offline use is mixed in, so clear it in the settings of ${tool}.`,
   may_hold_releases: () => msg`A build makes these again, but a signed release kept here would be lost.`,

@@ -22,6 +22,10 @@ export const GAPS: Record<Gap, { sentence: MessageDescriptor; inPlaceOfSize?: Me
     sentence: msg`Part of it was not read, so it may be larger.`,
     inPlaceOfSize: msg`Partly read`,
   },
+  remainder: {
+    sentence: msg`The items that Docker lists lie in here and are counted under Docker. This size is the rest.`,
+    inPlaceOfSize: msg`Counted elsewhere`,
+  },
   counted_elsewhere: {
     sentence: msg`It is a hard link or a clone, and its space is counted under another name.`,
     inPlaceOfSize: msg`Counted elsewhere`,

@@ -28,6 +28,8 @@ const REASONS: Record<Obstacle, MessageDescriptor> = {
   app_installed: msg`Kept while its app is installed`,
   apps_unknown: msg`The installed apps could not be checked`,
   interrupted: msg`The cleanup was interrupted`,
+  needed: msg`Needed by a container or image that stays`,
+  tool_silent: msg`The tool is not running, or did not answer`,
   last_copy: msg`One copy of each duplicate stays: remove the others first`,
   no_keeper: msg`No identical copy could be verified`,
 };

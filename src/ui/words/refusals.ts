@@ -28,10 +28,13 @@ const SENTENCES: Record<Refusal['code'], (refusal: Refusal) => MessageDescriptor
       : msg`This app needs it for History and Undo.`,
   always_keep: ({ path }) =>
     path ? msg`It holds ${path}, which you marked “Always keep”.` : msg`You marked it “Always keep”.`,
-  tool_managed: ({ command }) =>
-    command
+  tool_managed: ({ path, command }) => {
+    if (path) return msg`It holds ${path}, which only its own tool can clean safely.`;
+    return command
       ? msg`Only its own tool can clean it safely: ${command}`
-      : msg`Only its own tool can clean it safely.`,
+      : msg`Only its own tool can clean it safely.`;
+  },
+  running: () => msg`It is running, or used by something that is. Stop that, then scan again.`,
   mount: () => msg`Another disk is mounted here.`,
   cloud_only: () => msg`It is kept in the cloud and may take no space here, so this app leaves it alone.`,
   not_seen_whole: () => msg`The scan could not see everything in it.`,

@@ -17,6 +17,7 @@ const SENTENCES: Record<RiskReason, (file: string) => MessageDescriptor> = {
   media: () => msg`Photos, video and audio usually cannot be made again.`,
   recent: () => msg`It changed in the last 7 days.`,
   documents: () => msg`It is in a documents folder, or holds one.`,
+  user_data: () => msg`Containers keep their data in volumes, and this may be its only copy.`,
   precious: (file) => msg`It holds ${file}, which cannot be made again.`,
   synced: () => msg`It is synced: removing it here removes it from your other devices too.`,
 };

@@ -11,7 +11,7 @@ process.once('exit', endPrograms);
 export async function run(
   program: string,
   args: string[],
-  options: Pick<ExecFileOptions, 'cwd' | 'env'> = {},
+  options: Pick<ExecFileOptions, 'cwd' | 'env' | 'timeout' | 'maxBuffer'> = {},
 ): Promise<string> {
   const { stdout } = await promisify(execFile)(program, args, { cwd: '/', ...options, signal: exit.signal });
   return stdout.replace(/\n$/, '');
