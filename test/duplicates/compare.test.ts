@@ -25,7 +25,10 @@ const leftOutOf = async (app) =>
 describe.each(COMPARERS)('comparing %s', (_, options) => {
   it('finds two identical files, with their hash and what they waste', async () => {
     const film = content('film', 5 * MB);
-    const app = await scanned({ 'a.mov': film, 'a copy.mov': film, 'b.mov': 5 * MB }, options);
+    const app = await scanned(
+      { 'a.mov': { content: film, daysOld: 200 }, 'a copy.mov': film, 'b.mov': 5 * MB },
+      options,
+    );
     const { items, total, extraCount, wastedBytes } = await app.api.duplicates.list({});
     const size = bytesOnDisk(app.path('a.mov'));
     expect([total, extraCount, wastedBytes]).toEqual([1, 1, size]);
@@ -45,7 +48,7 @@ describe.each(COMPARERS)('comparing %s', (_, options) => {
   it('groups exactly as a plain comparison of the bytes does', async () => {
     const base = content('0123456789abcdef', MB + 1);
     // The ends of a file, and both sides of each place where one read ends and the next begins.
-    const place = fc.oneof(fc.constantFrom(0, 4095, 4096, 135_167, 135_168, MB - 2), fc.nat(MB - 2));
+    const place = fc.oneof(fc.constantFrom(0, 4095, 4096, 69_631, 69_632, MB - 2), fc.nat(MB - 2));
     const file = fc.tuple(fc.constantFrom(MB, MB, MB, MB + 1, MB - 1), fc.subarray([0, 1]));
     const trees = fc.asyncProperty(
       fc.tuple(place, place),

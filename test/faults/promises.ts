@@ -5,7 +5,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { rawPath } from '../../src/model/path';
 import { partOf, readDisk, without } from '../support/disk';
 import { NEWCOMER } from './journeys';
-import { DUPLICATES, PLANNED } from './world';
+import { DUPLICATES, LONE_COPY, PLANNED } from './world';
 
 const isTrashOf = (item, path) =>
   new RegExp(`^\\.msc-trash-\\w+-\\d+-${basename(item)}$`).test(basename(path));
@@ -52,6 +52,7 @@ export function assertNothingLost(world) {
       assert.ok(countdownAt >= 0 && countdownAt < purgedAt, `${name} was purged before the countdown ended`);
       assert.ok(!happened('undone'), `${name} was purged after Undo`);
       assert.ok(!name.endsWith('edited.txt'), 'A file that changed after the review was purged');
+      assert.notEqual(name, LONE_COPY, 'A copy that had lost its keeper was purged');
     }
   }
 

@@ -16,6 +16,9 @@ const files = nodeFiles();
 
 const COPY = Buffer.alloc(MB, 'the same song');
 export const DUPLICATES = ['home/songs/first.bin', 'home/songs/second.bin'];
+/** The keeper is rewritten after the review, so no fault may let its copy go. */
+export const [LOST_KEEPER, LONE_COPY] = ['home/films/old.bin', 'home/films/copy.bin'];
+const FILM = Buffer.alloc(MB + 1, 'the same film');
 
 const FILES = {
   'home/notes/keep.txt': 'never planned',
@@ -27,14 +30,16 @@ const FILES = {
   'home/work/edited.txt': 'as it was scanned',
   'home/locked/stuck.bin': 3000,
   'home/work/second-name.txt': { hardLink: 'home/notes/keep.txt' },
-  [DUPLICATES[0]]: COPY,
+  [DUPLICATES[0]]: { content: COPY, daysOld: 200 },
   [DUPLICATES[1]]: COPY,
+  [LOST_KEEPER]: { content: FILM, daysOld: 200 },
+  [LONE_COPY]: FILM,
   'card/clips/one.bin': 7000,
   'card/clips/two.bin': 7000,
   'card/keep.bin': 2000,
 };
 
-/** A folder with a link out, a read-only folder, a hard link, a duplicate, another volume, a skip and a failure. */
+/** A folder with a link out, a read-only folder, a hard link, duplicates, another volume, a skip and a failure. */
 export const PLANNED = [
   'home/work/build',
   'home/work/box',
@@ -42,7 +47,8 @@ export const PLANNED = [
   'home/work/edited.txt',
   'home/locked/stuck.bin',
   'home/work/second-name.txt',
-  DUPLICATES[1],
+  ...DUPLICATES,
+  LONE_COPY,
   'card/clips',
 ];
 
@@ -104,6 +110,7 @@ export class World {
     if (addedCount !== PLANNED.length) throw new Error('The plan lacks some of its items.');
     await confirmAll(app);
     fs.appendFileSync(join(this.disk, 'home/work/edited.txt'), ', and more');
+    fs.writeFileSync(join(this.disk, LOST_KEEPER), Buffer.from(FILM).fill('!', MB));
     this.note('reviewed', { disk: readDisk(this.disk) });
     return app;
   }

@@ -85,6 +85,24 @@ test('8. after a run, the removed nodes are gone from Disk Map without a rescan'
   expect(cachesOnDisk()).toBe(0);
 });
 
+test('9. two identical 5 MB files are one group with 2 files and 5 MB wasted, and one of them stays', async () => {
+  const content = Buffer.alloc(5 * MB, 'the same film');
+  const app = await launch({
+    files: { 'Stuff/a.mp4': { content, daysOld: 200 }, 'Stuff/a (1).mp4': content },
+    tier: 'core',
+  });
+  await app.scan('Stuff');
+  await go('Explore', 'Duplicates');
+  await see(/^1 group · 1 extra copy · 5\sMB wasted$/);
+  await see(/^2 files · 5\sMB each · 5\sMB wasted$/);
+  await tap('Mark all extra copies');
+  await tap(/^Review plan/);
+  await run(app);
+  await waitOutCountdown(app);
+  await see('No duplicates found');
+  expect(fs.readdirSync(realPath('Stuff'))).toEqual(['a.mp4']);
+});
+
 test('12. offline, Buy says "Needs connection" and the tier stays', async () => {
   phone.isOnline = false;
   const { api } = await launch();

@@ -6,22 +6,40 @@ import { TOP } from '../../src/engine/tree/tree';
 import { openApp } from '../support/app';
 import { pass, runPlan } from '../support/cleanup';
 import { isAtOrBelow } from '../support/disk';
-import { writeFiles } from '../support/folder';
+import { MB, writeFiles } from '../support/folder';
 import { expectMapToMatchDisk } from './fixtures';
 
-const FILES = ['a/one', 'a/two', 'a/deep/three', 'a/deep/four', 'b/five', 'b/six', 'c/seven', 'eight'];
+const TWINS = ['a/twin', 'b/twin', 'twin'];
+const TWIN = Buffer.alloc(MB, 'twin');
+const FILES = [
+  ...TWINS,
+  'a/one',
+  'a/two',
+  'a/deep/three',
+  'a/deep/four',
+  'b/five',
+  'b/six',
+  'c/seven',
+  'eight',
+];
 const PATHS = [...FILES, 'a', 'a/deep', 'b', 'c'];
 
-/** Every file ever written has its own number as its length. Gives the path of each, by that number. */
+/** Every file ever written has its own number: as its length, or as its time if it is one of the duplicates. */
+const numberOf = (length, modifiedSeconds) => (length === TWIN.length ? modifiedSeconds : length);
+
+/** Gives the path of each file, by its number. */
 function numbersIn(folder) {
   const names = fs.existsSync(folder) ? fs.readdirSync(folder, { recursive: true }) : [];
   const entries = names.map((name) => [fs.lstatSync(join(folder, name)), join(folder, name)]);
-  return entries.flatMap(([stats, path]) => (stats.isFile() ? [[stats.size, path]] : []));
+  return entries.flatMap(([stats, path]) =>
+    stats.isFile() ? [[numberOf(stats.size, stats.mtimeMs / 1000), path]] : [],
+  );
 }
 
 /**
  * The model knows only which files exist, and which of them the user has seen on the map and given up.
  * It lets a file vanish when a run that it was confirmed for has had its ten seconds, and at no other time.
+ * One that was shown as a duplicate may vanish only while another copy stays.
  */
 class Session {
   next = 1;
@@ -39,7 +57,8 @@ class Session {
 
   write(name) {
     this.delete(name);
-    writeFiles(this.app.home, { [name]: this.next });
+    writeFiles(this.app.home, { [name]: TWINS.includes(name) ? TWIN : this.next });
+    if (TWINS.includes(name)) fs.utimesSync(this.app.path(name), this.next, this.next);
     this.alive.add(this.next++);
   }
 
@@ -78,17 +97,29 @@ class Session {
   shownBelow(folder) {
     const { tree } = this.app.inventory();
     const numbers = [];
-    tree.visit(folder, (node) => void (tree.isFolder(node) || numbers.push(tree.length[node])));
+    tree.visit(
+      folder,
+      (node) => void (tree.isFolder(node) || numbers.push(numberOf(tree.length[node], tree.modified[node]))),
+    );
     return numbers;
   }
 
   async run() {
     const { items } = await this.app.api.plan.items({});
+    const groups = (await this.app.api.duplicates.list({})).items;
+    const copies = groups
+      .flatMap(({ fileIds }) => fileIds)
+      .flatMap((id) => this.shownBelow(this.app.inventory().nodeOf(id)));
     const id = await runPlan(this.app).catch(({ cause }) => {
       expect(['plan_empty', 'preflight_required']).toContain(cause.code);
     });
     if (id)
-      this.runs.push({ id, waited: 0, numbers: items.flatMap(({ path }) => this.confirmed.get(path) ?? []) });
+      this.runs.push({
+        id,
+        waited: 0,
+        copies,
+        numbers: items.flatMap(({ path }) => this.confirmed.get(path) ?? []),
+      });
   }
 
   async clean(name) {
@@ -101,8 +132,11 @@ class Session {
     await pass(this.app, seconds * 1000);
     const left = new Set(this.everywhere().map(([number]) => number));
     for (const run of this.runs) run.waited += seconds;
-    for (const { numbers } of this.runs.filter(({ waited }) => waited >= 10)) {
-      for (const number of numbers) if (!left.has(number)) this.alive.delete(number);
+    for (const { numbers, copies } of this.runs.filter(({ waited }) => waited >= 10)) {
+      const gone = numbers.filter((number) => !left.has(number) && this.alive.delete(number));
+      if (!gone.some((number) => copies.includes(number))) continue;
+      expect(this.visible().some(([, path]) => fs.statSync(path).size === TWIN.length)).toBe(true);
+      this.reached.add('copy purged');
     }
     await this.forgetEnded();
   }
@@ -173,5 +207,7 @@ test('whatever the order of scans, edits, outside changes, runs, undos and resta
     },
   );
   await fc.assert(sessions, { numRuns: Number(process.env.SESSIONS ?? 25) });
-  expect([...reached]).toEqual(expect.arrayContaining(['done', 'undone', 'changed']));
+  expect([...reached]).toEqual(
+    expect.arrayContaining(['done', 'undone', 'changed', 'copy purged', 'last_copy']),
+  );
 }, 600_000);

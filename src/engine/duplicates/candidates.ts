@@ -13,6 +13,7 @@ import { Flag, NOT_REGULAR_FILE } from '../tree/flags';
 export async function sameLengthSets(
   inventory: Inventory,
   { device, clock }: ScanPorts,
+  signal?: AbortSignal,
 ): Promise<number[][]> {
   const { tree } = inventory;
   const { length, flags } = tree;
@@ -32,7 +33,7 @@ export async function sameLengthSets(
   // Of a file's hard links, the one that its bytes count under comes first, and so stands for it.
   const uncounted = (node: number) => flags[node] & Flag.Uncounted;
   for (const nodes of groupBy(large, (node) => length[node]).values()) {
-    if (nodes.length < 2) continue;
+    if (nodes.length < 2 || signal?.aborted) continue;
     const own = nodes
       .flatMap((node) => (isDependedOn(inventory, node) ? [] : { node, path: tree.path(node) }))
       .filter(({ path }) => !path.includes(`/${TRASH_PREFIX}`) && !isWithin(path, device.dataFolder))

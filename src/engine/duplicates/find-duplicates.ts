@@ -11,7 +11,7 @@ import type { Comparison, Match } from './comparison';
 import { recaller } from './earlier';
 import { matchFolders } from './folders';
 
-export interface DuplicateSearch extends CompareOptions {
+interface DuplicateSearch extends CompareOptions {
   granted?: readonly RawPath[];
   earlier?: Inventory;
   reread?: readonly RawPath[];
@@ -33,6 +33,7 @@ export async function findDuplicates(
     const recalled: Match[][] = [];
     const unknown: number[][] = [];
     for (const set of sets) {
+      if (signal?.aborted) break;
       for (const node of set)
         if (tree.has(node, Flag.CloudOnly)) leftOut.set(node, { node, reason: 'cloud_only' });
       const readable = set.filter((node) => !leftOut.has(node));
@@ -42,15 +43,15 @@ export async function findDuplicates(
       await pace();
     }
     const read = await compare(tree, unknown, ports, { ...options, signal });
-    for (const file of read.leftOut) leftOut.set(file.node, file);
+    // A file that is missing because a run took it meanwhile can still come back.
+    for (const { node, reason } of read.leftOut)
+      leftOut.set(node, { node, reason: tree.has(node, Flag.Removed) ? 'changed' : reason });
     return [...recalled.flat(), ...read.matches];
   }
 
-  const files = await matchesIn(await sameLengthSets(inventory, ports), { onProgress });
+  const files = await matchesIn(await sameLengthSets(inventory, ports, signal), { onProgress });
   const canFold = foldable(inventory, [...granted, ...standardFoldersOf(inventory, ports.device.home)]);
-  const folders = signal?.aborted
-    ? []
-    : await matchFolders({ tree, pace, canFold, compare: matchesIn }, files);
+  const folders = await matchFolders({ tree, pace, signal, canFold, compare: matchesIn }, files);
   if (!signal?.aborted) {
     const status = recall ? earlier.comparison.status : 'completed';
     return { status, matches: [...folders, ...files], leftOut: [...leftOut.values()] };

@@ -6,9 +6,11 @@ import { mix } from '../tree/stamp';
 import { TOP, type Tree } from '../tree/tree';
 import type { Match } from './comparison';
 
-export interface FolderSearch {
+interface FolderSearch {
   tree: Tree;
   pace: Pace;
+  /** Once it is aborted, the result means nothing. */
+  signal?: AbortSignal;
   /** Whether a folder could be removed as one item. */
   canFold(folder: number): boolean;
   compare(sets: number[][]): Promise<Match[]>;
@@ -26,6 +28,7 @@ export async function matchFolders(search: FolderSearch, fileMatches: readonly M
 
   const suspects = sharingFolders(search, fileMatches);
   const shapes = await describe(search, suspects, (file) => hashes.get(file) ?? '');
+  if (search.signal?.aborted) return [];
   const lookalikes = setsOf(suspects, (folder) => shapes.get(folder)).flat();
   const unread = everythingIn(tree, lookalikes).filter((node) => !tree.isFolder(node) && !hashes.has(node));
   const counterparts = setsOf(unread, (file) => `${shapes.get(tree.parent[file])}/${tree.name(file)}`);
@@ -75,7 +78,7 @@ function everythingIn(tree: Tree, folders: readonly number[]): number[] {
  * A link, or a file without a hash, makes its folders like no other.
  */
 async function describe(
-  { tree, pace }: FolderSearch,
+  { tree, pace, signal }: FolderSearch,
   folders: readonly number[],
   hashOf: (file: number) => string | undefined,
 ): Promise<Map<number, string>> {
@@ -86,6 +89,7 @@ async function describe(
       : [tree.length[node], hashOf(node) ?? node];
   const inner = everythingIn(tree, folders).filter((node) => tree.isFolder(node));
   for (const folder of inner.sort((a, b) => b - a)) {
+    if (signal?.aborted) break;
     const entries = tree.children(folder).map((node) => [tree.name(node), contentOf(node)] as const);
     described.set(folder, digest(entries.sort(([a], [b]) => (a < b ? -1 : 1))));
     await pace();

@@ -22,14 +22,12 @@ export function keepersFor(inventory: Inventory, items: readonly number[], runs:
   const { tree, findings } = inventory;
   const find = nodeFinder(tree);
   const going = new Set(items);
-  const heldIn = groupBy(
-    items.flatMap((item) => tree.lineage(tree.parent[item]).map((folder) => ({ folder, item }))),
-    ({ folder }) => folder,
-  );
+  const heldIn = new Map<number, number[]>();
+  for (const item of items)
+    for (const folder of tree.lineage(tree.parent[item]))
+      if (!heldIn.get(folder)?.push(item)) heldIn.set(folder, [item]);
   const itemsTouching = (node: number) =>
-    [...tree.lineage(node), ...(heldIn.get(node) ?? []).map(({ item }) => item)].filter((item) =>
-      going.has(item),
-    );
+    [...tree.lineage(node), ...(heldIn.get(node) ?? [])].filter((item) => going.has(item));
   const stays = (node: number) => itemsTouching(node).length === 0;
   const spare = (node: number) => itemsTouching(node).forEach((item) => going.delete(item));
 

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { api, PAGED } from '../api/client';
-import { Button, Column, itemsOf, Pending, type Press, RADIUS, useLayout, useTheme } from '../design';
+import { Button, Column, itemsOf, Pending, type Press, RADIUS, useLayout } from '../design';
 import { usePlan } from '../plan/use-plan';
 import { useRange } from '../plan/use-range';
 import { displayName } from '../words/names';
@@ -10,7 +10,6 @@ import type { Copy, Group } from './use-duplicates';
 /** An open group's keeper and extra copies. A checked copy is in the plan. */
 export function CopyList({ group }: { group: Group }) {
   const { t } = useLingui();
-  const { colors } = useTheme();
   const { isRoomy } = useLayout();
   const plan = usePlan();
   const query = api.duplicates.copies.useInfiniteQuery({ groupId: group.id, limit: 25 }, PAGED);
@@ -33,7 +32,7 @@ export function CopyList({ group }: { group: Group }) {
         marginTop: 0,
         marginStart: isRoomy ? 52 : INSET,
         borderRadius: RADIUS.button,
-        backgroundColor: colors.subtle,
+        gap: isRoomy ? 0 : 2,
         overflow: 'hidden',
       }}
     >

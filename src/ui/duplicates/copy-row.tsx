@@ -69,56 +69,53 @@ export function CopyRow({ copy, group, isPlanned, isInPlannedFolder, onCheck, on
   );
 
   return (
-    <Row
-      align={isRoomy ? 'center' : 'flex-start'}
-      style={[{ minHeight: 35 }, isChecked && { backgroundColor: colors.selected }]}
-    >
-      {isKeeper ? (
-        <Row justify="center" style={{ width: target, height: target }}>
-          <Icon icon={Lock} color="text3" />
-        </Row>
-      ) : (
-        <Checkbox
-          label={`${path}, ${t(RISK_NAMES[copy.risk])}`}
-          checked={isChecked}
-          disabled={isInPlannedFolder || copy.refusal !== undefined}
-          onChange={(checked, press) => onCheck(copy, checked, press)}
-        />
-      )}
-      <Column
-        grow
-        gap={2}
-        style={isRoomy ? { padding: 4 } : { paddingTop: isTouch ? 12 : 7, paddingBottom: keep ? 0 : 12 }}
-      >
-        <PathText path={copy.path} wraps={!isRoomy} />
-        {remark !== '' && (
-          <Text variant="caption" color="text2">
-            {remark}
-          </Text>
+    <Column style={{ backgroundColor: isChecked ? colors.selected : colors.subtle }}>
+      <Row align={isRoomy ? 'center' : 'flex-start'} style={{ minHeight: 35 }}>
+        {isKeeper ? (
+          <Row justify="center" style={{ width: target, height: target }}>
+            <Icon icon={Lock} color="text3" />
+          </Row>
+        ) : (
+          <Checkbox
+            label={`${path}, ${t(RISK_NAMES[copy.risk])}`}
+            checked={isChecked}
+            disabled={isInPlannedFolder || copy.refusal !== undefined}
+            onChange={(checked, press) => onCheck(copy, checked, press)}
+          />
         )}
-        {!isKeeper && <Caveats gap={undefined} refusal={copy.refusal} />}
-        {!isRoomy && (
-          <Row wrap gap={8}>
+        <Column grow gap={2} style={isRoomy ? { padding: 4 } : { paddingTop: isTouch ? 12 : 7 }}>
+          <PathText path={copy.path} wraps={!isRoomy} />
+          {remark !== '' && (
+            <Text variant="caption" color="text2">
+              {remark}
+            </Text>
+          )}
+          {!isKeeper && <Caveats gap={undefined} refusal={copy.refusal} />}
+        </Column>
+        {isRoomy && (
+          <>
+            <Row style={COLUMNS.modified}>{modified}</Row>
+            <Row style={COLUMNS.risk}>{risk}</Row>
+            <Row style={{ width: COLUMNS.keeper.width + COLUMNS.count.width }}>{keep}</Row>
+            <SizeText bytes={group.sizeBytes} width={COLUMNS.size.width} color="text2" />
+            <Row style={COLUMNS.size}>
+              {isKeeper ? <Text color="text3">{t`Kept`}</Text> : <SizeText bytes={copy.freesBytes} />}
+            </Row>
+          </>
+        )}
+        <Row justify="flex-end" style={{ minWidth: COLUMNS.end.width - INSET }}>
+          <ItemMenu node={copy} />
+        </Row>
+      </Row>
+      {!isRoomy && (
+        <Row wrap justify="space-between" style={{ minHeight: target, columnGap: 12, paddingStart: target }}>
+          <Row gap={8}>
             {risk}
             {modified}
           </Row>
-        )}
-        {!isRoomy && <Row>{keep}</Row>}
-      </Column>
-      {isRoomy && (
-        <>
-          <Row style={COLUMNS.modified}>{modified}</Row>
-          <Row style={COLUMNS.risk}>{risk}</Row>
-          <Row style={{ width: COLUMNS.keeper.width + COLUMNS.count.width }}>{keep}</Row>
-          <SizeText bytes={group.sizeBytes} width={COLUMNS.size.width} color="text2" />
-          <Row style={COLUMNS.size}>
-            {isKeeper ? <Text color="text3">{t`Kept`}</Text> : <SizeText bytes={copy.freesBytes} />}
-          </Row>
-        </>
+          {keep}
+        </Row>
       )}
-      <Row justify="flex-end" style={{ minWidth: COLUMNS.end.width - INSET }}>
-        <ItemMenu node={copy} />
-      </Row>
-    </Row>
+    </Column>
   );
 }

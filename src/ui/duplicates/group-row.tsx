@@ -68,7 +68,7 @@ export function GroupRow({ group, isOpen, onToggle }: GroupRowProps) {
           flexDirection: 'row',
           alignItems: 'center',
           minHeight: 50,
-          paddingVertical: 8,
+          paddingVertical: isRoomy ? 8 : 12,
           paddingStart: 16,
         }}
       >

@@ -9,7 +9,7 @@ import { diskPath, entryOf } from '../files/entry';
 import { problemOfError } from '../files/errors';
 
 /** Two steps fit in a core's own cache. Stored hashes depend on it. */
-const STEP_BYTES = 128 * 1024;
+const STEP_BYTES = 64 * 1024;
 const JOB_BYTES = 64 * 1024 * 1024;
 /** A job's other files are opened anew for each step. */
 const MOST_OPEN = 8;
@@ -19,11 +19,14 @@ const READ_ONLY = constants.O_RDONLY | constants.O_NOFOLLOW | constants.O_NONBLO
 const buffers = { lead: Buffer.allocUnsafeSlow(STEP_BYTES), other: Buffer.allocUnsafeSlow(STEP_BYTES) };
 let xxhash: typeof Xxhash | undefined;
 
-/** XXH3, seeded with the hash of the steps before, so that any thread can carry on from there. */
+/**
+ * Seeded with the hash of the steps before, so that any thread can carry on from there. It is XXH64, since
+ * this library's XXH3 is several times slower.
+ */
 function hashOn(before: string, step: Uint8Array): string {
   // Loaded late, since most threads only ever list folders.
   xxhash ??= createRequire(import.meta.filename)('@node-rs/xxhash') as typeof Xxhash;
-  return xxhash.xxh3
+  return xxhash
     .xxh64(step, BigInt(`0x0${before}`))
     .toString(16)
     .padStart(16, '0');
