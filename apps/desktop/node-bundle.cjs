@@ -67,4 +67,4 @@ function replaceFile(file, contents) {
 /** Goes where `#workers` in package.json leads, so that sources and bundles alike find it. */
 const bundleWorkers = () => bundleForNode('src/platform/desktop/workers/main.ts', 'dist/workers.cjs');
 
-module.exports = { bundleForNode, bundleWorkers };
+module.exports = { bundleForNode, bundleWorkers, replaceFile };
