@@ -12,10 +12,13 @@ function runCompiled(bundle) {
   const stamp = Buffer.from(`${fs.statSync(bundle).mtimeMs}\n`);
   const cache = `${bundle}.compiled`;
   const saved = fs.existsSync(cache) ? fs.readFileSync(cache) : undefined;
-  const cachedData = saved?.subarray(0, stamp.length).equals(stamp) ? saved.subarray(stamp.length) : undefined;
+  const cachedData = saved?.subarray(0, stamp.length).equals(stamp)
+    ? saved.subarray(stamp.length)
+    : undefined;
   const source = `(function (require, __filename) {${fs.readFileSync(bundle, 'utf8')}\n})`;
   const script = new Script(source, { filename: bundle, cachedData });
-  if (!cachedData) process.on('exit', () => replaceFile(cache, Buffer.concat([stamp, script.createCachedData()])));
+  if (!cachedData)
+    process.on('exit', () => replaceFile(cache, Buffer.concat([stamp, script.createCachedData()])));
   script.runInThisContext()(createRequire(bundle), bundle);
 }
 

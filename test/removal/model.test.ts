@@ -110,20 +110,20 @@ class Session {
     const copies = groups
       .flatMap(({ fileIds }) => fileIds)
       .flatMap((id) => this.shownBelow(this.app.inventory().nodeOf(id)));
+    const shown = new Map(items.map(({ path }) => [path, this.shownBelow(this.app.node(path))]));
     const id = await runPlan(this.app).catch(({ cause }) => {
       expect(['plan_empty', 'preflight_required']).toContain(cause.code);
     });
-    if (id)
-      this.runs.push({
-        id,
-        waited: 0,
-        copies,
-        numbers: items.flatMap(({ path }) => this.confirmed.get(path) ?? []),
-      });
+    // Only an extra copy can be of low risk here, and that needs no confirmation.
+    const givenUp = ({ path, risk }) =>
+      risk === 'low'
+        ? shown.get(path).filter((number) => copies.includes(number))
+        : (this.confirmed.get(path) ?? []);
+    if (id) this.runs.push({ id, waited: 0, copies, numbers: items.flatMap(givenUp) });
   }
 
-  async clean(name) {
-    await this.edit('add', name);
+  async clean(...names) {
+    for (const name of names) await this.edit('add', name);
     await this.confirm();
     await this.run();
   }
@@ -186,6 +186,7 @@ const STEP = fc.oneof(
   step(2, 'confirm'),
   step(2, 'run'),
   step(5, 'clean', path),
+  step(2, 'clean', ...[['a', 'a/twin'], ['b', 'b/twin'], ['twin']].map((ways) => fc.constantFrom(...ways))),
   step(4, 'wait', fc.constantFrom(4, 7, 10, 600)),
   step(3, 'undo', fc.nat(3)),
   step(1, 'restart'),
