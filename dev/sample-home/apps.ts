@@ -40,6 +40,7 @@ export const apps: SampleFile[] = [
   ...folder('Library/Containers/net.example.podcatcher/Data', 530, {
     'Library/Application Support/episodes.db': megabytes(3),
   }),
+  ...folder('.var/app/org.example.Inkwell', 300, { 'data/brushes.db': megabytes(0.9) }),
 
   ...folder('Library/Logs', 50, {
     'Sketchpad/render.log': megabytes(1.2),

@@ -15,6 +15,8 @@ const App = v.object({
   id: v.optional(v.string()),
   helperIds: v.array(v.string()),
   names: v.array(v.string()),
+  /** Changes with its Info.plist. Only an app that was read in full has one. */
+  stamp: v.optional(v.string()),
 });
 export type App = v.InferOutput<typeof App>;
 
@@ -41,6 +43,8 @@ export type Owner = Pick<Belonging, 'appName' | 'isLeftover' | 'kind' | 'evidenc
 /** Only an app that the Uninstaller lists has a node, and files. */
 export const InstalledApp = v.object({
   app: App,
+  /** It is not in another home, or on another Mac's disk. */
+  isOwn: v.optional(v.boolean(), false),
   node: v.optional(Count),
   files: v.array(v.object({ node: Count, belonging: Belonging })),
 });

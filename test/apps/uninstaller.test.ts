@@ -162,10 +162,24 @@ describe('uninstalling', () => {
     await uninstall(app, other, DATA);
     expect(await app.api.plan.dryRun()).toMatchObject({ removableCount: 3 });
     await app.api.plan.remove({ nodeIds: [app.id(other)] });
+    expect(await outcomesOf(app, await moveToTrash(app))).toEqual({ [APP]: 'removed' });
+  });
+
+  it('keeps the data for a copy that was installed after the scan', async () => {
+    const app = await scanned(SHOP);
+    await uninstall(app, APP, DATA);
+    writeFiles(app.home, bundle('Applications/Shop 3.app', ID));
     expect(await outcomesOf(app, await moveToTrash(app))).toEqual({
       [APP]: 'removed',
       [DATA]: 'app_installed',
     });
+  });
+
+  it('is not held up by the same app in another home', async () => {
+    const app = await openApp(SHOP);
+    await app.scan('.', scratch(SHOP));
+    await uninstall(app, APP, DATA);
+    expect(await app.api.plan.dryRun()).toMatchObject({ removableCount: 2 });
   });
 
   it('refuses an app that is running', async () => {
@@ -245,9 +259,37 @@ describe('a leftover', () => {
   it('stays if its app is installed again while it is in the plan, through a new scan too', async () => {
     const app = await scanned({ ...supportOf(ID), '.var/app/org.example.Paint/data/x': 10 });
     await addToPlan(app, DATA, '.var/app/org.example.Paint/data');
-    writeFiles(app.home, { ...bundle(APP, ID), '.local/share/flatpak/app/org.example.Paint/': null });
+    writeFiles(app.home, {
+      ...bundle('Downloads/New.app', ID),
+      '.local/share/flatpak/app/org.example.Paint/': null,
+    });
     await app.scan();
     expect(await app.api.plan.dryRun()).toMatchObject({ removableCount: 0 });
+  });
+
+  it('stays in another home too, if its app is installed there again', async () => {
+    const home = scratch({ ...supportOf(ID), 'Applications/': null });
+    const app = await openApp();
+    await app.scan(home);
+    await addToPlan(app, `${home}/${DATA}`);
+    expect(await app.api.plan.dryRun()).toMatchObject({ removableCount: 1 });
+    writeFiles(home, bundle(APP, ID));
+    expect(await app.api.plan.dryRun()).toMatchObject({ obstacles: [{ error: 'app_installed' }] });
+  });
+
+  it('stays if the installed apps can no longer be read', async () => {
+    const app = await scanned({ ...supportOf(ID), 'Applications/': null });
+    await addToPlan(app, DATA);
+    chmodSync(app.path('Applications'), 0);
+    expect(await app.api.plan.dryRun()).toMatchObject({ obstacles: [{ error: 'apps_unknown' }] });
+  });
+
+  it('appears when an update gives its app another id', async () => {
+    const app = await scanned({ ...bundle('Applications/A.app', ID), ...supportOf(ID) });
+    expect((await app.api.apps.leftovers({})).total).toBe(0);
+    writeFiles(app.home, bundle('Applications/A.app', 'org.example.market'));
+    await app.scan();
+    expect((await app.api.apps.leftovers({})).total).toBe(1);
   });
 
   it('is uncertain while the disk that had its app is absent', async () => {

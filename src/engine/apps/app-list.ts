@@ -4,14 +4,12 @@ import { APP_FOLDERS, BUNDLE_NAME, FLATPAK_INSTALLATIONS, REGISTERS } from '../.
 import { variableFolder } from '../classify/anchors';
 import { expand } from '../classify/glob';
 import { isLack, type Lack } from '../classify/lookups';
-import { within } from '../ports/clock';
 import type { Disk } from './disk';
 import { keyOf } from './keys';
 
 /** Applications, a vendor's folder in it, and a product's folder in that. */
 const LEVELS = 3;
-/** A share whose server is gone never answers. */
-const VOLUME_PATIENCE_MS = 3000;
+const SYSTEM_VOLUME = /^(\.|com\.apple\.)/;
 const ROOT = rawPath('/');
 
 /** The top of the Mac disk that a home is on, if its path tells. */
@@ -37,15 +35,11 @@ export class AppList {
 
   static async of(disk: Disk, system: AppSystem, home: RawPath): Promise<AppList> {
     const list = new AppList(disk, home);
-    if (system === 'mac' && !list.isOwn && !list.isScanned) {
-      list.gap = { cause: 'not_scanned', path: joinPath(diskOf(home) ?? home, 'Applications') };
-    } else if (system === 'phone' || (system !== 'mac' && !list.isOwn)) {
-      list.gap = { cause: 'no_list', path: home };
-    } else if (system === 'mac') {
-      await Promise.all(list.places(APP_FOLDERS).map((folder) => list.follow(folder, LEVELS)));
-    } else if (system === 'flatpak') await list.readInstallations();
-    if (system !== 'phone' && list.gap?.cause !== 'not_scanned')
-      await Promise.all(list.places(REGISTERS[system]).map((folder) => list.readRegister(folder)));
+    const registers = system === 'phone' ? [] : list.places(REGISTERS[system]);
+    await Promise.all(registers.map((folder) => list.readRegister(folder)));
+    if (system === 'mac') await list.searchAppFolders();
+    else if (system === 'phone' || !list.isOwn) list.gap = { cause: 'no_list', path: home };
+    else if (system === 'flatpak') await list.readInstallations();
     return list;
   }
 
@@ -56,21 +50,36 @@ export class AppList {
 
   /** Adds the apps on the other disks that are attached. */
   async searchVolumes(): Promise<void> {
-    const { clock, device } = this.disk.ports;
-    const search = async (volumes: RawPath) => {
-      for (const { name, kind } of this.known(volumes, await this.disk.list(volumes)) ?? []) {
-        const path = joinPath(volumes, name);
-        if (kind !== 'folder' || /^(\.|com\.apple\.)/.test(name)) continue;
-        // Without Full Disk Access, macOS would ask about a disk that the user has not added.
-        const mayLook = this.disk.isRead(path) || ((await device.fullDiskAccess?.isGranted()) ?? true);
-        if (!mayLook || isLack(await this.disk.list(path))) this.gap ??= { cause: 'not_scanned', path };
-        else await Promise.all([this.search(path, 1), this.follow(joinPath(path, 'Applications'), LEVELS)]);
-      }
-      return true;
+    for (const path of this.isOwn ? this.places(['/Volumes']) : []) {
+      const searched = this.disk.list(path).then((entries) => {
+        const volumes = this.known(path, entries)?.filter(
+          ({ name, kind }) => kind === 'folder' && !SYSTEM_VOLUME.test(name),
+        );
+        return Promise.all(volumes?.map(({ name }) => this.searchVolume(joinPath(path, name))) ?? []);
+      });
+      if (!(await this.disk.patiently(searched))) this.gap ??= { cause: 'not_scanned', path };
+    }
+  }
+
+  private async searchVolume(path: RawPath): Promise<void> {
+    const { disk } = this;
+    // Without Full Disk Access, macOS would ask about a disk that the user has not added.
+    const mayLook = disk.isRead(path) || ((await disk.ports.device.fullDiskAccess?.isGranted()) ?? true);
+    const entries = mayLook ? await disk.list(path) : 'unknown';
+    if (isLack(entries)) this.gap ??= { cause: 'not_scanned', path };
+    // The apps on another Mac's disk, and on an installer's disk image, are not installed here.
+    else if (!entries.some(({ name, kind }) => name === (kind === 'link' ? 'Applications' : 'Users')))
+      await Promise.all([this.search(path, 1), this.follow(joinPath(path, 'Applications'), LEVELS)]);
+  }
+
+  private async searchAppFolders(): Promise<void> {
+    await Promise.all(this.places(APP_FOLDERS).map((folder) => this.follow(folder, LEVELS)));
+    if (this.isOwn || this.isScanned) return;
+    const path = joinPath(diskOf(this.home) ?? this.home, 'Applications');
+    this.gap = {
+      cause: (await this.disk.lookups.stat(path)) === 'missing' ? 'no_list' : 'not_scanned',
+      path,
     };
-    for (const path of this.isOwn ? this.places(['/Volumes']) : [])
-      if (!(await within(clock, VOLUME_PATIENCE_MS, search(path))))
-        this.gap ??= { cause: 'not_scanned', path };
   }
 
   private places(patterns: string[]): RawPath[] {
@@ -95,7 +104,7 @@ export class AppList {
 
   /** Goes by the real path, so that an app with a link to it is not taken for two. */
   private async follow(path: RawPath, levels: number): Promise<void> {
-    const target = this.known(path, await this.disk.lookups.target(path));
+    const target = this.known(path, (await this.disk.patiently(this.disk.lookups.target(path))) ?? 'unknown');
     if (target) await this.search(target.path, levels);
   }
 

@@ -7,25 +7,19 @@ import type { DataEntry } from './entries';
 import { vendorOf } from './keys';
 
 /** The files of each app. One that several apps use is listed under each, and names them all. */
-export function belongingsOf(
-  entries: readonly DataEntry[],
-  index: AppIndex,
-  ownHome: RawPath | undefined,
-): (app: App) => InstalledApp['files'] {
+export function belongingsOf(entries: readonly DataEntry[], index: AppIndex, ownHome: RawPath | undefined) {
   const homes = [...new Set(entries.map(({ home }) => home))];
+  const isFor = (home: RawPath | undefined, app: App) => homesOf(app, homes, ownHome).includes(home);
+  const isOwn = (app: App) => isFor(ownHome, app);
   const files = entries.flatMap((entry) => {
     const { node, home, system, kind, isGuarded } = entry;
     const claim = index.claimOn(entry);
     if (!claim || isGuarded) return [];
     const { owners, sharers, keys } = claim;
-    const keptBy = {
-      system,
-      home,
-      keys,
-      paths: [...new Set([...owners, ...sharers].map(({ path }) => path))],
-    };
+    const users = [...owners, ...sharers].filter((app) => isOwn(app) || isFor(home, app));
+    const keptBy = { system, home, keys, paths: [...new Set(users.map(({ path }) => path))] };
     return owners.flatMap((app) => {
-      if (!app.id || !homesOf(app, homes, ownHome).includes(home)) return [];
+      if (!app.id || !isFor(home, app)) return [];
       const isOfHelper =
         claim.evidence === 'id' && app.helperIds.some((id) => id !== app.id && keys.includes(id));
       // Another vendor's helper is also in apps that were not found.
@@ -36,7 +30,7 @@ export function belongingsOf(
     });
   });
   const byApp = groupBy(files, ({ app }) => app);
-  return (app) => byApp.get(app)?.map(({ file }) => file) ?? [];
+  return { isOwn, of: (app: App): InstalledApp['files'] => byApp.get(app)?.map(({ file }) => file) ?? [] };
 }
 
 /** An app in a home, or on another Mac's disk, has its data there. Any other has it in the user's own home. */

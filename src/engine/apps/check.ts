@@ -3,7 +3,7 @@ import { groupBy } from '../../model/basics';
 import type { Objection } from '../../model/obstacle';
 import type { RawPath } from '../../model/path';
 import { ancestorsOf, Lookups } from '../classify/lookups';
-import type { ScanPorts } from '../ports';
+import type { Core } from '../core';
 import type { Check } from '../removal/verdict';
 import { AppList } from './app-list';
 import { readBundles } from './bundle';
@@ -22,7 +22,7 @@ export function appsGoingWith(belonging: Belonging | undefined, items: ReadonlyS
  * An app's data stays while any app that owns it does. This must be the last check: it counts on the other
  * candidates going, since nothing has objected to them.
  */
-export function hasLostItsApp(ports: ScanPorts): Check {
+export function hasLostItsApp({ ports, store }: Core): Check {
   return async (candidates) => {
     const disk = new Disk(ports, new Lookups(ports));
     const going = new Set(candidates.map(({ outcome }) => outcome.path));
@@ -37,8 +37,12 @@ export function hasLostItsApp(ports: ScanPorts): Check {
     const objections = new Map<number, Objection>();
     for (const group of groupBy(dependants, ({ system, home }) => system + home).values()) {
       const list = await AppList.of(disk, group[0].system, group[0].home);
-      const bundles = await readBundles(disk, [...list.bundles].filter(stays));
-      const apps = [...bundles.map(({ app }) => app), ...list.registered];
+      const seen = group[0].system === 'mac' ? store.seenApps.all().map(({ app }) => app) : [];
+      const places = [...list.bundles, ...seen.map(({ path }) => path)];
+      const bundles = await readBundles(disk, places.filter(stays), seen);
+      // Where a seen app no longer is, there is no id to read.
+      const there = bundles.map(({ app }) => app).filter(({ id, path }) => id ?? list.bundles.has(path));
+      const apps = [...there, ...list.registered];
       const taken = new Set(apps.flatMap((app) => [...idsOf(app), ...app.names]));
       const isUnsure = list.gap?.cause === 'unreadable' || bundles.some(({ isUnreadable }) => isUnreadable);
 

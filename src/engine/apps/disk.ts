@@ -1,10 +1,14 @@
 import { parentPath, type RawPath } from '../../model/path';
 import { isLack, type Lack, type Lookups } from '../classify/lookups';
 import type { ScanPorts } from '../ports';
+import { within } from '../ports/clock';
 import type { Entry } from '../ports/files';
 import { nodeFinder } from '../removal/node-finder';
 import { Flag, NOT_ENTERED } from '../tree/flags';
 import type { Tree } from '../tree/tree';
+
+/** Long enough for a sleeping disk to spin up. */
+const PATIENCE_MS = 10_000;
 
 type Listed = Pick<Entry, 'name' | 'kind'>;
 
@@ -22,6 +26,11 @@ export class Disk {
 
   async list(folder: RawPath): Promise<Listed[] | Lack> {
     return this.scanned(folder) ?? this.lookups.list(folder);
+  }
+
+  /** For a path that may lead to a network share, which never answers once its server is gone. */
+  patiently<Answer>(question: Promise<Answer>): Promise<Answer | undefined> {
+    return within(this.ports.clock, PATIENCE_MS, question);
   }
 
   /** Whether the scan went into this folder. */

@@ -41,16 +41,19 @@ export async function findApps(
   );
 
   const fates = await Promise.all(
-    (entries.length > 0 ? seenApps : []).map(({ path }) => whereabouts(lookups, path)),
+    (entries.length > 0 ? seenApps : []).map(
+      async ({ path }) => (await disk.patiently(whereabouts(lookups, path))) ?? 'absent',
+    ),
   );
   const seenAs = (fate: (typeof fates)[number]) => seenApps.filter((_, index) => fates[index] === fate);
   const scanned = new Map((await scannedBundles(search)).map((bundle) => [bundle.path, bundle]));
   const roleOf = ({ app }: Bundle) => scanned.get(app.path)?.role ?? 'app';
-  const bundles = await readBundles(disk, [
+  const paths = [
     ...scanned.keys(),
     ...scopes.flatMap(({ list }) => [...list.bundles]),
     ...seenAs('here').map(({ path }) => path),
-  ]);
+  ];
+  const bundles = await readBundles(disk, paths, seenApps);
   const present = bundles.filter((bundle) => roleOf(bundle) !== 'trashed').map(({ app }) => app);
   const trashed = bundles.filter((bundle) => roleOf(bundle) === 'trashed').map(({ app }) => app);
   const proper = bundles.filter((bundle) => roleOf(bundle) === 'app');
@@ -69,7 +72,7 @@ export async function findApps(
   }
 
   const onMacs = scopes.filter(({ system }) => system === 'mac');
-  const filesOf = belongingsOf(
+  const belongings = belongingsOf(
     onMacs.flatMap(({ own }) => own),
     new AppIndex([...present, ...seenAs('absent'), ...onMacs.flatMap(({ list }) => list.registered)]),
     ports.device.home,
@@ -79,7 +82,7 @@ export async function findApps(
   return {
     apps: proper.map(({ app }) => {
       const node = scanned.get(app.path)?.node;
-      return { app, node, files: node === undefined ? [] : filesOf(app) };
+      return { app, node, isOwn: belongings.isOwn(app), files: node === undefined ? [] : belongings.of(app) };
     }),
     leftovers: leftovers.flat(),
     appListGap: gapOf('unreadable') ?? gapOf('not_scanned'),

@@ -10,7 +10,9 @@ export async function rememberApps({ store, ports }: Core, apps: readonly Instal
   const now = ports.clock.now();
   await Promise.all([
     store.seenApps.put(
-      apps.map(({ app }) => ({ id: digest([app.path, app.id]), app, seenAt: dateTime(now) })),
+      apps
+        .filter(({ isOwn }) => isOwn)
+        .map(({ app }) => ({ id: digest([app.path, app.id]), app, seenAt: dateTime(now) })),
     ),
     store.seenApps.removeWhere(({ seenAt }) => now - Date.parse(seenAt) > MEMORY_MS),
   ]);

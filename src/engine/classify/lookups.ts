@@ -33,7 +33,8 @@ export function ancestorsOf<Path extends string>(path: Path): Path[] {
 /** The few questions that classifying puts to the disk. None rejects, and none outlasts Stop. */
 export class Lookups {
   private readonly waiting = new Set<(lack: Lack) => void>();
-  private hasGivenUp = false;
+  /** From here on, every answer is `unknown`. */
+  hasGivenUp = false;
 
   constructor(
     private readonly ports: ScanPorts,

@@ -113,7 +113,10 @@ export class Plan {
   async remove(nodeIds: readonly string[]): Promise<void> {
     const inventory = this.snapshots.require();
     const items = new Map(this.items);
-    for (const id of nodeIds) items.delete(inventory.nodeOf(id));
+    const staying = new Set(nodeIds.map((id) => items.get(inventory.nodeOf(id))?.path));
+    // An app that stays keeps its files.
+    for (const [node, { path, belonging }] of items)
+      if ([path, ...(belonging?.keptBy?.paths ?? [])].some((one) => staying.has(one))) items.delete(node);
     if (items.size < this.items.size) await this.replace(items);
   }
 

@@ -52,7 +52,7 @@ export class Removal {
       only('objects', tools.check),
       ...[isInPlace, canGoWhole, hasKeepers, isUnused].map((check) => only('files', check(ports))),
       isNotKept(this.keep),
-      hasLostItsApp(ports),
+      hasLostItsApp(core),
     ];
     this.reserve = new Reserve(ports.journals);
     this.map = new MapFollower(core, snapshots, scans);

@@ -28,9 +28,7 @@ export function useUninstaller() {
   });
 
   function check(group: AppGroup, files: AppFile[], isChecked: boolean) {
-    // An app that stays keeps its files.
-    const all = !isChecked && files.some(({ id }) => id === group.id) ? group.files : files;
-    const nodeIds = all.map(({ id }) => id);
+    const nodeIds = files.map(({ id }) => id);
     if (isChecked) add.mutate({ appId: group.id, nodeIds });
     else plan.set(nodeIds, false);
   }
