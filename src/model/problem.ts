@@ -16,6 +16,7 @@ export const FileProblem = v.picklist([
   'cloud_only',
   'too_large',
   'io_error',
+  'tool_error',
 ]);
 export type FileProblem = v.InferOutput<typeof FileProblem>;
 

@@ -50,6 +50,8 @@ export const ToolListing = v.object({
   objects: v.array(ToolObject),
   /** The disk images or folders in which the objects lie mixed with other data. */
   storedIn: v.array(RawPath),
+  /** What each of those took when it was scanned, objects and all. */
+  wholeBytes: v.optional(v.record(v.string(), Bytes)),
   /** Tells apart several engines on one machine. */
   address: v.optional(v.string()),
   /** Why it told nothing. */

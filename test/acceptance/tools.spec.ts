@@ -51,6 +51,8 @@ test(
 
       await goTo(page, 'Clean', 'Dev Cleanup');
       await button(page, /^Docker images/).click();
+      await button(page, /^Docker Desktop disks, 1 item, 11\sMB/).click();
+      await expect(text(page, /^Whole size at the scan: 40\sMB/)).toBeVisible();
       await expect(page.getByRole('checkbox', { name: /^postgres:16/ })).toBeDisabled();
       await expect(text(page, 'It can only go together with what uses it: migrate')).toBeVisible();
       await page.getByRole('checkbox', { name: /^shop\/web/ }).click();

@@ -176,7 +176,7 @@ it('records an object that the engine fails to remove, and goes on with the othe
   const { app, engine } = await scanWithDocker(SHOP);
   engine.intercept = (call) => (call.startsWith('DELETE') ? [500, {}] : undefined);
   const run = await removeRows(app, 'shop-db', 'other');
-  expect([fates(run), run.freedBytes]).toEqual([[['failed', 'io_error'], 'removed'], 5]);
+  expect([fates(run), run.freedBytes]).toEqual([[['failed', 'tool_error'], 'removed'], 5]);
   expect(await devRows(app)).toHaveProperty('shop-db');
 });
 

@@ -51,6 +51,17 @@ it.each(['1.41', '1.51', '1.53'])(
   },
 );
 
+it('scans and cleans Docker as the only location', async () => {
+  const { app } = await openWithDocker(SHOP);
+  await addTool(app, 'Docker');
+  await app.api.scan.start();
+  await app.engine.scans.idle();
+  await expectTotal(app, SHOP_BYTES);
+  expect(await removeRows(app, 'npm ci')).toMatchObject({ state: 'done', freedBytes: 400 * KB });
+  await app.engine.reports.idle();
+  expect(await app.api.reports.list()).toMatchObject([{ status: 'completed', totalBytes: SHOP_BYTES }]);
+});
+
 it('treats an unused volume as user data, which no suggestion or reclaimable figure takes', async () => {
   const { app } = await scanWithDocker(SHOP);
   const rows = await devRows(app);
@@ -113,7 +124,10 @@ describe('beside the disk image that holds them', () => {
       expect((await app.api.findings.list({ category: 'dev' })).bytes).toBe(bytesOnDisk(app.path(DISK)));
       expect(await devRows(app)).toMatchObject({
         'shop-db': { sizeBytes: 500 * KB },
-        'Docker Desktop': { sizeBytes: bytesOnDisk(app.path(DISK)) - SHOP_BYTES, isRemainder: true },
+        'Docker Desktop': {
+          sizeBytes: bytesOnDisk(app.path(DISK)) - SHOP_BYTES,
+          wholeBytes: bytesOnDisk(app.path(DISK)),
+        },
       });
     }
   });

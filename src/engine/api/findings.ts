@@ -11,6 +11,7 @@ import { unscannedStores } from '../classify/stores';
 import type { Engine } from '../engine';
 import type { Inventory } from '../inventory/inventory';
 import { pathsInUse } from '../removal/in-use';
+import { wholeBytesOf } from '../tools/storage';
 import { Flag } from '../tree/flags';
 import { procedure, router } from './procedure';
 
@@ -41,8 +42,8 @@ function shownRow(inventory: Inventory, { id, about, risk, sizeBytes, touched, o
     riskDetail,
     refusal,
     restoreCommand: about.restoreCommand,
-    /** Its size leaves out the objects that its tool lists. */
-    isRemainder: tree.has(finding.node, Flag.Remainder),
+    /** Set if `sizeBytes` leaves out the objects that its tool lists. */
+    wholeBytes: wholeBytesOf(inventory, finding.node),
     /** The labels of a tool's objects that have to go with it. */
     neededBy: (finding.neededBy ?? [])
       .filter((node) => !tree.has(node, Flag.Removed))

@@ -2,6 +2,7 @@ import { isWithin, type RawPath } from '../../model/path';
 import { objectKey, toolAt, type ToolListing } from '../../model/tool';
 import { comparable } from '../classify/system-paths';
 import type { Root } from '../inventory/details';
+import type { Inventory } from '../inventory/inventory';
 import { Flag } from '../tree/flags';
 import { TOP, type Tree } from '../tree/tree';
 import { keyAt, pathOf } from './object-nodes';
@@ -32,12 +33,20 @@ export function keptInTools(roots: readonly Root[], kept: readonly RawPath[]): R
 }
 
 /** An object's bytes count under its tool alone, even if the scan saw them on the disk too. It can be repeated. */
-export function countOnce(tree: Tree, root: number, { objects, storedIn }: ToolListing): void {
-  for (const object of objects) {
+export function countOnce(tree: Tree, root: number, listing: ToolListing): void {
+  for (const object of listing.objects) {
     if (object.storedAs) takeOver(tree, object.storedAs, tree.find(pathOf(tree.name(root), object)));
   }
-  const holders = storedIn.flatMap((path) => seenAt(tree, path));
-  if (!holders.some((node) => tree.has(node, Flag.Remainder))) takeFrom(tree, holders, root);
+  const holders = listing.storedIn.flatMap((path) => seenAt(tree, path));
+  if (holders.some((node) => tree.has(node, Flag.Remainder))) return;
+  listing.wholeBytes = Object.fromEntries(holders.map((node) => [tree.path(node), tree.bytes(node)]));
+  takeFrom(tree, holders, root);
+}
+
+/** The size that a node was scanned with, if a tool's objects have been taken off it. */
+export function wholeBytesOf({ tree, roots }: Inventory, node: number): number | undefined {
+  if (!tree.has(node, Flag.Remainder)) return undefined;
+  return roots.map(({ listing }) => listing?.wholeBytes?.[tree.path(node)]).find(Boolean);
 }
 
 /** The node at a path, or else the locations that lie inside it. */

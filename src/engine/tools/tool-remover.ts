@@ -106,7 +106,7 @@ export class ToolRemover implements Omit<Remover, 'measure' | 'tidy'> {
   private async recentSight(site: Site): Promise<Sight> {
     const sight = this.sights.get(site);
     if (sight && this.ports.clock.now() - sight.at < FRESH_MS) return sight;
-    if (this.lost.has(site)) throw new Problem('io_error');
+    if (this.lost.has(site)) throw new Problem('tool_error');
     return this.look(site).catch((error: unknown) => {
       this.lost.add(site);
       throw error;

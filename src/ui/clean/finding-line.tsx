@@ -60,6 +60,7 @@ function useNotes({ row, card, program }: RowLine): string[] {
     row.parts.map((part) => displayName(part.name)),
     row.partCount,
   );
+  const size = row.wholeBytes !== undefined && format.size(row.wholeBytes);
   const when = format.ago(row.modifiedAt);
   const app = program && displayName(program);
   return [
@@ -69,6 +70,7 @@ function useNotes({ row, card, program }: RowLine): string[] {
     row.refusal && !card.isReportOnly && t(refusalText(row.refusal)),
     !row.refusal && row.risk === 'high' && t(riskReasonText(row)),
     !row.refusal && row.neededBy.length > 0 && t`It can only go together with what uses it: ${users}`,
-    row.isRemainder && t(GAPS.remainder.sentence),
+    size && t(GAPS.remainder.sentence),
+    size && t`Whole size at the scan: ${size}`,
   ].flatMap((note) => note || []);
 }

@@ -19,6 +19,7 @@ export const PROBLEMS: Record<ProblemCode, Sentence> = {
   name_too_long: msg`Its path is longer than the system allows.`,
   cloud_only: msg`It is kept in the cloud and may take no space here, so this app leaves it alone.`,
   too_large: msg`It holds more items than one scan can take. Add smaller folders instead.`,
+  tool_error: msg`The tool reported an error`,
   io_error: msg`The disk did not answer, or reported an error.`,
 
   newer_data: msg`This was saved by a newer version of the app. Update the app to open it.`,

@@ -31,9 +31,9 @@ export function dockerClient(socketPath: string): DockerClient {
 
   return async (method, path) => {
     const { status, body } = await exchange(method, path).catch((cause: NodeJS.ErrnoException) => {
-      throw new Problem(PROBLEMS[cause.code ?? ''] ?? 'io_error', {}, { cause });
+      throw new Problem(PROBLEMS[cause.code ?? ''] ?? 'tool_error', {}, { cause });
     });
-    if (status >= 300) throw new Problem(PROBLEMS[status] ?? 'io_error', { reason: body });
+    if (status >= 300) throw new Problem(PROBLEMS[status] ?? 'tool_error', { reason: body });
     return body;
   };
 }

@@ -33,6 +33,6 @@ export function readReply<Schema extends v.GenericSchema>(
   try {
     return v.parse(schema, JSON.parse(json));
   } catch (cause) {
-    throw new Problem('io_error', {}, { cause });
+    throw new Problem('tool_error', {}, { cause });
   }
 }

@@ -105,7 +105,7 @@ export function simulators(home: string, programs: string): Tool {
     run(`${programs}/${program}`, words, { timeout: TOOL_TIMEOUT_MS, maxBuffer: 2 ** 26 });
   const simctl: Simctl = (...words) =>
     call('xcrun', ['simctl', ...words]).catch((cause: unknown) => {
-      throw new Problem('io_error', {}, { cause });
+      throw new Problem('tool_error', {}, { cause });
     });
   // Without Xcode, xcrun would open an installer's dialog. The Command Line Tools have no simctl.
   const hasXcode = () =>
