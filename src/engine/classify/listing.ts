@@ -1,11 +1,11 @@
 import * as v from 'valibot';
-import { Count, DAY_MS, groupBy } from '../../model/basics';
+import { Count, DAY_MS, groupBy, sum } from '../../model/basics';
 import { Ecosystem, ECOSYSTEMS } from '../../model/cleanup-profile';
-import type { About } from '../../model/finding';
+import type { About, Finding } from '../../model/finding';
 import { Risk, RISKS } from '../../model/risk';
 import { pacer, type Pace } from '../pace';
 import type { Clock } from '../ports/clock';
-import { totalOf, type Offer } from './offers';
+import { totalOf, type Offer, type Total } from './offers';
 
 /** Which findings a screen shows, and in which order. The optional fields narrow it to one part. */
 export const ListQuery = v.object({
@@ -22,6 +22,7 @@ export type ListQuery = v.InferOutput<typeof ListQuery>;
 /** One line of a card: a finding, or several that belong together. The largest is first. */
 export interface Row {
   id: string;
+  category: Finding['category'];
   cardId: string;
   about: About;
   risk: Risk;
@@ -36,31 +37,27 @@ const ORDERS: Record<ListQuery['sort'], (a: Row, b: Row) => number> = {
   name: (a, b) => a.about.label.localeCompare(b.about.label),
 };
 
-async function gather(offers: readonly Offer[], query: ListQuery, pace: Pace): Promise<Row[]> {
-  const fits = (wanted: string | undefined, actual: string) => wanted === undefined || wanted === actual;
+/** A screen asks for several parts of its list at each click, so the rows are kept with their offers. */
+const gathered = new WeakMap<readonly Offer[], Promise<Row[]>>();
+
+async function gather(offers: readonly Offer[], pace: Pace): Promise<Row[]> {
   const rows = new Map<string, Row>();
   for (const offer of offers) {
-    const {
-      finding: { node, about, category, groupKey },
-      risk,
-      sizeBytes,
-      touched,
-    } = offer;
-    if (!about || (category === 'media' ? 'cache' : category) !== query.category) continue;
+    const { finding, risk, sizeBytes, touched } = offer;
+    const { node, about, groupKey } = finding;
+    if (!about) continue;
+    const category = finding.category === 'media' ? 'cache' : finding.category;
     // Profiles with the same title and consequence share a card.
     const cardId = `${about.ecosystem}:${risk}:${about.name}:${about.kind}:${about.consequence}`;
-    if (!fits(query.ecosystem, about.ecosystem) || !fits(query.risk, risk) || !fits(query.cardId, cardId))
-      continue;
-
-    const id = `${cardId}:${groupKey ?? node}:${offer.isRemovable}`;
-    const row = rows.get(id) ?? { id, cardId, about, risk, sizeBytes: 0, touched, offers: [] };
+    const id = `${category}:${cardId}:${groupKey ?? node}:${offer.isRemovable}`;
+    const row = rows.get(id) ?? { id, category, cardId, about, risk, sizeBytes: 0, touched, offers: [] };
     rows.set(id, row);
     row.offers.push(offer);
     row.sizeBytes += sizeBytes;
     row.touched = Math.max(row.touched, touched);
     await pace();
   }
-  return [...rows.values()].filter(({ id }) => fits(query.rowId, id));
+  return [...rows.values()];
 }
 
 /** The rows that a query shows, in order, and those that its age filter hides. */
@@ -69,7 +66,16 @@ export async function rowsOf(
   query: ListQuery,
   clock: Clock,
 ): Promise<{ shown: Row[]; hidden: Row[] }> {
-  const asked = (await gather(offers, query, pacer(clock))).sort(ORDERS[query.sort]);
+  const rows = gathered.get(offers) ?? gather(offers, pacer(clock));
+  gathered.set(offers, rows);
+  const fits = (wanted: string | undefined, actual: string) => wanted === undefined || wanted === actual;
+  const isAsked = (row: Row) =>
+    query.category === row.category &&
+    fits(query.ecosystem, row.about.ecosystem) &&
+    fits(query.risk, row.risk) &&
+    fits(query.cardId, row.cardId) &&
+    fits(query.rowId, row.id);
+  const asked = (await rows).filter(isAsked).sort(ORDERS[query.sort]);
   const now = clock.now();
   const isOldEnough = (row: Row) =>
     query.minAgeDays === 0 || now - row.touched * 1000 >= query.minAgeDays * DAY_MS;
@@ -82,13 +88,25 @@ export function removableIn(rows: readonly Row[]): number[] {
     .flatMap(({ isRemovable, finding }) => (isRemovable ? [finding.node] : []));
 }
 
+type Totals = Total & { removableCount: number; plannedCount: number };
+
+function addUp(parts: readonly Totals[]): Totals {
+  const of = (field: keyof Totals) => sum(parts, (part) => part[field]);
+  return {
+    count: of('count'),
+    bytes: of('bytes'),
+    removableCount: of('removableCount'),
+    plannedCount: of('plannedCount'),
+  };
+}
+
 /** By ecosystem, then by risk, then by card. Every count is of rows. */
 export function outlineOf(
   rows: readonly Row[],
   sort: ListQuery['sort'],
   isPlanned: (node: number) => boolean,
 ) {
-  function totals(some: readonly Row[]) {
+  function totals(some: readonly Row[]): Totals {
     const removable = some.filter((row) => row.offers[0].isRemovable);
     const planned = removable.filter((row) => row.offers.every(({ finding }) => isPlanned(finding.node)));
     return { ...totalOf(some), removableCount: removable.length, plannedCount: planned.length };
@@ -103,10 +121,10 @@ export function outlineOf(
   const ecosystems = ECOSYSTEMS.map((ecosystem) => {
     const own = rows.filter((row) => row.about.ecosystem === ecosystem);
     const risks = RISKS.map((risk) => {
-      const atRisk = own.filter((row) => row.risk === risk);
-      return { risk, ...totals(atRisk), cards: cardsOf(atRisk) };
+      const cards = cardsOf(own.filter((row) => row.risk === risk));
+      return { risk, ...addUp(cards), cards };
     });
-    return { ecosystem, ...totals(own), risks: risks.filter(({ count }) => count > 0) };
+    return { ecosystem, ...addUp(risks), risks: risks.filter(({ count }) => count > 0) };
   });
-  return { ...totals(rows), ecosystems: ecosystems.filter(({ count }) => count > 0) };
+  return { ...addUp(ecosystems), ecosystems: ecosystems.filter(({ count }) => count > 0) };
 }

@@ -4,8 +4,7 @@ import type { Refusal } from '../../model/refusal';
 import type { Core } from '../core';
 import type { Inventory } from '../inventory/inventory';
 import { pacer } from '../pace';
-import type { Categories } from './categories';
-import { refusalsOf } from './refusals';
+import { refusalsOf, type RefusalTest } from './refusals';
 import { riskOf, type Verdict } from './risk';
 
 const MINUTE_MS = 60_000;
@@ -29,29 +28,23 @@ export function totalOf(items: readonly { sizeBytes: number }[]): Total {
   return { count: items.length, bytes: sum(items, (item) => item.sizeBytes) };
 }
 
-/** Each recount makes new categories, which so stand for one state of a snapshot. */
-const remembered = new WeakMap<Categories, { key: string; offers: Promise<Offer[]> }>();
+const remembered = new WeakMap<RefusalTest, { minute: number; offers: Promise<Offer[]> }>();
 
 /** Largest first. One screen asks several times over, so the answer is kept until what it rests on changes. */
 export function offersOf(
   inventory: Inventory,
   core: Pick<Core, 'ports' | 'store'>,
 ): Promise<readonly Offer[]> {
-  const { pathRules, locations } = core.store;
-  const key = JSON.stringify([
-    Math.floor(inventory.clock.now() / MINUTE_MS),
-    pathRules.all(),
-    locations.all(),
-  ]);
-  const last = remembered.get(inventory.categories);
-  const offers = last?.key === key ? last.offers : judgeFindings(inventory, core);
-  remembered.set(inventory.categories, { key, offers });
+  const refusalOf = refusalsOf(inventory, core);
+  const minute = Math.floor(inventory.clock.now() / MINUTE_MS);
+  const last = remembered.get(refusalOf);
+  const offers = last?.minute === minute ? last.offers : judgeFindings(inventory, refusalOf);
+  remembered.set(refusalOf, { minute, offers });
   return offers;
 }
 
-async function judgeFindings(inventory: Inventory, core: Pick<Core, 'ports' | 'store'>): Promise<Offer[]> {
+async function judgeFindings(inventory: Inventory, refusalOf: RefusalTest): Promise<Offer[]> {
   const { tree, findings, clock } = inventory;
-  const refusalOf = refusalsOf(inventory, core);
   const pace = pacer(clock);
   const offers: Offer[] = [];
   const refusedWholes = new Map<string | undefined, Refusal>();

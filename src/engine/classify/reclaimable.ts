@@ -42,9 +42,11 @@ export async function suggest(inventory: Inventory, core: Pick<Core, 'ports' | '
   const found = (await offersOf(inventory, core))
     .filter(({ isRemovable, risk, finding }) => isRemovable && risk !== 'high' && !finding.isUnproven)
     .filter(({ finding }) => finding.reason === 'rebuildable' || finding.reason === 'costly')
-    .map(({ finding: { node, whole, groupKey }, ...offer }) => ({
-      ...offer,
+    .map(({ finding: { node, whole, groupKey }, risk, sizeBytes, touched }) => ({
       node,
+      risk,
+      sizeBytes,
+      touched,
       key: whole ? groupKey : node,
     }));
   const copies = (await copyOffersOf(inventory, core))

@@ -8,6 +8,7 @@ import type { Inventory } from '../inventory/inventory';
 import { keptInTools, storageOf } from '../tools/storage';
 import { Flag } from '../tree/flags';
 import { TOP } from '../tree/tree';
+import type { Categories } from './categories';
 import { expand } from './glob';
 import { ancestorsOf } from './lookups';
 import { Mark } from './marks';
@@ -41,14 +42,27 @@ class Guarded {
   }
 }
 
+export type RefusalTest = (node: number) => Refusal | undefined;
+
+/** Each recount makes new categories, which so stand for one state of a snapshot. */
+const remembered = new WeakMap<Categories, { rules: string; test: RefusalTest }>();
+
 /**
- * Gives the one test of what may not be removed. It holds the locations and the "Always keep" paths as they
- * are now, so make it anew for each request.
+ * Gives the one test of what may not be removed. It is the same function, and keeps its answers, until the
+ * snapshot, the locations or the "Always keep" paths change, so ask for it anew in each request.
  */
-export function refusalsOf(
-  inventory: Inventory,
-  { ports, store }: Pick<Core, 'ports' | 'store'>,
-): (node: number) => Refusal | undefined {
+export function refusalsOf(inventory: Inventory, core: Pick<Core, 'ports' | 'store'>): RefusalTest {
+  const rules = JSON.stringify([core.store.pathRules.all(), core.store.locations.all()]);
+  const last = remembered.get(inventory.categories);
+  if (last?.rules === rules) return last.test;
+  const judge = judgeBy(inventory, core);
+  const answers = new Map<number, Refusal | undefined>();
+  const test = (node: number) => (answers.has(node) ? answers : answers.set(node, judge(node))).get(node);
+  remembered.set(inventory.categories, { rules, test });
+  return test;
+}
+
+function judgeBy(inventory: Inventory, { ports, store }: Pick<Core, 'ports' | 'store'>): RefusalTest {
   const { tree, classification, findings } = inventory;
   const { home, dataFolder } = ports.device;
   const library = home && comparable(joinPath(home, 'Library'));

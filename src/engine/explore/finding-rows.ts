@@ -3,14 +3,13 @@ import type { Finding } from '../../model/finding';
 import { pathText } from '../../model/path';
 import { riskOf } from '../classify/risk';
 import type { Inventory } from '../inventory/inventory';
+import { comesFirst } from '../tree/shared';
 
 /** Largest first, in an order that does not depend on which worker was first. */
 export function findingsBySize({ tree, findings }: Inventory): Finding[] {
   return findings
     .all()
-    .map((finding) => ({ finding, bytes: tree.bytes(finding.node), path: tree.path(finding.node) }))
-    .sort((a, b) => b.bytes - a.bytes || (a.path < b.path ? -1 : 1))
-    .map(({ finding }) => finding);
+    .sort(({ node: a }, { node: b }) => tree.bytes(b) - tree.bytes(a) || (comesFirst(tree, a, b) ? -1 : 1));
 }
 
 /** A finding as other programs get it, from the scan command and from the local endpoint. */

@@ -5,6 +5,7 @@ import { Problem } from '../../model/problem';
 import type { Refusal } from '../../model/refusal';
 import type { PlanItem, RemovalPlan } from '../../model/removal-plan';
 import { higherRisk, type Risk } from '../../model/risk';
+import { nearestIn } from '../classify/findings';
 import { refusalsOf } from '../classify/refusals';
 import { riskOf } from '../classify/risk';
 import type { Core } from '../core';
@@ -36,6 +37,8 @@ export class Plan {
   droppedCount = 0;
   private items = new Map<number, PlanItem>();
   private sizes: number[] = [];
+  /** A print reads all that its item holds, so it is kept until the tree changes. */
+  private readonly prints = new Map<number, string>();
 
   constructor(
     private readonly core: Core,
@@ -102,8 +105,7 @@ export class Plan {
       else if (!items.has(node)) items.set(node, { path });
     }
     for (const node of items.keys()) {
-      if (inventory.tree.lineage(node).some((above) => above !== node && items.has(above)))
-        items.delete(node);
+      if (nearestIn(inventory.tree, items, inventory.tree.parent[node])) items.delete(node);
     }
     const addedCount = [...items.keys()].filter((node) => !this.items.has(node)).length;
     if (addedCount + belongings.size > 0) await this.replace(items);
@@ -141,6 +143,7 @@ export class Plan {
   async revise({ isByScan = false } = {}): Promise<void> {
     const inventory = this.snapshots.current;
     if (!inventory) return;
+    this.prints.clear();
     const find = nodeFinder(inventory.tree);
     const refusalOf = refusalsOf(inventory, this.core);
     const items = new Map<number, PlanItem>();
@@ -171,20 +174,16 @@ export class Plan {
     const { tree, snapshot } = inventory;
     const nodes = [...items.keys()];
     for (const [node, item] of items) {
-      const { belonging = inventory.findings.at(node)?.belonging } = item;
-      items.set(node, { ...item, belonging, isCopy: isExtraCopy(inventory, node) || item.isCopy });
+      const { path, confirmation, belonging = inventory.findings.at(node)?.belonging } = item;
+      items.set(node, { path, confirmation, belonging, isCopy: isExtraCopy(inventory, node) || item.isCopy });
+      if (!this.prints.has(node)) this.prints.set(node, fingerprint(tree, node));
     }
     this.items = items;
     this.droppedCount = droppedCount;
     this.sizes = bytesFreed(tree, nodes);
     const itemIds = nodes.map((node) => inventory.idOf(node));
     // An Undo can put something back into a planned folder, which leaves its id as it was.
-    const version = digest([
-      this.record.id,
-      snapshot.id,
-      nodes,
-      nodes.map((node) => fingerprint(tree, node)),
-    ]);
+    const version = digest([this.record.id, snapshot.id, nodes, nodes.map((node) => this.prints.get(node))]);
     return this.save({
       snapshotId: snapshot.id,
       itemIds,

@@ -50,11 +50,11 @@ function idTable({ shared, sharedCount }: Tree): (row: number) => number {
   };
 }
 
-/** Compares the paths of two files, name by name. */
-function comesFirst(tree: Tree, file: number, otherFile: number): boolean {
+/** Compares the paths of two nodes, name by name. Neither may lie inside the other. */
+export function comesFirst(tree: Tree, node: number, other: number): boolean {
   const { parent, names, nameEnd } = tree;
-  let a = file;
-  let b = otherFile;
+  let a = node;
+  let b = other;
   while (parent[a] !== parent[b]) {
     if (parent[a] > parent[b]) a = parent[a];
     else b = parent[b];

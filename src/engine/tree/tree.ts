@@ -15,6 +15,8 @@ export class Tree extends Columns {
   storage = new Uint32Array(0);
   /** By that number, how many of the names are still on the disk, in the tree or outside it. */
   namesLeft = new Uint32Array(0);
+  /** The items of a long list or a plan mostly share their folder with the one before. */
+  private lastFolder?: { node: number; path: RawPath };
 
   has(node: number, flags: number): boolean {
     return (this.flags[node] & flags) !== 0;
@@ -52,8 +54,16 @@ export class Tree extends Columns {
   }
 
   path(node: number): RawPath {
-    const [location = TOP, ...below] = this.lineage(node);
-    return below.reduce((path, step) => joinPath(path, this.name(step)), this.name(location));
+    const folder = this.parent[node];
+    if (folder === TOP) return this.name(node);
+    if (this.lastFolder?.node !== folder)
+      this.lastFolder = {
+        node: folder,
+        path: this.lineage(folder)
+          .map((step) => this.name(step))
+          .reduce(joinPath),
+      };
+    return joinPath(this.lastFolder.path, this.name(node));
   }
 
   children(folder: number): number[] {
