@@ -1,8 +1,9 @@
 import { MB } from '../support/folder';
 import { expect, test } from './support/fixture';
-import { text } from './support/steps';
+import { button, text } from './support/steps';
 
-const FILES = { 'a.mov': 11 * MB, 'b.mov': 12 * MB };
+const NOTES = Array.from({ length: 200 }, (_, index) => [`${index}.txt`, 1]);
+const FILES = { 'a.mov': 11 * MB, 'b.mov': 12 * MB, ...Object.fromEntries(NOTES) };
 const TOTALS = {
   en: '2 files · 23 MB',
   fr: '2 fichiers · 23 Mo',
@@ -38,4 +39,10 @@ test("the app starts in the system's language, and switches to each other one at
     await expect(text(page, total)).toBeVisible();
     await expect(page.locator('html')).toHaveAttribute('lang', language);
   }
+
+  // The map sets phrases among names, and only names have their direction marks made visible.
+  await app.api.settings.update.mutate({ language: 'ar' });
+  await button(page, 'خريطة القرص').click();
+  await expect(text(page, 'الأكبر بداخله')).toBeVisible();
+  await expect(page.getByText('U+20')).toHaveCount(0);
 });

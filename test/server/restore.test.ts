@@ -24,6 +24,7 @@ test('a mailed code restores the purchase, however the address and the code are 
 
 test.each([
   ['de', 'Wiederherstellungscode'],
+  ['zh-Hans', '恢复码'],
   ['tlh', 'restore code'],
 ])('the mail for language %s speaks of a "%s"', async (language, words) => {
   const server = await shop.start();

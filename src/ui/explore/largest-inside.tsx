@@ -1,7 +1,19 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { Button, type Glyph, Icon, NameText, Pressable, RADIUS, Row, SizeText, useLayout } from '../design';
+import type { ReactNode } from 'react';
+import {
+  Button,
+  type Glyph,
+  Icon,
+  NameText,
+  Pressable,
+  RADIUS,
+  Row,
+  SizeText,
+  Text,
+  useLayout,
+} from '../design';
 import { displayName } from '../words/names';
 import { Fact } from './fact';
 import { glyphOf } from './node-icon';
@@ -40,28 +52,28 @@ export function LargestInside({ node: { id, largest, rest }, isOpen, browsing }:
             onPress={() => (isOpen ? browsing.select(child.id) : browsing.open(id, child.id))}
             style={[row, { marginHorizontal: -6, paddingHorizontal: 6, borderRadius: RADIUS.badge }]}
           >
-            <Line icon={glyphOf(child)} name={name} bytes={child.sizeBytes} />
+            <Line icon={glyphOf(child)} bytes={child.sizeBytes}>
+              <NameText name={child.name} color="text2" grow />
+            </Line>
           </Pressable>
         );
       })}
       {count > 0 && (
         <Row style={row}>
-          <Line
-            icon={Ellipsis}
-            name={t`${plural(count, { one: '# more', other: '# more' })}`}
-            bytes={rest.sizeBytes}
-          />
+          <Line icon={Ellipsis} bytes={rest.sizeBytes}>
+            <Text color="text2" grow>{t`${plural(count, { one: '# more', other: '# more' })}`}</Text>
+          </Line>
         </Row>
       )}
     </>
   );
 }
 
-function Line({ icon, name, bytes }: { icon: Glyph; name: string; bytes: number }) {
+function Line({ icon, bytes, children }: { icon: Glyph; bytes: number; children: ReactNode }) {
   return (
     <>
       <Icon icon={icon} size={14} />
-      <NameText name={name} color="text2" grow />
+      {children}
       {bytes > 0 && <SizeText bytes={bytes} width={0} />}
     </>
   );

@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NameText, Pressable, RADIUS, Row, Text, useTheme } from '../design';
+import type { TextProps } from '../design/text';
 import type { Signal } from '../design/signal';
 import { useFocusOn } from '../design/use-focus-on';
 import { useFormat } from '../language/use-format';
@@ -46,7 +47,14 @@ export const TileButton = memo(function TileButton({
   const isSmall = !isGroup && width < 72;
   const text = [isSmall ? styles.smallText : styles.text, { color }];
   // A name is cut at its own end, whichever way the language runs.
-  const dir = node && 'ltr';
+  const title = (props: TextProps) =>
+    node ? (
+      <NameText {...LABEL} {...props} dir="ltr" name={node.name} />
+    ) : (
+      <Text {...LABEL} {...props}>
+        {name}
+      </Text>
+    );
   const borderRadius = isGroup ? RADIUS.button : RADIUS.tile;
 
   return (
@@ -64,7 +72,7 @@ export const TileButton = memo(function TileButton({
     >
       {isGroup ? (
         <Row wrap style={[styles.header, isPlanned && { paddingEnd: 26 }]}>
-          <NameText {...LABEL} dir={dir} name={name} weight={600} style={[text, styles.headerText]} />
+          {title({ weight: 600, style: [text, styles.headerText] })}
           <Text {...LABEL} color="text2" style={[styles.text, styles.headerText]}>
             {size}
           </Text>
@@ -79,14 +87,7 @@ export const TileButton = memo(function TileButton({
               marginEnd: isPlanned && height < 56 ? 16 : 0,
             }}
           >
-            <NameText
-              {...LABEL}
-              name={name}
-              dir={dir}
-              weight={600}
-              numberOfLines={height >= 64 && width >= 80 ? 2 : 1}
-              style={text}
-            />
+            {title({ weight: 600, numberOfLines: height >= 64 && width >= 80 ? 2 : 1, style: text })}
             {height >= 40 && width >= 52 && (
               <Text {...LABEL} numberOfLines={1} style={text}>
                 {size}
