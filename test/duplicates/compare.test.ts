@@ -2,8 +2,10 @@ import fc from 'fast-check';
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { basename, resolve } from 'node:path';
+import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { groupBy } from '../../src/model/basics';
+import { DuplicateGroup } from '../../src/model/duplicate-group';
 import { filesWith } from '../removal/fixtures';
 import { openApp, scratch } from '../support/app';
 import { bytesOnDisk, MB } from '../support/folder';
@@ -32,7 +34,7 @@ describe.each(COMPARERS)('comparing %s', (_, options) => {
     const { items, total, extraCount, wastedBytes } = await app.api.duplicates.list({});
     const size = bytesOnDisk(app.path('a.mov'));
     expect([total, extraCount, wastedBytes]).toEqual([1, 1, size]);
-    expect(items[0]).toMatchObject({
+    expect(v.parse(DuplicateGroup, items[0])).toMatchObject({
       fileIds: [app.id('a.mov'), app.id('a copy.mov')],
       keepId: app.id('a.mov'),
     });
@@ -48,7 +50,7 @@ describe.each(COMPARERS)('comparing %s', (_, options) => {
   it('groups exactly as a plain comparison of the bytes does', async () => {
     const base = content('0123456789abcdef', MB + 1);
     // The ends of a file, and both sides of each place where one read ends and the next begins.
-    const place = fc.oneof(fc.constantFrom(0, 4095, 4096, 69_631, 69_632, MB - 2), fc.nat(MB - 2));
+    const place = fc.oneof(fc.constantFrom(0, 4095, 4096, 135_167, 135_168, MB - 2), fc.nat(MB - 2));
     const file = fc.tuple(fc.constantFrom(MB, MB, MB, MB + 1, MB - 1), fc.subarray([0, 1]));
     const trees = fc.asyncProperty(
       fc.tuple(place, place),

@@ -14,7 +14,7 @@ interface Alike extends Reached {
 export interface CompareOptions {
   signal?: AbortSignal;
   /** Gets the share of the bytes that have been read or ruled out, from 0 to 1. */
-  onProgress?(share: number): void;
+  onProgress?: (share: number) => void;
 }
 
 /**

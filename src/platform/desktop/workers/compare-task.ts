@@ -7,30 +7,38 @@ import type { LeftOutReason } from '../../../model/duplicate-group';
 import type { RawPath } from '../../../model/path';
 import { diskPath, entryOf } from '../files/entry';
 import { problemOfError } from '../files/errors';
+import { addressOf } from '../files/libc';
 
 /** Two steps fit in a core's own cache. Stored hashes depend on it. */
-const STEP_BYTES = 64 * 1024;
+const STEP_BYTES = 128 * 1024;
+const PAGE_BYTES = 4096;
 const JOB_BYTES = 64 * 1024 * 1024;
 /** A job's other files are opened anew for each step. */
 const MOST_OPEN = 8;
 /** A pipe that is put in a file's place must not block the thread. */
 const READ_ONLY = constants.O_RDONLY | constants.O_NOFOLLOW | constants.O_NONBLOCK;
 
-const buffers = { lead: Buffer.allocUnsafeSlow(STEP_BYTES), other: Buffer.allocUnsafeSlow(STEP_BYTES) };
+/** Some processors copy at a third of their speed to an address that is just past the start of a page. */
+const memory = Buffer.allocUnsafeSlow(2 * STEP_BYTES + PAGE_BYTES);
+const aligned = memory.subarray(PAGE_BYTES - (addressOf(memory) % PAGE_BYTES));
 let xxhash: typeof Xxhash | undefined;
 
 /**
  * Seeded with the hash of the steps before, so that any thread can carry on from there. It is XXH64, since
  * this library's XXH3 is several times slower.
  */
-function hashOn(before: string, step: Uint8Array): string {
+function hashOn(before: bigint, step: Uint8Array): bigint {
   // Loaded late, since most threads only ever list folders.
   xxhash ??= createRequire(import.meta.filename)('@node-rs/xxhash') as typeof Xxhash;
-  return xxhash
-    .xxh64(step, BigInt(`0x0${before}`))
-    .toString(16)
-    .padStart(16, '0');
+  return xxhash.xxh64(step, before);
 }
+
+const hex = (hash: bigint) => hash.toString(16).padStart(16, '0');
+const stepsOf = (size: number) => ({
+  lead: aligned.subarray(0, size),
+  other: aligned.subarray(STEP_BYTES, STEP_BYTES + size),
+});
+const WHOLE_STEPS = stepsOf(STEP_BYTES);
 
 /** One file of a job, until it has its answer. */
 class Source {
@@ -77,20 +85,21 @@ class Source {
  * Reads the files side by side, and compares each step with the first file's. One that differs stops before
  * that step, to be compared again with those that differ in the same way. So no match rests on a hash.
  */
-export function compareFiles({ files, length, offset, hash }: CompareJob): Readings {
+export function compareFiles({ files, length, offset, hash: before }: CompareJob): Readings {
   const sources = files.map(({ path, stamp }) => new Source(path, stamp));
   const isHead = offset === 0 && length > STEP_BYTES;
   const end = isHead ? HEAD_BYTES : Math.min(length, offset + JOB_BYTES / files.length);
+  let hash = BigInt(`0x0${before}`);
   let alike = sources;
   do {
     const size = isHead ? HEAD_BYTES : Math.min(STEP_BYTES, length - offset);
-    const [lead, other] = [buffers.lead.subarray(0, size), buffers.other.subarray(0, size)];
+    const { lead, other } = size === STEP_BYTES ? WHOLE_STEPS : stepsOf(size);
     const still: Source[] = [];
     for (const source of alike) {
       const isLead = still.length === 0;
       if (source.read(isLead ? lead : other, offset)) {
         if (isLead || other.equals(lead)) still.push(source);
-        else source.finish({ offset, hash, ahead: hashOn(hash, other) });
+        else source.finish({ offset, hash: hex(hash), ahead: hex(hashOn(hash, other)) });
       }
       if (source.answer || still.length > MOST_OPEN) source.close();
     }
@@ -101,7 +110,7 @@ export function compareFiles({ files, length, offset, hash }: CompareJob): Readi
 
   for (const source of alike) {
     source.close();
-    source.finish({ offset, hash });
+    source.finish({ offset, hash: hex(hash) });
   }
   return sources.map(({ answer = 'io_error' }) => answer);
 }
