@@ -1,6 +1,7 @@
 // `npm run scan`. A bundle starts several times faster than the sources, and is remade when they change.
 // The script gives Node a small young generation, so that the buffers of the workers' answers are freed sooner.
 // It also spares Node the reading of extra certificates, which doubles its start and serves no scan.
+const { Buffer } = require('node:buffer');
 const fs = require('node:fs');
 const { createRequire } = require('node:module');
 const { Script } = require('node:vm');
