@@ -10,7 +10,7 @@ const TOTALS = {
   es: '2 archivos · 23 MB',
   'pt-BR': '2 arquivos · 23 MB',
   ru: '2 файла · 23 МБ',
-  ar: 'ملفان · \u200F\u2068٢٣\u2069 م.ب',
+  ar: 'ملفان – \u200F\u2068٢٣\u2069 م.ب',
   ja: '2ファイル · 23 MB',
   ko: '파일 2개 · 23MB',
   'zh-Hans': '2 个文件 · 23 MB',

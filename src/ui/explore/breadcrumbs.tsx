@@ -15,7 +15,7 @@ import {
   Text,
   useLayout,
 } from '../design';
-import { dotted, filesText } from '../words/counts';
+import { afterDot, dotted, filesText } from '../words/counts';
 import type { Browsing, DiskMap } from './use-disk-map';
 import { useSizeWords } from './use-size-words';
 import { useTileName } from './use-tile-name';
@@ -89,7 +89,7 @@ export function Breadcrumbs({ map: { breadcrumbs, folder }, onOpen, children }: 
       <Row justify={isWide ? 'flex-end' : 'flex-start'} style={{ flexGrow: 1 }}>
         <Text variant={variant} color="text3">
           <Text {...(isWide && { color: 'text', weight: 600 })}>{size}</Text>
-          {isWide && folder.itemCount > 0 && ` · ${dotted(length, t(filesText(folder.itemCount)))}`}
+          {isWide && folder.itemCount > 0 && ` ${afterDot(dotted(length, t(filesText(folder.itemCount))))}`}
         </Text>
       </Row>
       {children}

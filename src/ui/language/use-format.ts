@@ -30,7 +30,10 @@ function formatFor(i18n: I18n, locale: string) {
 
   function signedSize(sign: string, bytes: number, like?: number) {
     const { amount, decimals, unit } = scaleSize(bytes, like);
-    return i18n._(SIZES[unit](sign + (decimals ? tenths : whole).format(amount))).replace(/ /g, '\u00A0');
+    const form = decimals ? tenths : whole;
+    // Hermes has no `signDisplay`, so either sign takes the place that the locale gives its minus.
+    const figure = sign ? form.format(-amount).replace(/[-−]/, sign) : form.format(amount);
+    return i18n._(SIZES[unit](figure)).replace(/ /g, '\u00A0');
   }
 
   function date(moment: Moment) {

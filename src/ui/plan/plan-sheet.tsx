@@ -19,6 +19,7 @@ import {
   useAnnouncement,
   useLayout,
 } from '../design';
+import { afterDot } from '../words/counts';
 import { CheckResult } from './check-result';
 import { PlanList } from './plan-list';
 import { type PlanActions, usePlanActions } from './use-plan-actions';
@@ -115,7 +116,7 @@ function Actions({
         )}
         {!isPreview && <Button {...preview} icon={Eye} label={t`Preview Removal`} style={style} />}
         <Button {...preflight} icon={ListChecks} label={t`Guided Preflight`} style={style}>
-          {stepsToReview > 0 && <Text color="text3">· {toReview}</Text>}
+          {stepsToReview > 0 && <Text color="text3">{afterDot(toReview)}</Text>}
         </Button>
       </Row>
       <Row gap={8}>
