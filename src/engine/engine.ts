@@ -1,3 +1,4 @@
+import { merge } from 'rxjs';
 import { Billing } from './billing/billing';
 import { openCore } from './core';
 import { Endpoint } from './endpoint/endpoint';
@@ -28,7 +29,8 @@ export async function openEngine(given: Ports) {
   const reporter = new Reporter(core);
   scans.finished.subscribe(({ snapshot }) => reporter.scanned(snapshot));
   removal.runs.finished.subscribe((run) => reporter.cleaned(run));
-  scans.failed.subscribe((error) => void reporter.engineFailed(error));
+  const faults = merge(scans.failed, removal.runs.failed);
+  faults.subscribe((error) => void reporter.engineFailed(error));
   await removal.open();
 
   const endpoint = new Endpoint(ports.tcp, () => snapshots.current);
@@ -59,6 +61,7 @@ export async function openEngine(given: Ports) {
     removal,
     reports,
     reporter,
+    faults,
     endpoint,
     close,
   };

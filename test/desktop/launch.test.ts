@@ -13,11 +13,12 @@ import { FIXED_TOKENS, LOCAL_PUBLIC_KEY } from '../../dev/stand-ins/fixed-tokens
 import { launch } from '../../src/platform/desktop/host/launch';
 import { findRunning } from '../../src/platform/desktop/host/running';
 import { scratch } from '../support/app';
-import { MB } from '../support/folder';
+import { MB, writeFiles } from '../support/folder';
 import { hostClient } from '../support/host-client';
 import { hostEnv } from '../support/host-env';
 import { canMount, mountTmpfs } from '../support/mounts';
 import { testPorts } from '../support/ports';
+import { mountVolume } from '../support/volume';
 
 const DEV = 'dist/launch-test/dev';
 const PRODUCTION = 'dist/launch-test/production';
@@ -141,6 +142,38 @@ describe('launching', () => {
       fs.rmSync(filler);
       await host.stop();
     }
+  });
+
+  it('cleans a disk that is full to the last block at the very first start, through a kill -9', async (context) => {
+    const volume = mountVolume(context);
+    writeFiles(volume.path, { 'home/Library/Caches/org.example.viewer/a.bin': 9 * MB });
+    const env = hostEnv(volume.path);
+    const caches = () => fs.readdirSync(join(env.HOME, 'Library/Caches'), { recursive: true });
+    const lastRun = async (host) => (await ask(host, (api) => api.runs.history.query({}))).items[0];
+    volume.fill();
+    expect(() => fs.mkdirSync(env.MSC_DATA_DIR)).toThrow('ENOSPC');
+
+    const first = await startDev(env, '--tier', 'core');
+    onTestFinished(() => fs.rmSync(first.dataFolder, { recursive: true, force: true }));
+    await ask(first, async (api) => {
+      await scanHome(api);
+      await api.plan.add.mutate({ nodeIds: await api.findings.ids.query({ category: 'cache' }) });
+      await api.plan.run.mutate(await api.plan.current.query());
+    });
+    await expect.poll(() => lastRun(first), PATIENTLY).toMatchObject({ state: 'waiting' });
+    await first.stop('SIGKILL');
+    expect(caches()).toHaveLength(2);
+
+    const second = await startDev(env);
+    expect(await startDev(env)).toMatchObject({ wasRunning: true, link: second.link });
+    await second.stop();
+    expect(caches()).toEqual([]);
+    expect(fs.existsSync(first.dataFolder)).toBe(false);
+
+    const third = await startDev(env);
+    expect(third.dataFolder).toBe(env.MSC_DATA_DIR);
+    expect(await lastRun(third)).toMatchObject({ state: 'done', receipt: { freed: { count: 1 } } });
+    expect(await tierOf(third)).toBe('core');
   });
 
   it('takes another port when its usual one is in use', async () => {

@@ -22,6 +22,7 @@ interface RunTools {
   remover: Remover;
   checks: readonly Check[];
   onProgress(): void;
+  onFault(fault: unknown): void;
   /** The state has changed, or the run has come to rest. */
   onStep(run: CleanupRun): Promise<void>;
 }
@@ -72,7 +73,7 @@ export class Run {
       this.cancelTimer?.();
       for (let before; before !== this.record.state && !this.record.finishedAt;) {
         before = this.record.state;
-        await this.step();
+        await this.step().catch((fault) => this.survive(fault));
         await this.tools.onStep(this.record);
       }
     });
@@ -195,6 +196,12 @@ export class Run {
     record.finishedAt = dateTime(tools.ports.clock.now());
     const hasFailed = freed.count === 0 && failed.count > 0;
     await this.enter(record.state === 'restoring' ? 'undone' : hasFailed ? 'failed' : 'done');
+  }
+
+  /** A fault of the program must not leave items hidden, or a quit waiting: they come back, or it is tried again. */
+  private survive(fault: unknown): Promise<void> | void {
+    this.tools.onFault(fault);
+    return this.canUndo ? this.abort('interrupted') : this.awaitDisk();
   }
 
   private abort(error: Obstacle): Promise<void> {

@@ -23,6 +23,8 @@ interface Parts {
 export class Runs {
   /** Tells of each run as it ends. */
   readonly finished = new Subject<CleanupRun>();
+  /** Tells of each fault of the program that a run has met. */
+  readonly failed = new Subject<unknown>();
   readonly active = new Map<string, Run>();
   private toldAt = 0;
 
@@ -92,6 +94,7 @@ export class Runs {
       ...this.parts,
       ports: this.core.ports,
       onProgress: () => this.tellProgress(),
+      onFault: (fault) => this.failed.next(fault),
       onStep: () => this.publish(record),
     });
     this.active.set(record.id, run);
@@ -100,7 +103,7 @@ export class Runs {
   }
 
   private async publish(run: CleanupRun): Promise<void> {
-    await Promise.all([this.mirror(run), this.parts.follow(run)]);
+    await Promise.all([this.mirror(run), this.parts.follow(run)]).catch((fault) => this.failed.next(fault));
     if (run.finishedAt) {
       await this.parts.reserve.fill();
       this.active.delete(run.id);

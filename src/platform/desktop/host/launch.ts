@@ -2,11 +2,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { openEngine } from '../../../engine/engine';
 import type { Ports } from '../../../engine/ports';
 import { Problem } from '../../../model/problem';
-import { prepareDataFolder } from './data-folder';
 import { newToken } from './guard';
 import { exitWith, LaunchError } from './launch-error';
 import { lockDataFolder } from './lock';
 import { publishLink } from './redirect-file';
+import { type DataPlace, dataPlaceFor } from './refuge';
 import { findRunning, type Running } from './running';
 import { serve } from './serve';
 
@@ -28,21 +28,28 @@ interface Launched extends Running {
 
 /** Starts the host, or finds the one that runs on the same data. */
 export async function launch(options: LaunchOptions): Promise<Launched> {
-  const dataFolder = await prepareDataFolder(options.dataFolder);
+  let place = await dataPlaceFor(options.dataFolder);
   // A host that has the lock and does not answer is starting, or finishing a run before it quits.
   for (const end = Date.now() + PATIENCE_MS; Date.now() < end; await sleep(100)) {
-    const unlock = lockDataFolder(dataFolder);
-    if (unlock) return start({ ...options, dataFolder }, unlock);
-    const running = await findRunning(dataFolder);
+    // Data that was in memory may have moved meanwhile.
+    if (place.moveToDisk) place = await dataPlaceFor(options.dataFolder);
+    const unlock = lockDataFolder(place.folder);
+    if (unlock) return start(options, place, unlock);
+    const running = await findRunning(place.folder);
     if (running) return { ...running, close: () => Promise.resolve() };
   }
   throw new LaunchError(
-    `Mac Storage Cleaner is already running on ${dataFolder}, but does not answer. Use the link in its terminal, or quit it there.`,
+    `Mac Storage Cleaner is already running on ${place.folder}, but does not answer. Use the link in its terminal, or quit it there.`,
   );
 }
 
-async function start(options: LaunchOptions, unlock: () => void): Promise<Launched> {
-  const { dataFolder, ports, screens, token = newToken() } = options;
+async function start(
+  options: LaunchOptions,
+  { folder: dataFolder, moveToDisk }: DataPlace,
+  unlock: () => void,
+): Promise<Launched> {
+  const { ports, screens, token = newToken() } = options;
+  if (moveToDisk) console.log('The disk is full, so the app keeps its own data in memory until you quit.');
   const engine = await openEngine(await options.enginePorts(dataFolder)).catch((error: unknown) => {
     const isNewer = error instanceof Problem && error.code === 'newer_data';
     const cause = isNewer ? 'a newer version of the app wrote it' : (error as Error).message;
@@ -57,8 +64,14 @@ async function start(options: LaunchOptions, unlock: () => void): Promise<Launch
   await publishLink(dataFolder, server.link).catch((error: Error) =>
     console.error(`No window can be opened for you (${error.message}). Use the link.`),
   );
+  engine.faults.subscribe(console.error);
   const crash = (error: unknown) => void engine.reporter.engineFailed(error).then(() => exitWith(error));
-  process.once('uncaughtException', crash);
+  // Work that nobody waits for must not take a countdown or a scan down with it.
+  const note = (error: unknown) => {
+    console.error(error);
+    void engine.reporter.engineFailed(error);
+  };
+  process.once('uncaughtException', crash).on('unhandledRejection', note);
   return {
     link: server.link,
     dataFolder,
@@ -67,8 +80,13 @@ async function start(options: LaunchOptions, unlock: () => void): Promise<Launch
       await server.close();
       await engine.removal.runs.finish();
       await engine.close();
+      await moveToDisk?.().catch((error: Error) =>
+        console.error(
+          `The app's data stays in memory, and a restart of the computer will lose it (${error.message}).`,
+        ),
+      );
       unlock();
-      process.off('uncaughtException', crash);
+      process.off('uncaughtException', crash).off('unhandledRejection', note);
     },
   };
 }

@@ -1,9 +1,11 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+export const REDIRECT_FILE = 'open.html';
+
 /** A page that leads to the link. Other users can read a command line, so a browser is given this instead. */
 export function redirectFile(dataFolder: string): string {
-  return path.join(dataFolder, 'open.html');
+  return path.join(dataFolder, REDIRECT_FILE);
 }
 
 export function publishLink(dataFolder: string, link: string): Promise<void> {

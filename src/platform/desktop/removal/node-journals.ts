@@ -4,6 +4,8 @@ import type { Journals } from '../../../engine/ports/journals';
 import { rawPath } from '../../../model/path';
 import { attempt } from '../files/attempt';
 
+export const JOURNALS_FOLDER = 'journals';
+
 async function synced(path: string, flags: string, text?: string): Promise<void> {
   const handle = await fs.open(path, flags, 0o600);
   try {
@@ -15,7 +17,7 @@ async function synced(path: string, flags: string, text?: string): Promise<void>
 }
 
 export function nodeJournals(dataFolder: string): Journals {
-  const folder = join(dataFolder, 'journals');
+  const folder = join(dataFolder, JOURNALS_FOLDER);
   const inFolder = <Result>(work: () => Promise<Result>) =>
     attempt(rawPath(folder), () => fs.mkdir(folder, { recursive: true, mode: 0o700 }).then(work));
   return {
