@@ -7,7 +7,12 @@ const u64 = (...longs) => Buffer.from(BigInt64Array.from(longs, BigInt).buffer);
 const [COMMON, FOLDER, FILE, EXTENDED] = [0, 2, 3, 4];
 
 /** One record, as getattrlist(2) and getattrlistbulk(2) lay it out. */
-function record(request, options, name, { error, flags = 0, mountStatus = 0, cloneId, ...stats }) {
+function record(
+  request,
+  options,
+  name,
+  { error, flags = 0, mountStatus = 0, cloneId, privateSize, ...stats },
+) {
   const type = { 0o100000: 1, 0o040000: 2, 0o120000: 5 }[Number(stats.mode) & 0o170000] ?? 7;
   const nanos = ((stats.mtimeNs % 10n ** 9n) + 10n ** 9n) % 10n ** 9n;
   const wanted = new Uint32Array(request.buffer, 4);
@@ -24,6 +29,7 @@ function record(request, options, name, { error, flags = 0, mountStatus = 0, clo
     [FILE, 0x1, type !== 2 && u32(stats.nlink)],
     [FILE, 0x4, type !== 2 && u64(stats.blocks * 512n)],
     [FILE, 0x200, type !== 2 && u64(stats.size)],
+    [EXTENDED, 0x8, options & 0x20 && type === 1 && u64(privateSize ?? stats.blocks * 512n)],
     [EXTENDED, 0x100, options & 0x20 && type === 1 && u64(cloneId ?? stats.ino)],
     [EXTENDED, 0x200, options & 0x20 && u64(cloneId ? 1 : 0)],
   ]
@@ -48,7 +54,7 @@ export function macKernel(traits = {}, { hasClones = true } = {}) {
   const unread = new WeakMap();
   const describe = (folder, name) => {
     const path = Buffer.concat([Buffer.from(folder.path && `${folder.path}/`, 'latin1'), name]);
-    return { ...lstatSync(path, { bigint: true }), ...traits[name] };
+    return { ...lstatSync(path, { bigint: true }), ...traits[String(name).split('/').at(-1)] };
   };
   const check = (request, options) => {
     const [groups, common, volume] = new Uint32Array(request.buffer);

@@ -7,4 +7,6 @@ export interface Removability {
   obstacle(item: RawPath, folders: readonly RawPath[]): Promise<Obstacle | undefined>;
   /** Whether snapshots of the folder's volume will hold on to the space of deleted files. */
   hasSnapshots(folder: RawPath): Promise<boolean>;
+  /** For each file, the bytes that no clone or snapshot shares, where its volume tells. */
+  privateBytes?(files: RawPath[]): Promise<(number | undefined)[]>;
 }

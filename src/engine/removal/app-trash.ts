@@ -1,16 +1,15 @@
-import { sum } from '../../model/basics';
 import type { Site } from '../../model/cleanup-run';
 import type { Objection } from '../../model/obstacle';
 import { baseName, joinPath, parentPath, type RawPath } from '../../model/path';
 import { fileProblemOf, Problem } from '../../model/problem';
-import type { ScanPorts } from '../ports';
+import type { RemovalPorts, ScanPorts } from '../ports';
 import type { Files } from '../ports/files';
 import { walk } from '../scan/walk';
 import { Columns } from '../tree/columns';
 import { fingerprint } from '../tree/fingerprint';
-import { bytesFreed } from '../tree/shared';
 import { TOP } from '../tree/tree';
 import { Turns } from '../turns';
+import { measureFreed } from './freed';
 import { placeFor } from './put-back';
 import type { Item, Remover } from './remover';
 import type { Reserve } from './reserve';
@@ -25,7 +24,7 @@ export class AppTrash implements Remover {
   private readonly detours = new Turns();
 
   constructor(
-    private readonly ports: ScanPorts,
+    private readonly ports: ScanPorts & RemovalPorts,
     private readonly reserve: Reserve,
   ) {
     this.files = ports.files;
@@ -74,7 +73,7 @@ export class AppTrash implements Remover {
 
   async measure(places: RawPath[]): Promise<number> {
     const { tree } = await walk(places, this.ports);
-    return sum(bytesFreed(tree, tree.children(TOP)), (bytes) => bytes);
+    return measureFreed(tree, tree.children(TOP), this.ports);
   }
 
   async exists(_item: Item, path: RawPath): Promise<boolean> {

@@ -2,7 +2,7 @@ import { sum } from '../../model/basics';
 import type { CleanupRun } from '../../model/cleanup-run';
 import type { Inventory } from '../inventory/inventory';
 import type { Ports } from '../ports';
-import { bytesFreed } from '../tree/shared';
+import { measureFreed } from './freed';
 import type { PlanEntry } from './plan';
 import { obstaclesOf } from './receipt';
 import { itemsOf } from './remover';
@@ -23,7 +23,7 @@ export async function dryRun(
   const objections = await objectionsTo(open.map(atHome), checks);
   const outcomes = run.outcomes.map((outcome, index) => ({ ...outcome, ...objections.get(index) }));
   const passing = entries.filter((_, index) => !outcomes[index].error).map(({ node }) => node);
-  const freedBytes = sum(bytesFreed(tree, passing), (bytes) => bytes);
+  const freedBytes = await measureFreed(tree, passing, { removability });
   const snapshots = run.sites.map(async ({ path }) => removability?.hasSnapshots(path).catch(() => false));
   return {
     blocked: new Map(

@@ -1,9 +1,10 @@
 import { constants } from 'node:os';
+import type { RawPath } from '../../../model/path';
 import { errnoOf, systemError } from '../files/errors';
-import { bind, checked } from '../files/libc';
+import { bind, checked, cString } from '../files/libc';
 import type { Lister } from './lister';
 import { attributeRequest, MacRecord } from './mac-record';
-import { cName, type OpenFolder } from './open-folder';
+import { cName, NO_FOLDER, type OpenFolder } from './open-folder';
 import { referenceLister } from './reference-lister';
 import { Reply } from './reply';
 
@@ -89,4 +90,20 @@ export function macLister(calls: MacCalls): Lister {
       record.describe(batch, row);
     },
   };
+}
+
+/** What deleting each file frees at once. A scan does not ask, since that would slow it by half. */
+export function privateSizes(calls: MacCalls, files: readonly RawPath[]): (number | undefined)[] {
+  const request = attributeRequest({ errors: false, clones: true, privateSize: true });
+  const reply = new Reply(4096);
+  const record = new MacRecord(reply);
+  return files.map((file) => {
+    try {
+      calls.readOne(NO_FOLDER, cString(file), request, reply.bytes, NO_FOLLOW | EXTENDED_ATTRIBUTES);
+    } catch (error) {
+      return void errnoOf(error);
+    }
+    record.moveTo(0);
+    return record.privateBytes;
+  });
 }

@@ -22,6 +22,7 @@ const FIELDS = [
   { name: 'links', group: GROUP.file, bit: 0x1, bytes: 4 },
   { name: 'size', group: GROUP.file, bit: 0x4, bytes: 8 },
   { name: 'length', group: GROUP.file, bit: 0x200, bytes: 8 },
+  { name: 'privateSize', group: GROUP.extended, bit: 0x8, bytes: 8 },
   { name: 'cloneId', group: GROUP.extended, bit: 0x100, bytes: 8 },
   { name: 'extendedFlags', group: GROUP.extended, bit: 0x200, bytes: 8 },
 ] as const;
@@ -38,9 +39,14 @@ const MOUNT_POINT_OR_TRIGGER = 0x1 | 0x2;
 const MAY_SHARE_BLOCKS = 0x1;
 
 /** A `struct attrlist`. */
-export function attributeRequest(wanted: { errors: boolean; clones: boolean }): Uint8Array {
+export function attributeRequest(wanted: {
+  errors: boolean;
+  clones: boolean;
+  privateSize?: boolean;
+}): Uint8Array {
   const words = Uint32Array.of(GROUP_COUNT, RETURNED_ATTRIBUTES, 0, 0, 0, 0);
   for (const { name, group, bit } of FIELDS) {
+    if (name === 'privateSize' && !wanted.privateSize) continue;
     if (name === 'error' ? wanted.errors : group !== GROUP.extended || wanted.clones) words[group / 4] |= bit;
   }
   return new Uint8Array(words.buffer);
@@ -70,6 +76,10 @@ export class MacRecord {
 
   get errno(): number {
     return this.word('error');
+  }
+
+  get privateBytes(): number | undefined {
+    return this.places.privateSize ? this.long('privateSize') : undefined;
   }
 
   addName(rows: Columns, parent: number): number {

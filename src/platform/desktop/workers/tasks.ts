@@ -1,10 +1,10 @@
 import { createRequire } from 'node:module';
 import type { ListJob, SizeJob } from '../../../engine/ports/folder-reader';
-import { parentPath, rawPath } from '../../../model/path';
+import { parentPath, rawPath, type RawPath } from '../../../model/path';
 import { forbidDownloads, IS_MAC } from '../files/libc';
 import { chooseLister } from '../readers/choose-lister';
 import { linuxLister } from '../readers/linux-lister';
-import { macCalls, macLister } from '../readers/mac-lister';
+import { macCalls, macLister, privateSizes } from '../readers/mac-lister';
 import { compareFiles } from './compare-task';
 import { purgeEntries, type PurgeJob } from './purge-task';
 import { listFolders, sizeEntries } from './read-tasks';
@@ -20,6 +20,7 @@ export const tasks = {
   list: (job: ListJob) => listFolders(job, lister()),
   size: (job: SizeJob) => sizeEntries(job, lister()),
   compare: compareFiles,
+  privateSizes: (files: RawPath[]) => privateSizes(macCalls(), files),
   purge: (job: PurgeJob) => purgeEntries(job, lister()),
 };
 
