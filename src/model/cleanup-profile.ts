@@ -95,6 +95,7 @@ export const CONSEQUENCE_REASONS = {
   logs_gone: 'rebuildable',
   pages_reload: 'rebuildable',
   apps_refill: 'rebuildable',
+  probably_refilled: 'rebuildable',
   previews_made_again: 'rebuildable',
   download_restarts: 'rebuildable',
   nothing_needs_it: 'rebuildable',

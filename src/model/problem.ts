@@ -51,6 +51,7 @@ export type ProblemCode =
   | 'scan_unconfirmed'
   | 'preflight_required'
   | 'journal_failed'
+  | 'keep_unsaved'
   | 'undo_too_late'
   | 'app_immovable'
   | 'unknown_item';

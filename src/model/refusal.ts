@@ -5,6 +5,7 @@ export const Refusal = v.object({
   code: v.picklist([
     'root',
     'location',
+    'location_removed',
     'system',
     'standard_folder',
     'credentials',

@@ -1,11 +1,20 @@
 import * as v from 'valibot';
 import { Bytes, Count, DateTime, Id } from './basics';
+import { FileProblem } from './problem';
+
+/** The disk failed, the app ended in the middle, or the program is at fault. */
+const Failure = v.union([
+  v.object({ code: v.picklist([...FileProblem.options, 'interrupted']) }),
+  v.object({ code: v.literal('fault'), message: v.string() }),
+]);
 
 export const Snapshot = v.object({
   id: Id,
   startedAt: DateTime,
   finishedAt: v.optional(DateTime),
   status: v.picklist(['running', 'completed', 'stopped', 'failed', 'partial']),
+  /** Why its status is `failed`. */
+  failure: v.optional(Failure),
   totalBytes: Bytes,
   freeBytes: Bytes,
   deviceTotalBytes: Bytes,

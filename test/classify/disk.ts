@@ -51,7 +51,7 @@ export async function scanDisk(
   const granted = locations.map((name) => rawPath(absolute(name)));
   const roots = await rootsOf(
     granted.map((path) => ({ id: path, path })),
-    ports.files,
+    ports,
   );
   const { inventory } = await scan(
     {

@@ -195,6 +195,32 @@ describe('what can be reclaimed', () => {
     expect((await app.api.findings.suggest({ bytes: 1 })).count).toBe(1);
   });
 
+  it('is suggested until the amount is really freed, although hard links stay behind', async () => {
+    const app = await openApp({
+      '.cache/uv/wheel': aged(300, 90_000),
+      'work/wheel': { hardLink: '.cache/uv/wheel', daysOld: 300 },
+      '.npm/_cacache/x': aged(30, 40_000),
+    });
+    await app.scan();
+    const bytes = bytesOnDisk(app.path('.npm'));
+    expect(await app.api.findings.suggest({ bytes: 30_000 })).toMatchObject({ bytes, isEnough: true });
+    expect(await app.api.findings.suggest({ bytes: 80_000 })).toMatchObject({ bytes, isEnough: false });
+  });
+
+  it('is added in bulk without the unknown folders among the caches', async () => {
+    const app = await openApp({
+      '.cache/thesis/a': 8000,
+      'Library/Caches/Notes/a': 8000,
+      '.cache/fontconfig/a': 8000,
+    });
+    await app.scan();
+    const low = { category: 'cache', risk: 'low' };
+    expect(namesOf(app, await app.api.findings.ids({ ...low, onlyProven: true }))).toEqual(['fontconfig']);
+    expect((await app.api.findings.list(low)).ecosystems).toMatchObject([
+      { risks: [{ count: 3, proven: { count: 1 } }] },
+    ]);
+  });
+
   it('never takes in the state of a sync', async () => {
     const app = await scanned({ 'Library/Caches/CloudKit/state.db': 8000 });
     expect((await app.api.findings.reclaimable()).bytes).toBe(0);

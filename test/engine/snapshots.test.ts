@@ -68,7 +68,7 @@ test('Stop keeps what was read, while a folder never answers', async () => {
   expect(app.inventory().snapshot.status).toBe('stopped');
 });
 
-test('a scan that crashes is failed, and the earlier result stays', async () => {
+test('a scan that crashes is failed with its cause, and the earlier result stays', async () => {
   const app = await openApp(
     { 'a.bin': MB },
     { files: filesWith('new', () => Promise.reject(new Error('crash'))) },
@@ -76,7 +76,10 @@ test('a scan that crashes is failed, and the earlier result stays', async () => 
   const earlier = await app.scan();
   writeFiles(app.home, { 'new/b.bin': MB });
   await expect(app.scan()).rejects.toThrow('crash');
-  expect(await app.api.overview.lastScan()).toMatchObject({ status: 'failed' });
+  expect(await app.api.overview.lastScan()).toMatchObject({
+    status: 'failed',
+    failure: { code: 'fault', message: 'crash' },
+  });
   expect(app.inventory().snapshot).toEqual(earlier);
 });
 
@@ -84,7 +87,7 @@ test('a scan that was cut off by a kill is failed at the next launch', async () 
   const app = await openApp({ 'a.bin': MB });
   await app.engine.store.snapshots.put({ ...(await app.scan()), status: 'running' });
   await app.restart();
-  expect(app.inventory().snapshot.status).toBe('failed');
+  expect(app.inventory().snapshot).toMatchObject({ status: 'failed', failure: { code: 'interrupted' } });
 });
 
 test('a new threshold applies without a rescan', async () => {

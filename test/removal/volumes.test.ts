@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { Journal, journalName, replay } from '../../src/engine/removal/journal';
 import { Reserve } from '../../src/engine/removal/reserve';
 import { nodeJournals } from '../../src/platform/desktop/removal/node-journals';
-import { openApp } from '../support/app';
+import { expectProblem, openApp } from '../support/app';
 import { addToPlan, clean, historyOf, moveToTrash, pass, undo } from '../support/cleanup';
 import { readDisk } from '../support/disk';
 import { MB, writeFiles } from '../support/folder';
@@ -147,6 +147,21 @@ test('a scan, an Undo and a cleanup succeed on a full volume that also holds the
   await app.restart();
   expect(await historyOf(app, secondId)).toMatchObject({ state: 'done', receipt: { freed: { count: 200 } } });
   expect(fs.readdirSync(join(app.data, 'journals'))).toHaveLength(8);
+});
+
+test('"Always keep" is saved on a full volume, and says so when not even the reserve helps', async (context) => {
+  const volume = mountVolume(context);
+  const app = await openApp({ 'a.bin': 1, 'b.bin': 1 }, { data: join(volume.path, 'data') });
+  await app.scan();
+  await app.restart();
+  volume.fill();
+  await app.api.keep.add({ nodeId: app.id('a.bin') });
+  expect(app.engine.store.hasUnsaved()).toBe(false);
+
+  fs.rmSync(join(app.data, 'journals'), { recursive: true });
+  volume.fill();
+  await expectProblem(app.api.keep.add({ nodeId: app.id('b.bin') }), 'keep_unsaved');
+  expect((await addToPlan(app, 'b.bin')).refused).toHaveLength(1);
 });
 
 test('the reserve of a full volume holds the journal of 10,000 items', async (context) => {

@@ -58,5 +58,9 @@ export const locationsRouter = router({
     .input(v.object({ id: Id, enabled: v.boolean() }))
     .mutation(({ ctx, input }) => ctx.locations.setEnabled(input.id, input.enabled)),
 
-  remove: procedure.input(v.object({ id: Id })).mutation(({ ctx, input }) => ctx.locations.remove(input.id)),
+  /** Its items leave the plan. */
+  remove: procedure.input(v.object({ id: Id })).mutation(async ({ ctx, input }) => {
+    await ctx.locations.remove(input.id);
+    await ctx.removal.edit((plan) => plan.revise());
+  }),
 });

@@ -23,6 +23,14 @@ export const overviewRouter = router({
   /** The newest scan, which is not the current snapshot if it failed without a result. */
   lastScan: procedure.query(({ ctx }) => ctx.snapshots.all().at(0) ?? null),
 
+  /** Damage to the database has cost records, and the user has not dismissed the news. */
+  hasLostRecords: procedure.query(({ ctx }) => ctx.store.notices.get('records_lost') !== undefined),
+
+  dismissLostRecords: procedure.mutation(async ({ ctx }) => {
+    await ctx.store.notices.remove('records_lost');
+    ctx.changes.next('all');
+  }),
+
   volumes: procedure.query(({ ctx }) => volumeUsage(ctx.snapshots.current, ctx.ports)),
 
   notScanned: procedure

@@ -14,6 +14,8 @@ export const ListQuery = v.object({
   sort: v.optional(v.picklist(['size', 'age', 'name']), 'size'),
   ecosystem: v.optional(Ecosystem),
   risk: v.optional(Risk),
+  /** Leaves out what only its place calls a cache, as adding in bulk must. */
+  onlyProven: v.optional(v.boolean()),
   cardId: v.optional(v.string()),
   rowId: v.optional(v.string()),
 });
@@ -36,6 +38,8 @@ const ORDERS: Record<ListQuery['sort'], (a: Row, b: Row) => number> = {
   age: (a, b) => a.touched - b.touched,
   name: (a, b) => a.about.label.localeCompare(b.about.label),
 };
+
+const isUnproven = (row: Row) => Boolean(row.offers[0].finding.isUnproven);
 
 /** A screen asks for several parts of its list at each click, so the rows are kept with their offers. */
 const gathered = new WeakMap<readonly Offer[], Promise<Row[]>>();
@@ -73,6 +77,7 @@ export async function rowsOf(
     query.category === row.category &&
     fits(query.ecosystem, row.about.ecosystem) &&
     fits(query.risk, row.risk) &&
+    !(query.onlyProven && isUnproven(row)) &&
     fits(query.cardId, row.cardId) &&
     fits(query.rowId, row.id);
   const asked = (await rows).filter(isAsked).sort(ORDERS[query.sort]);
@@ -114,7 +119,17 @@ export function outlineOf(
   function cardsOf(some: readonly Row[]) {
     const cards = [...groupBy(some, (row) => row.cardId)].map(([id, own]) => {
       const { name, kind, consequence, isReportOnly = false, cleanCommand } = own[0].about;
-      return { id, name, kind, consequence, isReportOnly, cleanCommand, risk: own[0].risk, ...totals(own) };
+      return {
+        id,
+        name,
+        kind,
+        consequence,
+        isReportOnly,
+        cleanCommand,
+        risk: own[0].risk,
+        isUnproven: isUnproven(own[0]),
+        ...totals(own),
+      };
     });
     return sort === 'size' ? cards.sort((a, b) => b.bytes - a.bytes) : cards;
   }
@@ -122,7 +137,7 @@ export function outlineOf(
     const own = rows.filter((row) => row.about.ecosystem === ecosystem);
     const risks = RISKS.map((risk) => {
       const cards = cardsOf(own.filter((row) => row.risk === risk));
-      return { risk, ...addUp(cards), cards };
+      return { risk, ...addUp(cards), proven: addUp(cards.filter((card) => !card.isUnproven)), cards };
     });
     return { ecosystem, ...addUp(risks), risks: risks.filter(({ count }) => count > 0) };
   });

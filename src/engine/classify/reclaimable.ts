@@ -3,6 +3,7 @@ import { RISKS } from '../../model/risk';
 import type { Core } from '../core';
 import { copyOffersOf, isEasyGain } from '../duplicates/copy-offers';
 import type { Inventory } from '../inventory/inventory';
+import { bytesFreed } from '../tree/shared';
 import { offersOf, totalOf } from './offers';
 
 const SOURCES = ['dev', 'cache', 'leftover', 'duplicate'] as const;
@@ -37,7 +38,7 @@ export async function reclaimable(inventory: Inventory, core: Pick<Core, 'ports'
   };
 }
 
-/** Picks items until they come to `bytes`: lowest risk and oldest first, and only what can be got again. */
+/** Picks items until they free `bytes`: lowest risk and oldest first, and only what can be got again. */
 export async function suggest(inventory: Inventory, core: Pick<Core, 'ports' | 'store'>, bytes: number) {
   const found = (await offersOf(inventory, core))
     .filter(({ isRemovable, risk, finding }) => isRemovable && risk !== 'high' && !finding.isUnproven)
@@ -60,7 +61,19 @@ export async function suggest(inventory: Inventory, core: Pick<Core, 'ports' | '
   for (const parts of groupBy(eligible, ({ key }) => key).values()) {
     if (missing <= 0) break;
     picked.push(parts);
-    missing -= totalOf(parts).bytes;
+    missing -= totalOf(withSizesFreed(inventory, parts)).bytes;
   }
-  return picked.flat();
+  return withSizesFreed(inventory, picked.flat());
+}
+
+/** A package store whose files are also linked into a project that stays frees far less than its size. */
+function withSizesFreed<Item extends { node: number; sizeBytes: number }>(
+  { tree }: Inventory,
+  items: Item[],
+): Item[] {
+  const sizes = bytesFreed(
+    tree,
+    items.map(({ node }) => node),
+  );
+  return items.map((item, index) => ({ ...item, sizeBytes: sizes[index] }));
 }

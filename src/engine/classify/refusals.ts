@@ -69,6 +69,9 @@ function judgeBy(inventory: Inventory, { ports, store }: Pick<Core, 'ports' | 's
   const keptPaths = store.pathRules.all().flatMap(({ kind, path }) => (kind === 'keep' ? [path] : []));
   const locationPaths = [...inventory.roots, ...store.locations.all()].map(({ path }) => path);
 
+  const granted = new Set(store.locations.all().map(({ path }) => path));
+  const hasLostRoots = inventory.roots.some(({ path }) => !granted.has(path));
+
   const guarded = new Guarded()
     .add('standard_folder', 'themselves', standardFoldersOf(inventory, home))
     .add('location', 'themselves', locationPaths)
@@ -86,6 +89,7 @@ function judgeBy(inventory: Inventory, { ports, store }: Pick<Core, 'ports' | 's
     const raw = tree.path(node);
     if (node === TOP || isRoot(raw)) return { code: 'root' };
     if (isSystemPath(raw, home)) return { code: 'system' };
+    if (hasLostRoots && !granted.has(inventory.rootOf(node).path)) return { code: 'location_removed' };
     const path = comparable(raw);
     const finding = findings.at(node);
     // A profile may name a tool's logs or cache beside its credentials.

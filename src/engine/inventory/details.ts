@@ -8,7 +8,13 @@ import { Classification } from '../classify/classify';
 export const Root = v.object({
   path: RawPath,
   locationIds: v.array(Id),
-  volume: v.object({ id: v.string(), name: v.string(), totalBytes: Bytes, freeBytes: Bytes }),
+  volume: v.object({
+    id: v.string(),
+    spaceId: v.optional(v.string()),
+    name: v.string(),
+    totalBytes: Bytes,
+    freeBytes: Bytes,
+  }),
   /** For a tool's location, once the tool has been asked. */
   listing: v.optional(ToolListing),
 });

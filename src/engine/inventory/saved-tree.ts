@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { Count, sum } from '../../model/basics';
+import { inSteps } from '../pace';
 import type { Chunks } from '../store/chunks';
 import { SHARED_ROW } from '../tree/columns';
-import { Tree } from '../tree/tree';
+import { TOP, Tree } from '../tree/tree';
 import { Details } from './details';
 import { loadFindings, saveFindings } from './saved-findings';
 
@@ -82,4 +83,29 @@ export async function loadTree(
   if (!findings) return undefined;
   const classification = { ...saved.classification, findings, marks: new Uint16Array(marks.buffer) };
   return { tree, details: { ...saved, classification } };
+}
+
+/** SQLite does not notice damage inside a chunk. Rows that are no tree could make a walk over them endless. */
+export function shapeChecks({
+  count,
+  parent,
+  firstChild,
+  childCount,
+  nameEnd,
+  names,
+}: Tree): Generator<void> {
+  return inSteps(count, (from, to) => {
+    for (let node = from; node < to; node++) {
+      const folder = parent[node];
+      const first = firstChild[node];
+      const isInFolder =
+        node === TOP ||
+        (folder < node && node >= firstChild[folder] && node < firstChild[folder] + childCount[folder]);
+      const hasOwnChildren =
+        childCount[node] === 0 ||
+        (first > node && parent[first] === node && parent[first + childCount[node] - 1] === node);
+      const isNamed = nameEnd[node] <= names.length && (node === TOP || nameEnd[node] > nameEnd[node - 1]);
+      if (!isInFolder || !hasOwnChildren || !isNamed) throw new Error('The saved tree is damaged');
+    }
+  });
 }

@@ -8,7 +8,7 @@ import { pacer, takeSteps } from '../pace';
 import { tally, tallySteps } from '../tree/tally';
 import { Turns } from '../turns';
 import { Inventory } from './inventory';
-import { loadTree, savedBytes, saveTree } from './saved-tree';
+import { loadTree, savedBytes, saveTree, shapeChecks } from './saved-tree';
 
 const KEPT_TREES = 3;
 /** A tree is saved only if this much stays free: the app must not be what fills the disk. */
@@ -33,7 +33,9 @@ export class Snapshots {
   static async open(core: Core): Promise<Snapshots> {
     const snapshots = new Snapshots(core);
     const interrupted = snapshots.all().filter(({ status }) => status === 'running');
-    await core.store.snapshots.put(interrupted.map((snapshot) => ({ ...snapshot, status: 'failed' })));
+    await core.store.snapshots.put(
+      interrupted.map((snapshot) => ({ ...snapshot, status: 'failed', failure: { code: 'interrupted' } })),
+    );
     for (const { id } of snapshots.all()) snapshots.current ??= await snapshots.load(id);
     core.settings.onChange(({ largeThresholdBytes }) => snapshots.applyThreshold(largeThresholdBytes));
     return snapshots;
@@ -62,12 +64,18 @@ export class Snapshots {
     return (this.older = older);
   }
 
-  private async load(id: string): Promise<Inventory | undefined> {
+  /** A tree that is damaged, or that names what this release no longer knows, counts as not saved. */
+  private load(id: string): Promise<Inventory | undefined> {
+    return this.read(id).catch(() => undefined);
+  }
+
+  private async read(id: string): Promise<Inventory | undefined> {
     const { store, settings, ports } = this.core;
     const snapshot = store.snapshots.get(id);
     const { removedNodes, keeperChoice } = store.savedTrees.get(id) ?? {};
     const saved = removedNodes && (await loadTree(store.chunks, id));
     if (!snapshot || !saved) return undefined;
+    await takeSteps(shapeChecks(saved.tree), pacer(ports.clock));
     await takeSteps(tallySteps(saved.tree, removedNodes), pacer(ports.clock));
     const inventory = await Inventory.of(
       snapshot,
@@ -100,12 +108,12 @@ export class Snapshots {
   }
 
   /** Makes a change to the current snapshot that its totals or categories must follow. */
-  edit(change: (inventory: Inventory) => void): Promise<void> {
+  edit(change: (inventory: Inventory) => void, { keepsSizes = false } = {}): Promise<void> {
     return this.editing.take(async () => {
       const inventory = this.current;
       if (!inventory) return;
       change(inventory);
-      tally(inventory.tree, inventory.removed);
+      if (!keepsSizes) tally(inventory.tree, inventory.removed);
       await inventory.recount();
       await this.update(inventory);
       if (this.isSaved(inventory)) await this.saveEdits(inventory);
@@ -146,7 +154,7 @@ export class Snapshots {
 
   private async applyThreshold(bytes: number): Promise<void> {
     if (this.current?.largeThresholdBytes !== bytes)
-      await this.edit((inventory) => (inventory.largeThresholdBytes = bytes));
+      await this.edit((inventory) => (inventory.largeThresholdBytes = bytes), { keepsSizes: true });
   }
 
   private saveEdits({ snapshot, removed, keeperChoice }: Inventory): Promise<void> {

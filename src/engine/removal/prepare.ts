@@ -41,7 +41,7 @@ export async function prepareRun(
   const { keepers, isSpared } = keepersFor(inventory, nodes, core.store.runs.all());
 
   function obstacleTo({ node, isCopy }: PlanEntry): Obstacle | undefined {
-    if (refusalOf(node) || !locationAt(inventory.rootOf(node))) return 'refused';
+    if (refusalOf(node)) return 'refused';
     if (isSpared(node)) return 'last_copy';
     return isCopy && !keepers.has(node) ? 'no_keeper' : undefined;
   }

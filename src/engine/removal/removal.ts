@@ -132,6 +132,10 @@ export class Removal {
   async alwaysKeep(path: RawPath): Promise<void> {
     await this.keep.add(path);
     await this.edit((plan) => plan.revise());
+    // Other records can wait in memory for room. Without this one, a start after a crash would purge the item.
+    await this.reserve.spendOn(this.core.store.flush).catch((cause: unknown) => {
+      throw new Problem('keep_unsaved', {}, { cause });
+    });
   }
 
   /** Reads a run's skipped and failed items again, and puts those that are still there into the plan. */

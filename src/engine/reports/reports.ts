@@ -74,10 +74,11 @@ export class Reports {
     return earlier && ranToEnd(later) ? { earlier, later } : undefined;
   }
 
-  /** A full disk may have had no room for it. */
+  /** A full disk may have had no room for it, and a damaged one may have lost it. */
   private async outline({ id }: Report): Promise<Outline> {
     await this.idle();
-    return v.parse(Outline, (await this.core.store.chunks.readJson(id, 'outline')) ?? NO_OUTLINE);
+    const saved = await this.core.store.chunks.readJson(id, 'outline').catch(() => undefined);
+    return v.parse(v.fallback(Outline, NO_OUTLINE), saved);
   }
 }
 

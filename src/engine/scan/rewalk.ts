@@ -1,5 +1,6 @@
-import { parentPath, type RawPath } from '../../model/path';
+import { isWithin, parentPath, type RawPath } from '../../model/path';
 import type { ScanPorts } from '../ports';
+import { Flag } from '../tree/flags';
 import { graft } from '../tree/graft';
 import { tally } from '../tree/tally';
 import { TOP, type Tree } from '../tree/tree';
@@ -29,12 +30,27 @@ export async function rewalk(
     stale.map((node, index) => [node, isGone(node, index) ? undefined : freshRoots[index]]),
   );
   const grafted = graft(tree, fresh.tree, replacements);
+  leaveOutInnerRoots(grafted.tree);
   tally(grafted.tree);
   const problems = [...fresh.problems].map(([node, problem]) => [grafted.placeOf[node], problem] as const);
-  return { ...fresh, tree: grafted.tree, problems: new Map(problems.filter(([node]) => node !== TOP)) };
+  const isPresent = (node: number) => node !== TOP && !grafted.tree.has(node, Flag.Removed);
+  return { ...fresh, tree: grafted.tree, problems: new Map(problems.filter(([node]) => isPresent(node))) };
 }
 
 /** A path that the tree lacks is read with the nearest folder above it that the tree has. */
 function nearestNode(tree: Tree, path: RawPath): number | undefined {
   return tree.find(path) ?? (path === '/' ? undefined : nearestNode(tree, parentPath(path)));
+}
+
+/** A location behind a closed folder is a root of its own, and must not count twice once that folder opens. */
+function leaveOutInnerRoots(tree: Tree): void {
+  const roots = tree.children(TOP);
+  for (const outer of roots) {
+    const start = tree.name(outer);
+    for (const path of roots.map((root) => tree.name(root))) {
+      const again = path !== start && isWithin(path, start) && tree.below(outer, path.slice(start.length));
+      if (again && !tree.has(again, Flag.Mount))
+        tree.visit(again, (node) => void (tree.flags[node] |= Flag.Unsized));
+    }
+  }
 }

@@ -46,7 +46,7 @@ export interface ScanRequest {
 }
 
 export function newSnapshot(id: string, startedAt: number, roots: readonly Root[]): Snapshot {
-  const volumes = [...new Map(roots.map(({ volume }) => [volume.id, volume])).values()];
+  const volumes = [...new Map(roots.map(({ volume }) => [volume.spaceId ?? volume.id, volume])).values()];
   return {
     id,
     startedAt: dateTime(startedAt),

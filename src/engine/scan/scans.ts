@@ -1,8 +1,10 @@
 import { Subject } from 'rxjs';
+import * as v from 'valibot';
 import { dateTime } from '../../model/basics';
 import type { RawPath } from '../../model/path';
-import { Problem } from '../../model/problem';
+import { FileProblem, Problem } from '../../model/problem';
 import { advanced, NO_PROGRESS, type ScanProgress } from '../../model/scan-progress';
+import type { Snapshot } from '../../model/snapshot';
 import { rememberApps } from '../apps/seen-apps';
 import type { Core } from '../core';
 import type { Root } from '../inventory/details';
@@ -10,6 +12,7 @@ import type { Inventory } from '../inventory/inventory';
 import type { Snapshots } from '../inventory/snapshots';
 import type { Locations } from '../locations/locations';
 import { withStaleTools } from '../tools/stale-tools';
+import { finishedStatus } from './blocked';
 import { rewalk } from './rewalk';
 import { rootsOf } from './roots';
 import { newSnapshot, scan, type ScanRequest } from './scan';
@@ -17,6 +20,9 @@ import { newSnapshot, scan, type ScanRequest } from './scan';
 const PROGRESS_INTERVAL_MS = 100;
 
 type Refresh = Pick<ScanRequest, 'readTree' | 'reread'>;
+
+/** A refresh that is stopped before it has read its paths is dropped, so that a whole snapshot stays whole. */
+class GivenUp extends Error {}
 
 /** Runs one scan at a time, and makes its result the current snapshot. */
 export class Scans {
@@ -40,7 +46,7 @@ export class Scans {
 
   /** Starts a scan of the enabled locations, and resolves once it is under way. */
   async start(): Promise<void> {
-    const roots = await rootsOf(await this.locations.targets(), this.core.ports.files);
+    const roots = await rootsOf(await this.locations.targets(), this.core.ports, this.excluded());
     if (roots.length === 0) throw new Problem('no_locations');
     this.launch(roots);
   }
@@ -69,6 +75,20 @@ export class Scans {
     return this.running;
   }
 
+  private granted(): RawPath[] {
+    return this.locations.all().flatMap(({ enabled, path }) => (enabled ? [path] : []));
+  }
+
+  /** Making a folder a location that can be read outweighs having excluded it. */
+  private excluded(): Set<RawPath> {
+    const paths = new Set(
+      this.core.store.pathRules.all().flatMap(({ kind, path }) => (kind === 'exclude' ? [path] : [])),
+    );
+    for (const { enabled, accessState, path } of this.locations.all())
+      if (enabled && accessState === 'granted') paths.delete(path);
+    return paths;
+  }
+
   private launch(roots: Root[], refresh?: Refresh): void {
     if (this.progress) throw new Problem('scan_running');
     this.progress = NO_PROGRESS;
@@ -91,49 +111,49 @@ export class Scans {
         .map((last) => Date.parse(last.startedAt) + 1),
     );
     const snapshot = newSnapshot(ports.device.newId(), startedAt, roots);
-    // Reading a few paths again does not make an unfinished snapshot whole.
-    const inherited = refresh && this.snapshots.current?.snapshot.status;
+    const { signal } = this.stopper;
+    const refreshed = refresh && this.snapshots.current?.snapshot;
     try {
       await store.snapshots.put(snapshot);
-      const { inventory } = await scan(
+      const { inventory, blocked } = await scan(
         {
           snapshot,
           roots,
           ...refresh,
           earlier: this.snapshots.current,
-          granted: this.locations.all().flatMap(({ enabled, path }) => (enabled ? [path] : [])),
-          excluded: new Set(
-            store.pathRules.all().flatMap(({ kind, path }) => (kind === 'exclude' ? [path] : [])),
-          ),
+          granted: this.granted(),
+          excluded: this.excluded(),
           seenApps: store.seenApps.all().map(({ app }) => app),
           largeThresholdBytes: settings.value.largeThresholdBytes,
           findDuplicates: true,
-          signal: this.stopper.signal,
+          signal,
           onProgress: (change) => this.advance(change),
           onClassified: async (result) => {
+            if (refresh && signal.aborted) throw new GivenUp();
             await store.blockedPaths.put(result.blocked);
             await rememberApps(this.core, result.inventory.classification.apps);
             await this.snapshots.show(result.inventory);
           },
           onCompared: async (comparison) => {
-            await this.snapshots.edit((current) => (current.comparison = comparison));
+            await this.snapshots.edit((current) => (current.comparison = comparison), { keepsSizes: true });
             this.compared.next();
             void this.snapshots.saveCurrent();
           },
         },
         ports,
       );
-      await this.snapshots.update(
-        inventory,
-        inherited === 'stopped' || inherited === 'failed' ? { status: inherited } : {},
-      );
+      // A blocked path can be excluded while duplicates are looked for.
+      const status = finishedStatus(blocked.map((path) => store.blockedPaths.get(path.id) ?? path));
+      await this.snapshots.update(inventory, endingOf(refreshed ?? inventory.snapshot) ?? { status });
       if (!refresh) this.finished.next(inventory);
     } catch (error) {
-      const failure = { status: 'failed', finishedAt: dateTime(ports.clock.now()) } as const;
+      if (error instanceof GivenUp) return store.snapshots.remove(snapshot.id);
+      const finishedAt = dateTime(ports.clock.now());
+      const ending = { status: 'failed', failure: failureOf(error), finishedAt } as const;
       const { current } = this.snapshots;
       await (current?.snapshot.id === snapshot.id
-        ? this.snapshots.update(current, failure)
-        : store.snapshots.put({ ...snapshot, ...failure }));
+        ? this.snapshots.update(current, ending)
+        : store.snapshots.put({ ...snapshot, ...ending }));
       this.failed.next(error);
     }
   }
@@ -147,4 +167,14 @@ export class Scans {
     this.toldAt = now;
     this.core.changes.next('scan');
   }
+}
+
+/** How a scan ended, if not at its end. Reading a few paths again does not change that. */
+function endingOf({ status, failure }: Snapshot): Partial<Snapshot> | undefined {
+  return status === 'stopped' || status === 'failed' ? { status, failure } : undefined;
+}
+
+function failureOf(error: unknown): Snapshot['failure'] {
+  if (error instanceof Problem && v.is(FileProblem, error.code)) return { code: error.code };
+  return { code: 'fault', message: error instanceof Error ? error.message : String(error) };
 }

@@ -33,9 +33,9 @@ export class Records<Item extends { id: string }> {
     private readonly collection: RxCollection<RecordDocument>,
     private readonly kind: string,
     private readonly schema: v.GenericSchema<unknown, Item>,
-    stored: unknown[],
+    stored: Item[],
   ) {
-    for (const item of v.parse(v.array(schema), stored)) this.items.set(item.id, item);
+    for (const item of stored) this.items.set(item.id, item);
   }
 
   all(): Item[] {

@@ -13,9 +13,22 @@ import {
   type RxStorageInstanceCreationParams,
 } from 'rxdb/plugins/core';
 import { Subject } from 'rxjs';
+import * as v from 'valibot';
 import type { Row, Rows } from './rows';
 
 type WithBytes = Pick<Row, 'bytes'>;
+
+/** What RxDB needs of every document. */
+const Envelope = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.looseObject({
+    _rev: v.string(),
+    _deleted: v.boolean(),
+    _attachments: v.object({}),
+    _meta: v.looseObject({ lwt: v.number() }),
+  }),
+);
 
 /**
  * RxDB's storage interface over SQLite, since its own free one stops at 500 documents.
@@ -42,10 +55,14 @@ async function storageInstance<Document>(
   const changes = new Subject<EventBulk<RxStorageChangeEvent<Document>, unknown>>();
 
   async function read(selection?: Parameters<Rows['read']>[1]): Promise<Stored[]> {
-    const found = await rows.read(collection, selection);
-    return found.flatMap(({ json, bytes }) =>
-      json ? [{ ...(JSON.parse(json) as Stored), ...(bytes && { bytes }) }] : [],
-    );
+    const documents: Stored[] = [];
+    for (const row of await rows.read(collection, selection)) {
+      const { success, output } = v.safeParse(Envelope, row.json);
+      if (success && output[primaryKey] === row.id)
+        documents.push({ ...(output as unknown as Stored), ...(row.bytes && { bytes: row.bytes }) });
+      else if (row.json !== null) await rows.discard(row);
+    }
+    return documents;
   }
 
   // Held in memory, less their bytes, so that no write has to read first: a failing disk must not stop a cleanup.

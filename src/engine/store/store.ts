@@ -35,14 +35,15 @@ export async function openStore(sqlite: Database) {
   });
   await database.addCollections({ records: { schema: RECORD_SCHEMA }, chunks: { schema: CHUNK_SCHEMA } });
   const stored = groupBy(await database.records.find().exec(), (document) => document.kind);
+  const unreadable: string[] = [];
 
   function records<Item extends { id: string }>(kind: string, schema: v.GenericSchema<unknown, Item>) {
-    return new Records(
-      database.records,
-      kind,
-      schema,
-      stored.get(kind)?.map((document) => document.toJSON().value) ?? [],
-    );
+    const items = (stored.get(kind) ?? []).flatMap((document) => {
+      const item = v.safeParse(schema, document.toJSON().value);
+      if (!item.success) unreadable.push(document.key);
+      return item.success ? [item.output] : [];
+    });
+    return new Records(database.records, kind, schema, items);
   }
 
   const collections = {
@@ -60,15 +61,24 @@ export async function openStore(sqlite: Database) {
     seenApps: records('seenApp', SeenApp),
     plans: records('plan', RemovalPlan),
     runs: records('run', CleanupRun),
+    /** What the user has yet to be told. */
+    notices: records('notice', v.object({ id: v.literal('records_lost') })),
   };
+  if (rows.hasLostRecords || unreadable.length > 0) {
+    await collections.notices.put({ id: 'records_lost' });
+    await database.records.bulkRemove(unreadable);
+  }
+  const mirrorAll = () => Promise.all(Object.values(collections).map((collection) => collection.mirror()));
 
   return {
     ...collections,
     chunks: new Chunks(database.chunks),
     /** Whether the disk has refused something that is still only in memory. */
     hasUnsaved: () => rows.hasUnsaved,
+    /** Rejects unless every record would outlast a crash. */
+    flush: () => mirrorAll().then(() => rows.flush()),
     async close(): Promise<void> {
-      await Promise.all(Object.values(collections).map((collection) => collection.mirror()));
+      await mirrorAll();
       await database.close();
       await rows.close();
     },

@@ -1,4 +1,5 @@
 import Sqlite, { type Statement } from 'better-sqlite3';
+import { existsSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import type { Database, SqlValue } from '../../engine/ports/database';
@@ -6,7 +7,8 @@ import type { Database, SqlValue } from '../../engine/ports/database';
 export const DATABASE_FILE = 'cleaner.sqlite';
 
 export function openDatabase(dataFolder: string): Database {
-  const connection = new Sqlite(join(dataFolder, DATABASE_FILE));
+  const file = join(dataFolder, DATABASE_FILE);
+  let connection = new Sqlite(file);
   const statements = new Map<string, Statement<SqlValue[]>>();
   return {
     async query<Row>(sql: string, values: SqlValue[] = []) {
@@ -17,6 +19,14 @@ export function openDatabase(dataFolder: string): Database {
       if (statement.reader) return statement.all(...values) as Row[];
       statement.run(...values);
       return [];
+    },
+    startOver() {
+      connection.close();
+      statements.clear();
+      for (const ending of ['-wal', ''])
+        if (existsSync(file + ending)) renameSync(file + ending, `${file}.damaged${ending}`);
+      connection = new Sqlite(file);
+      return Promise.resolve();
     },
     close: () => Promise.resolve(void connection.close()),
   };

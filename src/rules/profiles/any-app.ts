@@ -40,7 +40,7 @@ export const ANY_APP_RULES: Rule[] = [
     id: 'other-caches',
     name: '',
     kind: 'other_caches',
-    consequence: 'apps_refill',
+    consequence: 'probably_refilled',
     paths: [`${CACHE}/*`],
     isGeneric: true,
     isUnproven: true,

@@ -93,6 +93,7 @@ export const INSTALLER_RULES: Rule[] = [
     kind: 'installers',
     consequence: 'installer_gone',
     paths: ['**/*.{apk,apks}'],
+    isUnproven: true,
     platform: 'android',
     takes: 'files',
     except: /\/[^/]*(backup|recover|twrp)[^/]*\//i,

@@ -66,7 +66,7 @@ export const JVM_RULES: Rule[] = [
     id: 'sdkman-candidates',
     name: 'SDKMAN!',
     kind: 'versions',
-    consequence: 'version_gone',
+    consequence: 'may_be_withdrawn',
     paths: ['~/.sdkman/candidates/*/*', '$SDKMAN_DIR/candidates/*/*'],
     keeps: { linkedFrom: ['../current'] },
     except: /\/current$/,

@@ -7,6 +7,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useDevice } from '../api/use-device';
 import { Button, Card, Column, IconTile, Row, Screen, Text, useLayout } from '../design';
 import { useScan } from '../scan/use-scan';
+import { LostRecords } from './lost-records';
 import { UnfinishedScan } from './unfinished-scan';
 import { Volumes } from './volumes';
 
@@ -68,6 +69,7 @@ export function FirstLaunch() {
   return (
     <Screen footer={!isWide && callToAction}>
       <Volumes />
+      <LostRecords />
       <UnfinishedScan />
       {isWide ? (
         <Card style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center' }}>

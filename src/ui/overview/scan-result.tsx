@@ -13,6 +13,7 @@ import { dotted, filesText } from '../words/counts';
 import { SNAPSHOT_STATUSES } from '../words/snapshot-statuses';
 import { BlockedPaths } from './blocked-paths';
 import { LastStages } from './last-stages';
+import { LostRecords } from './lost-records';
 import { Reclaimable } from './reclaimable';
 import { SkippedMounts } from './skipped-mounts';
 import { TopCategories } from './top-categories';
@@ -48,6 +49,7 @@ export function ScanResult({
     <Screen subtitle={isWide ? summary : undefined} actions={actions}>
       <Volumes />
       <LastStages />
+      <LostRecords />
       <UnfinishedScan />
       <Reclaimable snapshot={snapshot} />
       <SideBySide>

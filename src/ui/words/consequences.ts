@@ -16,6 +16,8 @@ const SENTENCES: Record<Consequence, (tool: string) => MessageDescriptor> = {
   logs_gone: () => msg`Old logs are gone; nothing stops working.`,
   pages_reload: () => msg`Pages load more slowly once; passwords, history and tabs stay.`,
   apps_refill: () => msg`Apps fill their caches again as you use them.`,
+  probably_refilled: () =>
+    msg`These lie among caches, but this app does not know them. Look inside, and choose them yourself.`,
   previews_made_again: () => msg`Previews are made again as you browse; your pictures stay.`,
   download_restarts: () => msg`If one is still wanted, its download starts over.`,
   nothing_needs_it: () => msg`Apps left these behind and no longer use them.`,

@@ -34,6 +34,7 @@ export const PROBLEMS: Record<ProblemCode, Sentence> = {
   scan_unconfirmed: msg`The scan did not finish. Confirm that you want to remove from it, or scan again.`,
   preflight_required: msg`Confirm the medium and high risk items in Guided Preflight first.`,
   journal_failed: msg`The record that makes Undo possible could not be saved, so nothing was removed. Free a few megabytes and try again.`,
+  keep_unsaved: msg`It is kept for now, but the mark could not be saved. Check that it is still there after the next start.`,
   undo_too_late: msg`The time to undo has passed.`,
   app_immovable: msg`This app cannot be removed from here. Reveal it and move it to the Trash, then come back for its files.`,
 

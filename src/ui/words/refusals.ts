@@ -8,6 +8,8 @@ const SENTENCES: Record<Refusal['code'], (refusal: Refusal) => MessageDescriptor
     path
       ? msg`It holds ${path}, which is one of your locations.`
       : msg`This is one of your locations. Open it and choose what is inside.`,
+  location_removed: () =>
+    msg`You removed the location that it was scanned in. Add that again, or scan again.`,
   system: () => msg`It belongs to the operating system.`,
   standard_folder: ({ path }) =>
     path

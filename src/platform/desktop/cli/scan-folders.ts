@@ -30,7 +30,8 @@ export async function scanFolders(
     const { path } = await resolveTyped(folder, { files, home: device.home, workingFolder });
     locations.push({ id: device.newId(), path });
   }
-  const roots = await rootsOf(locations, files);
+  const ports = { files, folderReader: bulkReader(pool), comparer: bulkComparer(pool), clock, device };
+  const roots = await rootsOf(locations, ports);
 
   const line = progressLine();
   const request = {
@@ -42,7 +43,6 @@ export async function scanFolders(
     signal: interruption(),
     onProgress: line?.show,
   };
-  const ports = { files, folderReader: bulkReader(pool), comparer: bulkComparer(pool), clock, device };
   return scan(request, ports).finally(line?.clear);
 }
 
