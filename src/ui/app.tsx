@@ -12,6 +12,7 @@ import { HomeContext } from './design/path-text';
 import { LanguageProvider } from './language/language-provider';
 import { chooseLanguage } from './language/languages';
 import { Navigation } from './navigation/navigation';
+import { PlanAnnouncer } from './plan/plan-announcer';
 import { type Platform, PlatformContext, usePlatform } from './platform';
 import { ScanAnnouncer } from './scan/scan-announcer';
 
@@ -35,12 +36,7 @@ function WithSettings() {
   useEffect(() => void platform.applyLanguage?.(language, direction), [platform, language, direction]);
   return (
     <LanguageProvider language={language} locale={locale}>
-      <LookProvider
-        theme={settings.theme}
-        direction={direction}
-        hasPointer={platform.hasPointer}
-        fontFamily={platform.fontFamily}
-      >
+      <LookProvider theme={settings.theme} direction={direction} platform={platform}>
         <HomeContext value={home}>
           <Window />
         </HomeContext>
@@ -59,6 +55,7 @@ function Window() {
       <CrashBoundary>{settings.data ? <Navigation /> : <Pending query={settings} />}</CrashBoundary>
       <UncoveredNotices />
       <ScanAnnouncer />
+      <PlanAnnouncer />
       <Connection />
     </Directed>
   );

@@ -13,7 +13,7 @@ export function NoAccess({ platform }: { platform: Omit<Platform, 'link'> }) {
   useEffect(() => void platform.applyLanguage?.(language, direction), [platform, language, direction]);
   return (
     <LanguageProvider language={language} locale={locale}>
-      <LookProvider theme="system" direction={direction} hasPointer={platform.hasPointer}>
+      <LookProvider theme="system" direction={direction} platform={platform}>
         <WhereTheLinkIs />
       </LookProvider>
     </LanguageProvider>

@@ -29,6 +29,10 @@ export interface Platform {
   applyTheme?(scheme: Scheme, background: string): void;
   /** A mouse or trackpad allows denser rows than a finger. */
   hasPointer: boolean;
+  /** How much larger than usual the user wants text, where React Native does not know of it. */
+  textZoom?: number;
+  /** The window has Back and Forward. */
+  hasHistory?: boolean;
   /** The system's typeface, where text does not have it by default. */
   fontFamily?: string;
   /**

@@ -23,6 +23,8 @@ function summaryOf({ removal }: Engine, run: CleanupRun) {
     freeSpaceChange: run.freeSpaceChange,
     receipt: receiptOf(run.outcomes),
     obstacles: obstaclesOf(run.outcomes),
+    /** A tool has no trash: its objects stay where they are until the countdown ends. */
+    hasToolObjects: run.outcomes.some(({ path }) => toolAt(path) !== undefined),
     canUndo: active?.canUndo ?? false,
     waitsForDisk: active?.waitsForDisk ?? false,
     /** Set if what it waits for is a tool. */

@@ -3,6 +3,7 @@ import { AppListGap, InstalledApp, type App } from '../../model/app';
 import { CATEGORIES } from '../../model/category';
 import { Finding } from '../../model/finding';
 import { isWithin, joinPath, RawPath, rawPath } from '../../model/path';
+import { withAppNames } from '../apps/app-names';
 import { findApps } from '../apps/find-apps';
 import { pacer } from '../pace';
 import type { ScanPorts } from '../ports';
@@ -64,7 +65,7 @@ export async function classify(
   const guardedAs = (wanted: string) =>
     [...survey.guarded].flatMap(([node, role]) => (role === wanted ? [tree.path(node)] : []));
   return {
-    findings: await outermost(search, matches.concat(leftovers)),
+    findings: await outermost(search, withAppNames(matches, installed.apps).concat(leftovers)),
     ...installed,
     marks,
     homes,

@@ -19,7 +19,7 @@ import { useGo } from '../navigation/use-go';
 import { Scanned } from '../scan/scanned';
 import { useScan } from '../scan/use-scan';
 import { displayName } from '../words/names';
-import { refusalText } from '../words/refusals';
+import { useRefusalText } from '../words/use-refusal-text';
 import type { CardExtras } from './app-card';
 import { AppCards } from './app-cards';
 import type { AppGroup } from './groups';
@@ -36,6 +36,7 @@ function Uninstaller() {
   const { isWide } = useLayout();
   const scan = useScan();
   const appsText = useAppsText();
+  const refusalText = useRefusalText();
   const { query, sort, setSort, stateOf, check } = useUninstaller();
   const list = query.data?.pages[0];
   if (!list?.total) return <Screen narrow>{list ? <NoApps /> : <Pending query={query} />}</Screen>;
@@ -46,7 +47,7 @@ function Uninstaller() {
     const app = displayName(group.name);
     if (!bundle || obstacle === 'missing')
       return { badge: t`Removed`, notice: <Note>{t`The app is gone, so its files can go now.`}</Note> };
-    if (bundle.refusal) return { isLocked: true, notice: <Note>{t(refusalText(bundle.refusal))}</Note> };
+    if (bundle.refusal) return { isLocked: true, notice: <Note>{refusalText(bundle.refusal)}</Note> };
     if (obstacle) return { isLocked: true, notice: <Immovable bundle={bundle} obstacle={obstacle} /> };
     const notice = <Note>{t`${app} is running. Quit it before you run the plan.`}</Note>;
     return isRunning ? { badge: t`In use`, notice } : {};

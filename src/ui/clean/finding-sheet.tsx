@@ -12,8 +12,8 @@ import { consequenceText } from '../words/consequences';
 import { dotted } from '../words/counts';
 import { displayName } from '../words/names';
 import { profileTitle } from '../words/profile-titles';
-import { refusalText } from '../words/refusals';
 import { riskReasonText } from '../words/risk-reasons';
+import { useRefusalText } from '../words/use-refusal-text';
 import { Command } from './command';
 import type { Filter, FindingRow, ProfileCard } from './use-findings';
 
@@ -30,6 +30,7 @@ export function FindingSheet({ category, card, opened, onClose }: FindingSheetPr
   const { t } = useLingui();
   const format = useFormat();
   const plan = usePlan();
+  const refusalText = useRefusalText();
   const latest = api.findings.rows.useQuery({ category, rowId: opened.id }, { gcTime: 0 }).data;
   const row = latest?.items.at(0) ?? opened;
   const isGone = latest?.total === 0;
@@ -62,7 +63,7 @@ export function FindingSheet({ category, card, opened, onClose }: FindingSheetPr
         <Column gap={2}>
           <Text color="text2">{t(riskReasonText(row))}</Text>
           <Text color="text2">{t(consequenceText(card))}</Text>
-          {row.refusal && <Text weight={500}>{t(refusalText(row.refusal))}</Text>}
+          {row.refusal && <Text weight={500}>{refusalText(row.refusal)}</Text>}
         </Column>
       </Column>
       <ListCard

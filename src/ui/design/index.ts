@@ -17,7 +17,7 @@ export { Select, SelectIcon, SelectRow } from './select';
 export { Sheet } from './sheet';
 export { useOpenSheet } from './sheets';
 export { SizeText } from './size-text';
-export { Column, Directed, Divider, Row } from './stack';
+export { Column, Directed, Divider, Pair, Row } from './stack';
 export { EmptyState, ErrorState, LoadingState, Note, Pending } from './states';
 export { Swatch, type Usage, UsageFill } from './swatch';
 export { Cell, Line, LinkLine, SideBySide, Table } from './table';
@@ -35,4 +35,4 @@ export {
   Switch,
   SwitchMark,
 } from './toggles';
-export { RADIUS, SHADOW, SIZE } from './tokens';
+export { FIXED_TEXT_GROWTH, RADIUS, SHADOW, SIZE } from './tokens';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chevron, type Glyph, Icon } from './icon';
 import { Pressable, type PressableProps } from './pressable';
-import { Column } from './stack';
+import { Column, Row } from './stack';
 import { Text } from './text';
 import { SwitchMark } from './toggles';
 import { SIZE } from './tokens';
@@ -79,7 +79,15 @@ function RowContent({ title, icon, detail, value, action, children }: RowContent
         </View>
       )}
       <Column grow style={{ minWidth: '35%' }}>
-        <Text>{title}</Text>
+        <Row wrap justify="space-between" style={{ columnGap: 8 }}>
+          <Text>{title}</Text>
+          {value !== undefined && <Text color="text3">{value}</Text>}
+          {action !== undefined && (
+            <Text color="link" weight={500}>
+              {action}
+            </Text>
+          )}
+        </Row>
         {typeof detail === 'string' ? (
           <Text variant="caption" color="text3">
             {detail}
@@ -88,12 +96,7 @@ function RowContent({ title, icon, detail, value, action, children }: RowContent
           detail
         )}
       </Column>
-      {value !== undefined && <Text color="text3">{value}</Text>}
-      {action !== undefined && (
-        <Text color="link" weight={500}>
-          {action}
-        </Text>
-      )}
+
       {children}
     </>
   );

@@ -1,22 +1,24 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-native';
+import type { Platform } from '../platform';
 import { type Direction, type Look, LookContext, type Scheme } from './theme';
 import { BREAKPOINT } from './tokens';
 
 interface LookProviderProps {
   theme: Scheme | 'system';
   direction: Direction;
-  hasPointer: boolean;
-  fontFamily?: string;
+  platform: Pick<Platform, 'hasPointer' | 'fontFamily' | 'textZoom'>;
   children: ReactNode;
 }
 
-export function LookProvider({ theme, direction, hasPointer, fontFamily, children }: LookProviderProps) {
+export function LookProvider({ theme, direction, platform, children }: LookProviderProps) {
+  const { hasPointer, fontFamily, textZoom = 1 } = platform;
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   const { width, fontScale } = useWindowDimensions();
+  const textScale = fontScale * textZoom;
   // Large text needs the room of a wider window.
-  const room = width / Math.max(1, fontScale);
+  const room = width / Math.max(1, textScale);
   const isWide = room >= BREAKPOINT.sidebar;
   const isRoomy = room >= BREAKPOINT.inspector;
   const reducesMotion = useReducedMotion();
@@ -29,8 +31,10 @@ export function LookProvider({ theme, direction, hasPointer, fontFamily, childre
       isTouch: !isWide || !hasPointer,
       reducesMotion,
       fontFamily,
+      textZoom,
+      textScale,
     }),
-    [scheme, direction, isWide, isRoomy, hasPointer, reducesMotion, fontFamily],
+    [scheme, direction, isWide, isRoomy, hasPointer, reducesMotion, fontFamily, textZoom, textScale],
   );
   return <LookContext value={look}>{children}</LookContext>;
 }

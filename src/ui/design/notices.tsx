@@ -9,21 +9,30 @@ import { Row } from './stack';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { RADIUS, SHADOW } from './tokens';
+import { useIsLate } from './use-is-late';
 
 const SHORTEST_MS = 3000;
 const MS_PER_CHARACTER = 80;
 
-const current = new Signal<{ message: string; isVisible: boolean } | undefined>(undefined);
+/** A screen reader ignores what a region holds when it appears. */
+const SETTLE_MS = 100;
+/** Long enough for a screen reader to pick it up, and too short to be said again in the next sheet. */
+const SPOKEN_MS = 1000;
+
+const shown = new Signal<{ message: string } | undefined>(undefined);
+const spoken = new Signal<readonly string[]>([]);
 
 /** Shows a short message over everything else, and reads it out. */
 export function notify(message: string) {
-  current.set({ message, isVisible: true });
+  shown.set({ message });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export const dismissNotice = () => shown.set(undefined);
+
 /** Tells a screen reader what sighted people can see happen. */
 export function announce(message: string) {
-  if (!current.get()?.isVisible) current.set({ message, isVisible: false });
+  spoken.set([...new Set([...spoken.get(), message])]);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -34,31 +43,42 @@ export function useAnnouncement(message: string | undefined) {
   }, [message]);
 }
 
-const dismiss = () => current.set(undefined);
-
-/** A browser has no call that speaks, and reads out what changes in this status region instead. */
+/** A browser has no call that speaks, and reads out what is added to this status region instead. */
 export function Notices() {
   const { t } = useLingui();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const notice = useSyncExternalStore(current.subscribe, current.get);
+  const notice = useSyncExternalStore(shown.subscribe, shown.get);
+  const messages = useSyncExternalStore(spoken.subscribe, spoken.get);
+  const isSettled = useIsLate(SETTLE_MS);
+
   useEffect(() => {
     if (!notice) return undefined;
-    const timer = setTimeout(dismiss, SHORTEST_MS + notice.message.length * MS_PER_CHARACTER);
+    const timer = setTimeout(dismissNotice, SHORTEST_MS + notice.message.length * MS_PER_CHARACTER);
     return () => clearTimeout(timer);
   }, [notice]);
+  useEffect(() => {
+    if (!isSettled || messages.length === 0) return undefined;
+    const timer = setTimeout(() => spoken.set(spoken.get().slice(messages.length)), SPOKEN_MS);
+    return () => clearTimeout(timer);
+  }, [isSettled, messages]);
 
   return (
-    <View role="status" style={[styles.region, { top: top + 12 }]}>
-      {notice?.isVisible === false && <Text style={styles.unseen}>{notice.message}</Text>}
-      {notice?.isVisible && (
+    <View role="status" aria-atomic={false} style={[styles.region, { top: top + 12 }]}>
+      {isSettled && notice && (
         <Row gap={4} style={[styles.toast, { backgroundColor: colors.toast }]}>
           <Text color="onAccent" weight={500} style={{ paddingVertical: 8 }}>
             {notice.message}
           </Text>
-          <IconButton icon={X} color="onAccent" label={t`Dismiss`} onPress={dismiss} />
+          <IconButton icon={X} color="onAccent" label={t`Dismiss`} onPress={dismissNotice} />
         </Row>
       )}
+      {isSettled &&
+        messages.map((message) => (
+          <Text key={message} style={styles.unseen}>
+            {message}
+          </Text>
+        ))}
     </View>
   );
 }

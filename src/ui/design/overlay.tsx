@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, use, useEffect, useId, useState, useSyncExternalStore } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { usePlatform } from '../platform';
-import { Notices } from './notices';
+import { dismissNotice, Notices } from './notices';
 import { Signal } from './signal';
 import { Directed } from './stack';
 import { useLayout, useTheme } from './theme';
@@ -39,6 +39,8 @@ export function Overlay({ label, dims, onClose, children }: OverlayProps) {
   // `Modal` looks too late: by then a field inside may have taken the focus.
   const [returnFocus] = useState(() => platform.noteFocus?.());
   useEffect(() => returnFocus, [returnFocus]);
+  // An earlier notice would lie over the title and the Close button.
+  useEffect(dismissNotice, []);
   const above = use(SheetAbove);
   const id = useId();
   const isCovered = useSyncExternalStore(openOverlays.subscribe, () =>

@@ -111,14 +111,17 @@ function PhoneHeader({ title, subtitle, actions }: HeaderProps) {
   return (
     <Column gap={frame.switcher ? 8 : 0} style={{ paddingHorizontal: margin, paddingVertical: 8 }}>
       {frame.switcher ?? (
-        <Row gap={8} style={{ minHeight: SIZE.touchTarget, marginHorizontal: 4 }}>
+        <Row
+          wrap={!frame.back}
+          style={{ minHeight: SIZE.touchTarget, marginHorizontal: 4, columnGap: 16, alignContent: 'center' }}
+        >
           {frame.back && (
             <IconButton
               {...frame.back}
               icon={ChevronLeft}
               mirrors
               color="link"
-              style={{ marginStart: -16, marginEnd: -8 }}
+              style={{ marginHorizontal: -16 }}
             />
           )}
           <Text variant={frame.back ? 'title' : 'figure'} level={1} style={{ flexGrow: 1 }}>

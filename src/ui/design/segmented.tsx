@@ -28,7 +28,7 @@ export function Segmented<Value>({
   tabs,
 }: ChoiceProps<Value> & { tabs?: boolean }) {
   const { colors, scheme } = useTheme();
-  const { target, controlRadius } = useLayout();
+  const { target, controlRadius, hasLargeText } = useLayout();
   const arrowKeys = useArrowKeys(options.length);
   const track = scheme === 'dark' ? colors.surface : colors.fill;
   return (
@@ -36,6 +36,7 @@ export function Segmented<Value>({
       role={tabs ? 'tablist' : 'radiogroup'}
       aria-label={label}
       align="stretch"
+      wrap={hasLargeText}
       style={{ borderRadius: controlRadius, backgroundColor: track }}
     >
       {options.map((option, index) => {

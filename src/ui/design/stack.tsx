@@ -28,6 +28,12 @@ export function Row({ align = 'center', wrap, style, ...props }: StackProps & { 
   );
 }
 
+/** A name and its figure, at the two ends of a line. Large text may take two lines. */
+export function Pair({ style, ...props }: StackProps) {
+  const { hasLargeText } = useLayout();
+  return <Row {...props} wrap={hasLargeText} justify="space-between" style={[{ columnGap: 8 }, style]} />;
+}
+
 export function Divider({ inset = 0 }: { inset?: number }) {
   const { colors } = useTheme();
   return <View style={{ height: 1, marginStart: inset, backgroundColor: colors.border }} />;

@@ -6,20 +6,31 @@ import { Text, type TextProps } from './text';
 import { useLayout } from './theme';
 import { RADIUS } from './tokens';
 
-/** A card of lines under a heading. `head` stands at the heading's end: column names, or a link. */
-export function Table({ title, head, children }: { title: string; head?: ReactNode; children: ReactNode }) {
+interface TableProps {
+  title: string;
+  /** Makes the heading a column, so that `head` lines up with all the others. */
+  titleWidth?: number;
+  /** At the heading's end: column names, or a link. */
+  head?: ReactNode;
+  children: ReactNode;
+}
+
+/** A card of lines under a heading. */
+export function Table({ title, titleWidth, head, children }: TableProps) {
   const { isWide } = useLayout();
   return (
     <Card style={{ paddingVertical: 0, flexGrow: 1 }}>
       <Row
         wrap
         justify="space-between"
-        style={{ minHeight: isWide ? 48 : 42, columnGap: 12, paddingVertical: 8, alignContent: 'center' }}
+        style={{ minHeight: isWide ? 48 : 42, columnGap: 10, paddingVertical: 8, alignContent: 'center' }}
       >
-        <Text variant={isWide ? 'heading' : 'body'} weight={600} level={2}>
+        <Text variant={isWide ? 'heading' : 'body'} weight={600} level={2} style={{ width: titleWidth }}>
           {title}
         </Text>
-        <Row gap={10}>{head}</Row>
+        <Row gap={10} grow={titleWidth !== undefined}>
+          {head}
+        </Row>
       </Row>
       {children}
     </Card>

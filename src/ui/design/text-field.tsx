@@ -30,7 +30,7 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const { colors, scheme } = useTheme();
-  const { type, fontFamily, target, controlRadius } = useLayout();
+  const { type, fontFamily, textZoom, hasLargeText, target, controlRadius } = useLayout();
   const noteId = useId();
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current!);
@@ -45,7 +45,7 @@ export function TextField({
           {label}
         </Text>
       )}
-      <Row gap={8}>
+      <Row gap={8} wrap={hasLargeText}>
         <TextInput
           autoCapitalize="none"
           autoCorrect={false}
@@ -59,12 +59,12 @@ export function TextField({
           style={[
             {
               flex: 1,
-              minWidth: 0,
+              minWidth: hasLargeText && children ? '100%' : 0,
               minHeight: target,
               paddingHorizontal: 10,
               paddingVertical: 4,
               fontFamily,
-              fontSize: type.body.fontSize,
+              fontSize: type.body.fontSize * textZoom,
               color: colors.text,
               backgroundColor: colors.surface,
               borderWidth: 1,

@@ -20,6 +20,9 @@ export interface TextProps extends NativeTextProps {
 
 const STRONG_VARIANTS: readonly Variant[] = ['display', 'figure', 'title', 'heading'];
 
+/** As in the systems' own type scales, what is large already grows less. */
+const MOST_GROWTH: Partial<Record<Variant, number>> = { display: 1.25, figure: 1.5, title: 1.75 };
+
 const IsNested = createContext(false);
 
 /** Inside another `Text` it keeps the size, weight and colour that it does not set. */
@@ -32,11 +35,14 @@ export function Text({
   grow,
   level,
   dir,
+  maxFontSizeMultiplier = variant && MOST_GROWTH[variant],
   style,
   ...props
 }: TextProps) {
   const { colors } = useTheme();
-  const { type, direction, fontFamily } = useLayout();
+  const { type, direction, fontFamily, textZoom } = useLayout();
+  const zoom = Math.min(textZoom, maxFontSizeMultiplier ?? Infinity);
+  const font = type[variant ?? 'body'];
   const isNested = use(IsNested);
   const writingDirection = dir ?? (isNested ? undefined : direction);
   const text = (
@@ -44,10 +50,15 @@ export function Text({
       role={level && 'heading'}
       aria-level={level}
       dir={writingDirection}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
       style={[
-        !isNested && { ...type.body, fontFamily, color: colors.text, flexShrink: 1, writingDirection },
-        variant && type[variant],
+        !isNested && { fontFamily, color: colors.text, flexShrink: 1, writingDirection },
+        (variant || !isNested) && {
+          ...font,
+          fontSize: font.fontSize * zoom,
+          lineHeight: font.lineHeight * zoom,
+        },
         variant && { fontWeight: STRONG_VARIANTS.includes(variant) ? '600' : '400' },
         // Arabic letters join, and tracking would pull them into each other.
         direction === 'rtl' && { letterSpacing: 0 },

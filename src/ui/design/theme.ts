@@ -16,6 +16,10 @@ export interface Look {
   isTouch: boolean;
   reducesMotion: boolean;
   fontFamily?: string;
+  /** How many times its usual size text has. */
+  textScale: number;
+  /** The part of that which the app has to apply itself. */
+  textZoom: number;
 }
 
 export const LookContext = createContext<Look | undefined>(undefined);
@@ -31,6 +35,8 @@ export function useLayout() {
   return {
     ...look,
     type: look.isTouch ? TYPE.phone : TYPE.desktop,
+    /** Words may no longer fit side by side on a phone. */
+    hasLargeText: !look.isWide && look.textScale > 1.15,
     /** Around a page. */
     margin: look.isWide ? 24 : 16,
     /** Between cards. */

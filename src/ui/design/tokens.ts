@@ -114,6 +114,9 @@ export const TYPE = {
   },
 };
 
+/** How far text may grow in a bar or a chart. A sheet or a list has the same words at full size. */
+export const FIXED_TEXT_GROWTH = 1.3;
+
 export const RADIUS = { tile: 4, badge: 6, button: 8, card: 12, sheet: 16, bottomSheet: 20 };
 
 export const SIZE = { sidebar: 216, inspector: 288, header: 56, pointerTarget: 32, touchTarget: 44 };

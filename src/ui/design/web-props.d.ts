@@ -14,6 +14,7 @@ declare module 'react-native' {
 
   interface AccessibilityProps {
     dir?: 'ltr' | 'rtl' | 'auto';
+    'aria-atomic'?: boolean;
     'aria-current'?: 'page' | boolean;
     'aria-describedby'?: string;
     'aria-haspopup'?: 'menu' | 'dialog';

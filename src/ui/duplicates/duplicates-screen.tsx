@@ -1,14 +1,13 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { SMALLEST_DUPLICATE } from '../../model/duplicate-group';
-import { Button, Card, Column, Divider, Note, PagedList, Pending, Row, Screen, useLayout } from '../design';
+import { Button, Note, Pending, Row, Screen, useLayout } from '../design';
 import { UnreadLink } from '../explore/unread-link';
 import { useFormat } from '../language/use-format';
 import { LastStages } from '../overview/last-stages';
 import { Scanned } from '../scan/scanned';
 import { dotted } from '../words/counts';
-import { Headings } from './columns';
-import { GroupRow } from './group-row';
+import { GroupList } from './group-list';
 import { KeepRule } from './keep-rule';
 import { LeftOutLink } from './left-out';
 import { NoDuplicates } from './no-duplicates';
@@ -20,9 +19,10 @@ export function DuplicatesScreen() {
 
 function Duplicates() {
   const { t } = useLingui();
-  const { isWide, isRoomy, margin, gap } = useLayout();
+  const { isWide } = useLayout();
   const format = useFormat();
-  const { groups, listing, isOpen, toggle } = useDuplicates();
+  const duplicates = useDuplicates();
+  const { groups, listing } = duplicates;
   const markAll = useMarkAll();
   if (!listing)
     return (
@@ -34,49 +34,44 @@ function Duplicates() {
   const { total, extraCount, status } = listing;
   const size = format.size(listing.wastedBytes);
   const smallest = format.size(SMALLEST_DUPLICATE);
-  const header = total > 0 && {
-    subtitle: dotted(
-      t`${plural(total, { one: '# group', other: '# groups' })}`,
-      t`${plural(extraCount, { one: '# extra copy', other: '# extra copies' })}`,
-      t`${size} wasted`,
-    ),
-    actions: (
-      <Row wrap gap={isWide ? 12 : 8} style={{ flexShrink: 1 }}>
-        <KeepRule rule={listing.rule} />
-        <Button label={t`Mark all extra copies`} busy={markAll.isPending} onPress={() => markAll.mutate()} />
-      </Row>
-    ),
-  };
+  const subtitle = dotted(
+    t`${plural(total, { one: '# group', other: '# groups' })}`,
+    t`${plural(extraCount, { one: '# extra copy', other: '# extra copies' })}`,
+    t`${size} wasted`,
+  );
+  const actions = (
+    <Row wrap gap={isWide ? 12 : 8} style={{ flexShrink: 1 }}>
+      <KeepRule rule={listing.rule} />
+      <Button label={t`Mark all extra copies`} busy={markAll.isPending} onPress={() => markAll.mutate()} />
+    </Row>
+  );
+  const progress = status === 'running' && <LastStages />;
+  const gaps = (
+    <Row wrap justify="space-between" style={{ columnGap: 12, marginHorizontal: 4 }}>
+      <LeftOutLink />
+      <UnreadLink />
+    </Row>
+  );
 
+  if (total === 0)
+    return (
+      <Screen>
+        {progress}
+        <NoDuplicates status={status} />
+        {gaps}
+      </Screen>
+    );
   return (
-    <Screen scroll={false} {...header}>
-      <Column grow gap={gap} style={{ paddingHorizontal: margin, paddingTop: isWide ? gap : 2 }}>
-        {status === 'running' && <LastStages />}
-        {total > 0 ? (
-          <>
-            <Note>
-              {status === 'stopped'
-                ? t`The scan ended before all files were compared, so there may be more duplicates.`
-                : t`Files of ${smallest} or more, matched by size and then by content. One copy in each group is always kept.`}
-            </Note>
-            <Card flush style={{ flexShrink: 1 }}>
-              {isRoomy && <Headings />}
-              <PagedList
-                query={groups}
-                keyExtractor={(group) => group.hash}
-                ItemSeparatorComponent={Divider}
-                renderItem={({ item }) => <GroupRow group={item} isOpen={isOpen(item)} onToggle={toggle} />}
-              />
-            </Card>
-          </>
-        ) : (
-          <NoDuplicates status={status} />
-        )}
-        <Row wrap justify="space-between" style={{ columnGap: 12, marginHorizontal: 4, marginTop: 8 - gap }}>
-          <LeftOutLink />
-          <UnreadLink />
-        </Row>
-      </Column>
+    <Screen scroll={false} subtitle={subtitle} actions={isWide && actions}>
+      <GroupList {...duplicates} footer={gaps}>
+        {progress}
+        {!isWide && actions}
+        <Note>
+          {status === 'stopped'
+            ? t`The scan ended before all files were compared, so there may be more duplicates.`
+            : t`Files of ${smallest} or more, matched by size and then by content. One copy in each group is always kept.`}
+        </Note>
+      </GroupList>
     </Screen>
   );
 }

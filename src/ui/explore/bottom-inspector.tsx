@@ -6,6 +6,7 @@ import {
   Column,
   IconButton,
   NameText,
+  Pair,
   PathText,
   RiskBadge,
   Row,
@@ -28,10 +29,11 @@ const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
 /** The inspector of a narrow window. It covers nothing: the map stays in use above it. */
 export function BottomInspector({ nodeId, browsing }: { nodeId: string; browsing: Browsing }) {
   const { t } = useLingui();
+  const { hasLargeText } = useLayout();
   const node = useInspected(nodeId).data;
   if (!node) return null;
   return (
-    <Column role="region" aria-label={t`Inspector`} style={{ maxHeight: '55%' }}>
+    <Column role="region" aria-label={t`Inspector`} style={{ maxHeight: hasLargeText ? '70%' : '55%' }}>
       <SafeAreaInsetsContext value={NO_INSETS}>
         <Panel node={node} browsing={browsing} />
       </SafeAreaInsetsContext>
@@ -50,10 +52,10 @@ function Panel({ node, browsing }: { node: Inspected; browsing: Browsing }) {
     <Row gap={10} style={{ paddingStart: margin, paddingEnd: margin - 12 }}>
       <Thumbnail node={node} size={56} />
       <Column grow>
-        <Row gap={12}>
-          <NameText name={node.name} variant="heading" level={2} grow />
+        <Pair>
+          <NameText name={node.name} variant="heading" level={2} />
           <Text variant="title">{size}</Text>
-        </Row>
+        </Pair>
         <PathText path={node.path} variant="caption" muted wraps />
       </Column>
       <IconButton
@@ -85,9 +87,9 @@ function Panel({ node, browsing }: { node: Inspected; browsing: Browsing }) {
           )}
         </Row>
         <Caveats gap={node.gap} refusal={node.refusal} />
-        <Row gap={10}>
+        <Row wrap style={{ columnGap: 10, rowGap: 4 }}>
           <RiskBadge risk={node.risk} />
-          <Text variant="caption" color="text2" grow>
+          <Text variant="caption" color="text2" style={{ flexGrow: 1, flexBasis: 200 }}>
             {reason}
           </Text>
         </Row>

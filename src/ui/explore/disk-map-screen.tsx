@@ -5,7 +5,7 @@ import List from 'lucide-react-native/icons/list';
 import { useSyncExternalStore } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Snapshot } from '../../model/snapshot';
-import { Button, Column, Pending, Row, Screen, Segmented, useLayout } from '../design';
+import { Button, Column, Pending, Row, Screen, Segmented, SIZE, useLayout } from '../design';
 import { Signal } from '../design/signal';
 import { useScanTime } from '../scan/use-scan-time';
 import { dotted } from '../words/counts';
@@ -22,6 +22,8 @@ import { Treemap } from './treemap';
 import { useCanDraw } from './use-can-draw';
 import { useDiskMap } from './use-disk-map';
 
+const LOW_WINDOW = 500;
+
 /** Lasts while the app is open, for every visit to the page. */
 const chosenView = new Signal<'map' | 'list'>('map');
 
@@ -34,15 +36,18 @@ function DiskMap({ snapshot: current }: { snapshot: Snapshot }) {
   const { t } = useLingui();
   const older = useOlderReport(current);
   const snapshot = older ? { ...older, startedAt: older.createdAt } : current;
-  const { isWide, isRoomy, margin } = useLayout();
+  const { isWide, isRoomy, textScale, margin } = useLayout();
   const { map, browsing } = useDiskMap(older?.snapshotId);
   const scanTime = useScanTime(snapshot);
   const canDraw = useCanDraw();
   const view = useSyncExternalStore(chosenView.subscribe, chosenView.get);
 
-  // In a low window the legend gives its room to the map while the inspector is up.
-  const hasPanel = !older && !isRoomy && browsing.selectedId !== undefined;
-  const isShort = useWindowDimensions().height < 800;
+  const { width, height } = useWindowDimensions();
+  // A phone on its side, or a zoomed window, has more room beside the map than under it.
+  const isDocked = isRoomy || (height < LOW_WINDOW && width / textScale >= 2 * SIZE.inspector);
+  const hasPanel = !older && !isDocked && browsing.selectedId !== undefined;
+  // In a low window the legend gives its room to the map, and sooner while the inspector is up.
+  const hasLegend = hasPanel ? height / textScale >= 800 : height >= LOW_WINDOW;
 
   const views = [
     { value: 'map', label: t`Map`, icon: LayoutDashboard },
@@ -88,13 +93,13 @@ function DiskMap({ snapshot: current }: { snapshot: Snapshot }) {
               ) : (
                 <FolderList folder={map.data.folder} browsing={browsing} />
               )}
-              {!(hasPanel && isShort) && <Legend sums={map.data.categorySums} />}
+              {hasLegend && <Legend sums={map.data.categorySums} />}
             </Column>
             {hasPanel && browsing.selectedId !== undefined && (
               <BottomInspector nodeId={browsing.selectedId} browsing={browsing} />
             )}
           </Column>
-          {!older && isRoomy && <DockedInspector folder={map.data.folder} browsing={browsing} />}
+          {!older && isDocked && <DockedInspector folder={map.data.folder} browsing={browsing} />}
         </Row>
       ) : (
         <Pending query={map} />

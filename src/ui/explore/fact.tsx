@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import type { Category } from '../../model/category';
-import { Column, Row, Swatch, Text, useLayout, useTheme } from '../design';
+import { Column, Pair, Row, Swatch, Text, useLayout, useTheme } from '../design';
 import { CATEGORY_NAMES } from '../words/categories';
 
 interface FactProps {
@@ -16,23 +16,27 @@ export function Fact({ label, stacked, children }: FactProps) {
   const { isTouch } = useLayout();
   const value = typeof children === 'string' ? <Text>{children}</Text> : children;
   return stacked ? (
-    <Column accessible gap={2} style={{ flexGrow: 1, minWidth: '28%' }}>
+    <Column accessible gap={2} style={{ flexGrow: 1, flexShrink: 1, minWidth: '28%' }}>
       <Text variant="caption" color="text3">
         {label}
       </Text>
       {value}
     </Column>
   ) : (
-    <Row
-      justify="space-between"
-      gap={16}
-      style={{ minHeight: isTouch ? 44 : 38, borderTopWidth: 1, borderColor: colors.border }}
+    <Pair
+      style={{
+        columnGap: 16,
+        alignContent: 'center',
+        minHeight: isTouch ? 44 : 38,
+        borderTopWidth: 1,
+        borderColor: colors.border,
+      }}
     >
       <Text color="text3" style={{ flexShrink: 0 }}>
         {label}
       </Text>
       {value}
-    </Row>
+    </Pair>
   );
 }
 

@@ -2,6 +2,7 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Clock from 'lucide-react-native/icons/clock';
+import { ScrollView } from 'react-native';
 import { FILE_KINDS, type FileKind } from '../../model/file-kind';
 import { Select, useLayout } from '../design';
 import { useThresholdChoice } from '../settings/use-threshold-choice';
@@ -25,9 +26,9 @@ export function LargeFileFilters({
   onChange: (filter: LargeFilter) => void;
 }) {
   const { t } = useLingui();
-  const { isWide } = useLayout();
+  const { isWide, margin } = useLayout();
   const threshold = useThresholdChoice();
-  return (
+  const filters = (
     <>
       <Select
         {...threshold}
@@ -56,5 +57,16 @@ export function LargeFileFilters({
         onChange={(minAgeDays) => onChange({ ...filter, minAgeDays })}
       />
     </>
+  );
+  if (isWide) return filters;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={{ marginHorizontal: -margin }}
+      contentContainerStyle={{ gap: 8, paddingHorizontal: margin, paddingVertical: 4 }}
+    >
+      {filters}
+    </ScrollView>
   );
 }

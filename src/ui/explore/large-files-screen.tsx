@@ -64,15 +64,18 @@ function LargeFiles() {
         {first.total > 0 ? (
           <Card flush style={{ flexShrink: 1 }}>
             <Row
-              gap={12}
+              wrap
+              justify="flex-end"
               style={{
+                columnGap: 12,
+                alignContent: 'center',
                 minHeight: 36,
                 paddingStart: isWide ? 8 : 2,
                 paddingEnd: isWide ? target + 12 : 16,
                 backgroundColor: colors.subtle,
               }}
             >
-              <Row grow>
+              <Row style={{ flexGrow: 1 }}>
                 <Checkbox
                   label={t`Select all`}
                   checked={allChecked}

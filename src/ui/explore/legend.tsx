@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { CategorySums } from '../../model/category';
-import { Row, Swatch, Text, useLayout } from '../design';
+import { FIXED_TEXT_GROWTH, Row, Swatch, Text, useLayout } from '../design';
 import { useFormat } from '../language/use-format';
 import { ranked } from '../overview/use-volumes';
 import { CATEGORY_NAMES } from '../words/categories';
@@ -29,10 +29,20 @@ export function Legend({ sums }: { sums: CategorySums }) {
       {ranked(sums).map(({ category, bytes }) => (
         <Row key={category} accessible gap={6} style={cell}>
           <Swatch category={category} />
-          <Text variant="caption" color="text2" style={{ flexGrow: 1 }}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={FIXED_TEXT_GROWTH}
+            color="text2"
+            style={{ flexGrow: 1 }}
+          >
             {t(CATEGORY_NAMES[category])}
           </Text>
-          <Text variant="caption" color={isWide ? 'text' : 'text3'} tabular>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={FIXED_TEXT_GROWTH}
+            color={isWide ? 'text' : 'text3'}
+            tabular
+          >
             {format.size(bytes)}
           </Text>
         </Row>

@@ -38,7 +38,7 @@ interface NodeRowProps extends Omit<PressableProps, 'label'> {
 export function NodeRow({ node, isSelected, folderBytes, ...props }: NodeRowProps) {
   const { t } = useLingui();
   const { colors } = useTheme();
-  const { isWide } = useLayout();
+  const { isWide, hasLargeText } = useLayout();
   const inlinePath = useInlinePath();
   // The focus follows the selection, which also scrolls it into view.
   const ref = useFocusOn(isSelected);
@@ -53,6 +53,11 @@ export function NodeRow({ node, isSelected, folderBytes, ...props }: NodeRowProp
           length,
         );
 
+  const sizeText = (
+    <Text tabular color={node.sizeBytes > 0 ? 'text' : 'text3'}>
+      {size}
+    </Text>
+  );
   return (
     <Pressable
       {...props}
@@ -75,6 +80,7 @@ export function NodeRow({ node, isSelected, folderBytes, ...props }: NodeRowProp
       <NodeIcon node={node} />
       <Column grow>
         <NameText name={node.name} weight={500} />
+        {hasLargeText && sizeText}
         {folderBytes === undefined ? (
           <PathText path={node.path} variant="caption" muted />
         ) : (
@@ -100,10 +106,8 @@ export function NodeRow({ node, isSelected, folderBytes, ...props }: NodeRowProp
           />
         </View>
       )}
-      <Row justify="flex-end" gap={4} style={{ minWidth: 84 }}>
-        <Text tabular color={node.sizeBytes > 0 ? 'text' : 'text3'}>
-          {size}
-        </Text>
+      <Row justify="flex-end" gap={4} style={{ minWidth: isWide ? 84 : 0 }}>
+        {!hasLargeText && sizeText}
         <View style={{ width: 16 }}>{node.isDir && <Chevron />}</View>
       </Row>
     </Pressable>

@@ -1,6 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Pressable, RADIUS, Row, SHADOW, Text, useAnnouncement, useTheme } from '../design';
+import {
+  Column,
+  Pressable,
+  RADIUS,
+  Row,
+  SHADOW,
+  Text,
+  useAnnouncement,
+  useLayout,
+  useTheme,
+} from '../design';
 import type { PressableProps } from '../design/pressable';
 
 interface ToastProps {
@@ -12,10 +22,11 @@ interface ToastProps {
 
 export function Toast({ title, detail, action, children }: ToastProps) {
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   useAnnouncement(title);
   return (
     <Row gap={12} style={[styles.toast, { backgroundColor: colors.toast }]}>
-      {children}
+      {!hasLargeText && children}
       <Column grow>
         <Text color="onAccent" weight={600}>
           {title}

@@ -68,13 +68,13 @@ function Countdown({ run }: { run: ActiveRun }) {
   });
 
   const isMoving = run.state === 'moving';
+  const { headline } = useRunWords(run);
+  const waiting = run.hasToolObjects
+    ? t`${plural(count, { one: '# item will be removed', other: '# items will be removed' })}`
+    : t`${plural(count, { one: '# item moved to app trash', other: '# items moved to app trash' })}`;
   return (
     <Toast
-      title={
-        isMoving
-          ? t`Moving to app trash…`
-          : t`${plural(count, { one: '# item moved to app trash', other: '# items moved to app trash' })}`
-      }
+      title={isMoving ? headline : waiting}
       detail={
         isMoving
           ? undefined

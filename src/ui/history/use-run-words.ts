@@ -7,7 +7,7 @@ import { dotted } from '../words/counts';
 export type Run = Outputs['runs']['history']['items'][number];
 
 /** A run's state in words. "Freed" is said only after the purge. */
-export function useRunWords({ state, receipt, waitsForDisk, waitsForTool: tool }: Run) {
+export function useRunWords({ state, receipt, hasToolObjects, waitsForDisk, waitsForTool: tool }: Run) {
   const { t } = useLingui();
   const format = useFormat();
   const size = format.size(receipt[state === 'done' ? 'freed' : 'pending'].bytes);
@@ -18,9 +18,9 @@ export function useRunWords({ state, receipt, waitsForDisk, waitsForTool: tool }
     receipt.failed,
   ].map(({ count }) => count);
   const headlines: Record<Run['state'], string> = {
-    moving: t`Moving to app trash…`,
-    waiting: t`${size} waiting in the app trash`,
-    purging: t`Emptying the app trash…`,
+    moving: hasToolObjects ? t`Preparing…` : t`Moving to app trash…`,
+    waiting: hasToolObjects ? t`${size} waiting to be removed` : t`${size} waiting in the app trash`,
+    purging: hasToolObjects ? t`Removing…` : t`Emptying the app trash…`,
     restoring: t`Putting everything back…`,
     done: t`${size} freed`,
     undone: t`Undone`,

@@ -23,6 +23,7 @@ const daysSince = (moment: Moment) =>
 function formatFor(i18n: I18n, locale: string) {
   const whole = new Intl.NumberFormat(locale, { maximumFractionDigits: 0 });
   const tenths = new Intl.NumberFormat(locale, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+  const decimal = new Intl.NumberFormat(locale, { maximumFractionDigits: 2, useGrouping: false });
   const share = new Intl.NumberFormat(locale, { style: 'percent' });
   const clock = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' });
   const thisYear = new Intl.DateTimeFormat(locale, { month: 'short', day: 'numeric' });
@@ -51,6 +52,8 @@ function formatFor(i18n: I18n, locale: string) {
     sizeChange: (bytes: number, like?: number) =>
       signedSize(scaleSize(bytes, like).amount === 0 ? '' : bytes > 0 ? '+' : '−', bytes, like),
     count: (count: number) => whole.format(count),
+    /** As it would be typed into a field. */
+    decimal: (amount: number) => decimal.format(amount),
     /** From a fraction of 1. */
     percent: (fraction: number) => anchored(share.format(fraction), i18n.locale),
     /** "Feb 22", with the year if it is another. */

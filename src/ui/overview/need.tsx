@@ -3,13 +3,15 @@ import { keepPreviousData, skipToken } from '@tanstack/react-query';
 import { useState } from 'react';
 import { GB } from '../../model/basics';
 import { api, type Outputs } from '../api/client';
-import { Button, Row, Text, TextField, useLayout, useOpenSheet } from '../design';
+import { Button, Row, Text, useLayout, useOpenSheet } from '../design';
 import { typedGigabytes } from '../language/typed-number';
 import { useFormat } from '../language/use-format';
 import { useGo } from '../navigation/use-go';
 import { PlanSheet } from '../plan/plan-sheet';
 import { useScanConfirmation } from '../plan/use-plan';
 import { dotted, itemsText } from '../words/counts';
+import { AmountField } from './amount-field';
+import { firstAmount } from './amounts';
 import { CATEGORY_PAGES } from './category-pages';
 
 const MOST_GB = 100_000;
@@ -22,7 +24,8 @@ export function Need({ totals }: { totals: NonNullable<Outputs['findings']['recl
   const go = useGo();
   const openSheet = useOpenSheet();
   const askOrTell = useScanConfirmation();
-  const [text, setText] = useState(String(Math.min(Math.max(Math.floor(totals.low.bytes / GB), 1), 40)));
+  const [typed, setTyped] = useState<string>();
+  const text = typed ?? format.decimal(firstAmount(totals.low.bytes || totals.bytes));
   const amount = typedGigabytes(text);
   const isValid = amount > 0 && amount <= MOST_GB;
   const { data, isPlaceholderData } = api.findings.suggest.useQuery(
@@ -53,16 +56,7 @@ export function Need({ totals }: { totals: NonNullable<Outputs['findings']['recl
         <Text variant={isWide ? 'heading' : 'body'} aria-hidden>
           {t({ message: 'I need', comment: 'The label of a field for an amount of space' })}
         </Text>
-        <TextField
-          label={t`I need this many gigabytes`}
-          hidesLabel
-          value={text}
-          inputMode="decimal"
-          maxLength={12}
-          selectTextOnFocus
-          onChangeText={setText}
-          style={{ flex: undefined, width: 72, textAlign: 'center', fontWeight: 600 }}
-        />
+        <AmountField text={text} onChange={setTyped} />
         <Text variant={isWide ? 'heading' : 'body'} aria-hidden>{t`GB`}</Text>
         <Button
           kind={isWide ? 'secondary' : 'link'}

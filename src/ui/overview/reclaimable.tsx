@@ -33,17 +33,25 @@ export function Reclaimable({ snapshot }: { snapshot: Snapshot }) {
   const query = api.findings.reclaimable.useQuery();
   const totals = query.data;
   if (!totals) return <Pending query={query} />;
-  // The duplicates stage may still find something.
-  if (totals.count + totals.heldBack.count === 0)
-    return snapshot.status !== 'running' && <NothingToClean snapshot={snapshot} />;
+  // A scan that has not reached its end cannot say that there is nothing.
+  const hasEnded = snapshot.status === 'completed' || snapshot.status === 'partial';
+  if (totals.count + totals.heldBack.count === 0) return hasEnded && <NothingToClean snapshot={snapshot} />;
 
   return (
     // The gaps between the panes are the lines between them, however they wrap.
     <Card flush gap={1} style={{ flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.border }}>
       <Pane>
-        <Amount title={t`Reclaimable after review`} bytes={totals.bytes}>
+        <Row gap={12}>
+          <Column accessible grow gap={isWide ? 2 : 0}>
+            <Text
+              variant={isWide ? 'body' : 'caption'}
+              weight={isWide ? 500 : 400}
+              color="text2"
+            >{t`Reclaimable after review`}</Text>
+            <Text variant={isWide ? 'figure' : 'title'}>{format.size(totals.bytes)}</Text>
+          </Column>
           <Review totals={totals} />
-        </Amount>
+        </Row>
         {isWide && (
           <Row wrap style={{ columnGap: 24, rowGap: 6 }}>
             {(['low', 'medium'] as const).map((risk) => (
@@ -58,18 +66,41 @@ export function Reclaimable({ snapshot }: { snapshot: Snapshot }) {
       <Pane>
         <Need totals={totals} />
       </Pane>
-      {totals.heldBack.count > 0 && (
-        <Pane>
-          <Amount title={t`Held back for a closer look`} bytes={totals.heldBack.bytes}>
-            <Review totals={totals} heldBack />
-          </Amount>
-          <Text
-            variant={isWide ? 'body' : 'caption'}
-            color="text2"
-          >{t`It can be made again, but it changed lately or lies among documents.`}</Text>
-        </Pane>
-      )}
+      {totals.heldBack.count > 0 && <HeldBack totals={totals} />}
     </Card>
+  );
+}
+
+function HeldBack({ totals }: { totals: Totals }) {
+  const { t } = useLingui();
+  const { colors } = useTheme();
+  const { padding } = useLayout();
+  const format = useFormat();
+  return (
+    <Row
+      wrap
+      gap={12}
+      style={{
+        width: '100%',
+        paddingHorizontal: padding,
+        paddingVertical: 8,
+        backgroundColor: colors.surface,
+      }}
+    >
+      <Row
+        accessible
+        wrap
+        align="baseline"
+        style={{ flexGrow: 1, flexShrink: 1, flexBasis: 180, columnGap: 12 }}
+      >
+        <Text weight={600}>{dotted(t`Held back for a closer look`, format.size(totals.heldBack.bytes))}</Text>
+        <Text
+          variant="caption"
+          color="text2"
+        >{t`It can be made again, but it changed lately or lies among documents.`}</Text>
+      </Row>
+      <Review totals={totals} heldBack />
+    </Row>
   );
 }
 
@@ -90,22 +121,6 @@ function Pane({ children }: { children: ReactNode }) {
     >
       {children}
     </Column>
-  );
-}
-
-function Amount({ title, bytes, children }: { title: string; bytes: number; children: ReactNode }) {
-  const { isWide } = useLayout();
-  const format = useFormat();
-  return (
-    <Row gap={12}>
-      <Column accessible grow gap={isWide ? 2 : 0}>
-        <Text variant={isWide ? 'body' : 'caption'} weight={isWide ? 500 : 400} color="text2">
-          {title}
-        </Text>
-        <Text variant={isWide ? 'figure' : 'title'}>{format.size(bytes)}</Text>
-      </Column>
-      {children}
-    </Row>
   );
 }
 

@@ -89,17 +89,17 @@ interface CategoryRowProps {
 function CategoryRow({ category, bytes, ofLargest, ofAll }: CategoryRowProps) {
   const { t } = useLingui();
   const { categories } = useTheme();
-  const { isWide } = useLayout();
+  const { isWide, hasLargeText } = useLayout();
   const format = useFormat();
   const go = useGo();
   const name = t(CATEGORY_NAMES[category]);
   return (
     <LinkLine label={`${name}, ${format.size(bytes)}`} onPress={() => go(CATEGORY_PAGES[category])}>
       <Swatch category={category} />
-      <Text weight={isWide ? 500 : 400} style={{ width: isWide ? 116 : '33%' }}>
+      <Text weight={isWide ? 500 : 400} style={hasLargeText ? { flex: 1 } : { width: '33%' }}>
         {name}
       </Text>
-      <View style={{ flex: 1 }}>
+      <View style={{ flex: 1, display: hasLargeText ? 'none' : 'flex' }}>
         <View
           style={{
             width: `${100 * ofLargest}%`,

@@ -21,8 +21,8 @@ export function ItemCard({ item }: { item: Node & Partial<PlanItem> }) {
         <RiskBadge risk={item.risk} />
       </Row>
       <Column gap={2} style={{ marginVertical: 14 }}>
-        <Row gap={12}>
-          <NameText name={item.name} variant="title" level={3} numberOfLines={2} grow />
+        <Row wrap justify="space-between" style={{ columnGap: 12 }}>
+          <NameText name={item.name} variant="title" level={3} numberOfLines={2} />
           <SizeText bytes={item.sizeBytes} variant="title" />
         </Row>
         <PathText path={item.path} variant="caption" muted wraps />

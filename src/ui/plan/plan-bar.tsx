@@ -2,7 +2,17 @@ import { useLingui } from '@lingui/react/macro';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { api } from '../api/client';
-import { Button, Icon, Pressable, Row, Text, useLayout, useOpenSheet, useTheme } from '../design';
+import {
+  Button,
+  FIXED_TEXT_GROWTH,
+  Icon,
+  Pressable,
+  Row,
+  Text,
+  useLayout,
+  useOpenSheet,
+  useTheme,
+} from '../design';
 import { PlanSheet } from './plan-sheet';
 import { useSummary } from './use-summary';
 
@@ -25,7 +35,7 @@ export function PlanBar() {
   const line = (
     <>
       <Icon icon={ListChecks} size={18} color="link" />
-      <Text weight={600} grow={!isRoomy} aria-live="polite">
+      <Text weight={600} grow={!isRoomy} maxFontSizeMultiplier={FIXED_TEXT_GROWTH}>
         {summary}
       </Text>
     </>

@@ -17,7 +17,7 @@ interface PlanGroupProps {
 
 export function PlanGroup({ group, isOpen, onPress }: PlanGroupProps) {
   const { t } = useLingui();
-  const { isWide, target } = useLayout();
+  const { isWide, hasLargeText, target } = useLayout();
   const format = useFormat();
   const { category, maxRisk, totalBytes } = group;
   const [name, count] = [t(CATEGORY_NAMES[category]), t(itemsText(group.itemCount))];
@@ -42,10 +42,10 @@ export function PlanGroup({ group, isOpen, onPress }: PlanGroupProps) {
         paddingEnd: isWide ? target + 12 : 12,
       }}
     >
-      <Row gap={8}>
+      <Row gap={8} wrap={hasLargeText}>
         <Chevron expanded={isOpen} />
         <Swatch category={category} />
-        <Row wrap grow={!isWide} style={{ columnGap: 6, minWidth: isWide ? 156 : 0 }}>
+        <Row wrap grow={!isWide} style={{ columnGap: 6, minWidth: isWide ? 156 : hasLargeText ? '80%' : 0 }}>
           <Text weight={600}>{name}</Text>
           <Text color="text3">{count}</Text>
         </Row>

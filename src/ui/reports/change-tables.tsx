@@ -21,6 +21,8 @@ import { CATEGORY_NAMES } from '../words/categories';
 import type { Comparison, SavedReport } from './use-reports';
 
 const FOLDERS_SHOWN = 8;
+const SWATCH_ROOM = 20;
+const NAME_WIDTH = 180;
 
 interface TableProps {
   comparison: Comparison;
@@ -31,20 +33,43 @@ interface TableProps {
 export function CategoryChanges(props: TableProps) {
   const { t } = useLingui();
   const { colors } = useTheme();
-  const { isWide } = useLayout();
+  const { isWide, isRoomy, hasLargeText } = useLayout();
   const { comparison } = props;
   const changes = comparison.categories.map(({ changeBytes }) => changeBytes);
-  const [mostShrunk, mostGrown] = [-Math.min(0, ...changes), Math.max(0, ...changes)];
-  const share = (bytes: number) => `${(100 * bytes) / (mostShrunk + mostGrown || 1)}%` as const;
+  // Each side of the axis keeps room for its name.
+  const least = Math.max(1, ...changes.map(Math.abs)) / 3;
+  const [mostShrunk, mostGrown] = [-Math.min(-least, ...changes), Math.max(least, ...changes)];
+  const share = (bytes: number) => `${(100 * bytes) / (mostShrunk + mostGrown)}%` as const;
   return (
-    <Table title={t`Change per category`} head={<ColumnNames {...props} />}>
+    <Table
+      title={t`Change per category`}
+      titleWidth={isRoomy ? SWATCH_ROOM + NAME_WIDTH : undefined}
+      head={
+        <>
+          {isRoomy && <AxisNames at={share(mostShrunk)} />}
+          <ColumnNames {...props} />
+        </>
+      }
+    >
       {comparison.categories.map(({ category, ...change }) => (
         <Line key={category}>
           <Swatch category={category} />
-          <Text weight={500} style={{ width: isWide ? 160 : '36%' }}>
+          <Text
+            weight={500}
+            grow={hasLargeText}
+            style={{ width: isRoomy ? NAME_WIDTH : isWide ? '25%' : '36%' }}
+          >
             {t(CATEGORY_NAMES[category])}
           </Text>
-          <Row grow style={{ alignSelf: 'stretch', marginVertical: -4, marginEnd: isWide ? 24 : 0 }}>
+          <Row
+            grow
+            style={{
+              display: hasLargeText ? 'none' : 'flex',
+              alignSelf: 'stretch',
+              marginVertical: -4,
+              marginEnd: isWide ? 24 : 0,
+            }}
+          >
             <UsageFill
               usage={category}
               style={{
@@ -73,6 +98,18 @@ export function CategoryChanges(props: TableProps) {
         <Figures comparison={comparison} {...comparison.total} />
       </Line>
     </Table>
+  );
+}
+
+function AxisNames({ at }: { at: `${number}%` }) {
+  const { t } = useLingui();
+  return (
+    <Row grow aria-hidden style={{ marginEnd: 24 }}>
+      <Row justify="flex-end" style={{ width: at, paddingEnd: 10 }}>
+        <Text variant="caption" color="text3">{t`Shrank`}</Text>
+      </Row>
+      <Text variant="caption" color="text3" style={{ marginStart: 10 }}>{t`Grew`}</Text>
+    </Row>
   );
 }
 

@@ -1,6 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { keepPreviousData } from '@tanstack/react-query';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
@@ -8,7 +9,7 @@ import { DAY_MS, sum } from '../../model/basics';
 import { api } from '../api/client';
 import { usePaywall } from '../billing/use-paywall';
 import { useTier } from '../billing/use-tier';
-import { Button, Column, EmptyState, Note, Pending, Row, Screen, Text, useLayout } from '../design';
+import { Button, Column, EmptyState, Icon, Note, Pending, Row, Screen, Text, useLayout } from '../design';
 import { useFormat } from '../language/use-format';
 import { usePageParams } from '../navigation/use-go';
 import { useScan } from '../scan/use-scan';
@@ -65,7 +66,7 @@ export function CompareScreen() {
 
 function Compare({ reports }: { reports: SavedReport[] }) {
   const { t } = useLingui();
-  const { isWide, gap } = useLayout();
+  const { isWide, hasLargeText, gap } = useLayout();
   const params = usePageParams();
   const [chosen, choose] = useState<{ earlierId?: string; laterId?: string }>({});
   const laterOnes = reports.slice(0, -1);
@@ -91,13 +92,18 @@ function Compare({ reports }: { reports: SavedReport[] }) {
         <Column gap={2} style={{ flexGrow: 9, flexShrink: 1, flexBasis: 300 }}>
           {comparison && <Headline {...comparison} />}
         </Column>
-        <Row align="stretch" gap={12} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 480 }}>
+        <Row align="stretch" gap={isWide ? 12 : 4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 490 }}>
           <ReportPicker
             label={t`Earlier report`}
             value={earlier}
             options={earlierOnes}
             onChange={(earlierId) => choose({ ...chosen, earlierId })}
           />
+          {!hasLargeText && (
+            <Row>
+              <Icon icon={ArrowRight} color="text3" mirrors />
+            </Row>
+          )}
           <ReportPicker
             label={t`Later report`}
             value={later}

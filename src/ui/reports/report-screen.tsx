@@ -19,6 +19,7 @@ import {
   Swatch,
   Table,
   Text,
+  useLayout,
   useOpenSheet,
 } from '../design';
 import { useFormat } from '../language/use-format';
@@ -54,6 +55,8 @@ function Report({ report }: { report: SavedReport }) {
   const format = useFormat();
   const go = useGo();
   const openSheet = useOpenSheet();
+  const { isWide, hasLargeText } = useLayout();
+  const style = !isWide && { flexGrow: 1 };
   const { id, categorySums, totalBytes } = report;
   const scanned = format.size(totalBytes);
   return (
@@ -75,11 +78,17 @@ function Report({ report }: { report: SavedReport }) {
           <Button
             icon={LayoutDashboard}
             label={t`Open snapshot`}
+            style={style}
             onPress={() => go('diskMap', { snapshot: report.snapshotId })}
           />
         )}
-        <ExportButtons reportId={id} />
-        <Button icon={Trash} label={t`Delete report`} onPress={() => openSheet(DeleteSheet, { id })} />
+        <ExportButtons reportId={id} style={style} />
+        <Button
+          icon={Trash}
+          label={t`Delete report`}
+          style={style}
+          onPress={() => openSheet(DeleteSheet, { id })}
+        />
       </Row>
       <SideBySide>
         <Table title={t`Categories`}>
@@ -89,7 +98,9 @@ function Report({ report }: { report: SavedReport }) {
               <Line key={category}>
                 <Swatch category={category} />
                 <Text grow>{t(CATEGORY_NAMES[category])}</Text>
-                <Cell color="text3">{format.percent(categorySums[category] / (totalBytes || 1))}</Cell>
+                {!hasLargeText && (
+                  <Cell color="text3">{format.percent(categorySums[category] / (totalBytes || 1))}</Cell>
+                )}
                 <Cell weight={600}>{format.size(categorySums[category])}</Cell>
               </Line>
             ))}

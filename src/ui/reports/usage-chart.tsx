@@ -1,7 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
 import { scaleLinear } from 'd3-scale';
 import { CATEGORIES } from '../../model/category';
-import { Card, Column, Divider, Pressable, RADIUS, Row, Swatch, Text, UsageFill, useLayout } from '../design';
+import {
+  Card,
+  Column,
+  Divider,
+  FIXED_TEXT_GROWTH,
+  Pressable,
+  RADIUS,
+  Row,
+  Swatch,
+  Text,
+  UsageFill,
+  useLayout,
+} from '../design';
 import { useFormat } from '../language/use-format';
 import { useGo } from '../navigation/use-go';
 import { CATEGORY_NAMES } from '../words/categories';
@@ -12,10 +24,10 @@ const HEIGHT = 140;
 /** A stacked column for each of the last scans, oldest first. */
 export function UsageChart({ reports }: { reports: SavedReport[] }) {
   const { t } = useLingui();
-  const { isWide, isRoomy } = useLayout();
+  const { isWide, isRoomy, hasLargeText } = useLayout();
   const format = useFormat();
   const go = useGo();
-  const shown = reports.slice(0, isRoomy ? 12 : isWide ? 8 : 5).reverse();
+  const shown = reports.slice(0, isRoomy ? 12 : isWide ? 8 : hasLargeText ? 3 : 5).reverse();
   if (shown.length < 2) return null;
   const heightOf = scaleLinear([0, Math.max(1, ...shown.map((report) => report.totalBytes))], [0, HEIGHT]);
   const categories = CATEGORIES.filter((category) =>
@@ -33,7 +45,7 @@ export function UsageChart({ reports }: { reports: SavedReport[] }) {
             style={{ flex: 1, paddingVertical: 4, borderRadius: RADIUS.button }}
           >
             <Column grow align="center" justify="flex-end" gap={4}>
-              <Text variant="caption" weight={500} tabular center>
+              <Text variant="caption" weight={500} tabular center maxFontSizeMultiplier={FIXED_TEXT_GROWTH}>
                 {format.size(totalBytes)}
               </Text>
               <Column
@@ -56,7 +68,14 @@ export function UsageChart({ reports }: { reports: SavedReport[] }) {
               </Column>
             </Column>
             <Divider />
-            <Text variant="caption" color="text3" center numberOfLines={1} style={{ marginTop: 6 }}>
+            <Text
+              variant="caption"
+              color="text3"
+              center
+              numberOfLines={1}
+              maxFontSizeMultiplier={FIXED_TEXT_GROWTH}
+              style={{ marginTop: 6 }}
+            >
               {format.isToday(createdAt) ? format.time(createdAt) : format.date(createdAt)}
             </Text>
           </Pressable>

@@ -1,6 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { Objection, Obstacle } from '../../model/obstacle';
+import { displayName } from './names';
 
 /** Short enough to stand beside one path, and true of one item or of many. */
 const REASONS: Record<Obstacle, MessageDescriptor> = {
@@ -35,6 +36,7 @@ const REASONS: Record<Obstacle, MessageDescriptor> = {
   no_keeper: msg`No identical copy could be verified`,
 };
 
-export function obstacleText({ error, program }: Objection): MessageDescriptor {
+export function obstacleText({ error, program: name }: Objection): MessageDescriptor {
+  const program = name && displayName(name);
   return program ? msg`In use: quit ${program} first` : REASONS[error];
 }

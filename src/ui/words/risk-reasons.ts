@@ -2,6 +2,7 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { Node } from '../../model/node';
 import type { RiskReason } from '../../model/risk';
+import { displayName } from './names';
 
 const SENTENCES: Record<RiskReason, (file: string) => MessageDescriptor> = {
   rebuildable: () => msg`It is made or downloaded again when needed.`,
@@ -23,5 +24,5 @@ const SENTENCES: Record<RiskReason, (file: string) => MessageDescriptor> = {
 };
 
 export function riskReasonText(item: Pick<Node, 'riskReason' | 'riskDetail'>): MessageDescriptor {
-  return SENTENCES[item.riskReason](item.riskDetail ?? '');
+  return SENTENCES[item.riskReason](displayName(item.riskDetail ?? ''));
 }

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ProblemCode, ProblemDetails } from '../../model/problem';
 import { problemOf } from '../api/client';
+import { displayName } from './names';
 import { PROBLEMS } from './problems';
 import { useInlinePath } from './use-inline-path';
 
@@ -21,7 +22,7 @@ export function useProblemText() {
   return (error: unknown): string => {
     const problem = problemOf(error);
     if (!problem) {
-      const cause = error instanceof Error ? error.message : String(error);
+      const cause = displayName(error instanceof Error ? error.message : String(error));
       return t`Something went wrong: ${cause}`;
     }
     const sentence = sentenceOf(problem.code, problem.details);

@@ -1,5 +1,7 @@
 import type { Platform } from '../../../ui/platform';
 
+const USUAL_FONT_SIZE = 16;
+
 let drawing: Promise<boolean> | undefined;
 
 /** What the screens get from the browser that shows them. */
@@ -10,6 +12,8 @@ export function windowPlatform(): Omit<Platform, 'link'> {
     applyLanguage: (lang, dir) => Object.assign(page, { lang, dir }),
     applyTheme: (colorScheme, backgroundColor) => Object.assign(page.style, { colorScheme, backgroundColor }),
     fontFamily: '-apple-system, BlinkMacSystemFont, Inter, system-ui, sans-serif',
+    textZoom: parseFloat(getComputedStyle(page).fontSize) / USUAL_FONT_SIZE,
+    hasHistory: true,
     hasPointer: !matchMedia('(pointer: coarse)').matches,
     canDraw: () => (drawing ??= loadSkia().catch(() => false)),
     copy: (text) => navigator.clipboard.writeText(text),
