@@ -4,6 +4,7 @@ import fs from 'node:fs';
 import { basename, resolve } from 'node:path';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
+import { tally } from '../../src/engine/tree/tally';
 import { groupBy } from '../../src/model/basics';
 import { DuplicateGroup } from '../../src/model/duplicate-group';
 import { filesWith } from '../removal/fixtures';
@@ -148,9 +149,10 @@ it('opens no cloud placeholder, and names both as not compared', async () => {
 it('lists clones as sharing their storage, and promises no gain', async () => {
   const app = await scanned({ a: aged(20), b: aged(10) });
   // What the Mac's reader records for two full clones: one id, and one name each.
-  await app.engine.snapshots.edit(({ tree }) =>
-    ['a', 'b'].forEach((name) => tree.share(app.node(name), 7, 0, 1)),
-  );
+  await app.engine.snapshots.edit(({ tree }) => {
+    for (const name of ['a', 'b']) tree.share(app.node(name), 7, 0, 1);
+    tally(tree);
+  });
   const [group] = (await app.api.duplicates.list({})).items;
   const { items } = await app.api.duplicates.copies({ groupId: group.id });
   expect([group.wastedBytes, ...items.map((copy) => copy.sharesStorage)]).toEqual([0, true, true]);

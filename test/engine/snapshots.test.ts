@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { rawPath } from '../../src/model/path';
 import { nodeFiles } from '../../src/platform/desktop/files/node-files';
 import { expectProblem, openApp } from '../support/app';
@@ -140,4 +140,33 @@ test('a volume is its categories, what was not scanned and its free space', asyn
   expect(others).toEqual([]);
   expect(volume.scannedBytes).toBe(bytesOnDisk(app.home));
   expect(volume.scannedBytes + volume.notScannedBytes + volume.freeBytes).toBe(volume.totalBytes);
+});
+
+test('while a removal or its Undo is added up, queries get the sums from before or after it', async () => {
+  const app = await openApp({ 'a/deep/one.bin': 200_000, 'b.bin': 100_000 });
+  await app.scan();
+  const inventory = app.inventory();
+  const [home, item] = ['.', 'a'].map(app.node);
+  const seen = [];
+  const look = () => {
+    const { snapshot, categorySums, tree } = inventory;
+    seen.push([snapshot.totalBytes, tree.bytes(home), Object.values(categorySums).reduce((a, b) => a + b)]);
+  };
+  // So slow a device that the work pauses after every step.
+  let now = app.clock.now();
+  vi.spyOn(app.clock, 'now').mockImplementation(() => (now += 1000));
+  const { after } = app.clock;
+  vi.spyOn(app.clock, 'after').mockImplementation((...timer) => (look(), after(...timer)));
+
+  const [all, rest] = [app.home, app.path('b.bin')].map((path) => bytesOnDisk(path));
+  for (const [change, from, to] of [
+    ['add', all, rest],
+    ['delete', rest, all],
+  ]) {
+    await app.engine.snapshots.edit(({ removed }) => removed[change](item));
+    look();
+    expect([...new Set(seen.splice(0).map(String))]).toEqual(
+      [from, to].map((bytes) => String([bytes, bytes, bytes])),
+    );
+  }
 });

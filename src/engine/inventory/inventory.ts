@@ -11,8 +11,10 @@ import { riskOf } from '../classify/risk';
 import { NOT_COMPARED, type Comparison } from '../duplicates/comparison';
 import { groupDuplicates, type Duplicates } from '../duplicates/groups';
 import { KEEP_OLDEST, type KeeperChoice } from '../duplicates/keeper-choice';
+import { pacer } from '../pace';
 import type { Clock } from '../ports/clock';
 import { Flag } from '../tree/flags';
+import { talliedWithout } from '../tree/tally';
 import { TOP, type Tree } from '../tree/tree';
 import type { Details, Root } from './details';
 
@@ -26,7 +28,7 @@ export class Inventory {
   comparison: Comparison;
   keeperChoice: KeeperChoice;
   /** The items that went to the app trash after the scan. */
-  readonly removed = new Set<number>();
+  readonly removed: Set<number>;
   duplicates!: Duplicates;
   categories!: Categories;
 
@@ -39,6 +41,7 @@ export class Inventory {
   ) {
     this.comparison = details.comparison ?? NOT_COMPARED;
     this.keeperChoice = details.keeperChoice ?? KEEP_OLDEST;
+    this.removed = new Set(tree.leftOut);
     this.roots = details.roots;
     this.classification = details.classification;
     this.findings = new Findings(tree, details.classification.findings);
@@ -56,10 +59,20 @@ export class Inventory {
     return inventory;
   }
 
-  /** Brings the duplicates, the categories and the snapshot's totals in line with the tree and the threshold. */
+  /**
+   * Brings the sizes, the duplicates and the categories in line with what was removed, and with the threshold.
+   * Queries are answered meanwhile, so new sizes are worked out on a draft, and all the sums change at once.
+   */
   async recount(): Promise<void> {
-    this.duplicates = await groupDuplicates(this);
-    this.categories = await categorize(this);
+    const tree = await talliedWithout(this.tree, this.removed, pacer(this.clock));
+    const draft =
+      tree === this.tree
+        ? this
+        : new Inventory(this.snapshot, tree, this, this.largeThresholdBytes, this.clock);
+    draft.duplicates = await groupDuplicates(draft);
+    this.categories = await categorize(draft);
+    this.duplicates = draft.duplicates;
+    Object.assign(this.tree, tree);
     this.snapshot = {
       ...this.snapshot,
       totalBytes: this.tree.size[TOP],

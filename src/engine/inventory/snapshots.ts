@@ -5,7 +5,7 @@ import type { Snapshot } from '../../model/snapshot';
 import type { Core } from '../core';
 import { loadComparison, saveComparison } from '../duplicates/saved-comparison';
 import { pacer, takeSteps } from '../pace';
-import { tally, tallySteps } from '../tree/tally';
+import { tallySteps } from '../tree/tally';
 import { Turns } from '../turns';
 import { Inventory } from './inventory';
 import { loadTree, savedBytes, saveTree, shapeChecks } from './saved-tree';
@@ -77,15 +77,13 @@ export class Snapshots {
     if (!snapshot || !saved) return undefined;
     await takeSteps(shapeChecks(saved.tree), pacer(ports.clock));
     await takeSteps(tallySteps(saved.tree, removedNodes), pacer(ports.clock));
-    const inventory = await Inventory.of(
+    return Inventory.of(
       snapshot,
       saved.tree,
       { ...saved.details, keeperChoice, comparison: await loadComparison(store.chunks, id) },
       settings.value.largeThresholdBytes,
       ports.clock,
     );
-    for (const node of removedNodes) inventory.removed.add(node);
-    return inventory;
   }
 
   /** Puts a scan's result on screen. Its tree is saved behind that. */
@@ -108,12 +106,11 @@ export class Snapshots {
   }
 
   /** Makes a change to the current snapshot that its totals or categories must follow. */
-  edit(change: (inventory: Inventory) => void, { keepsSizes = false } = {}): Promise<void> {
+  edit(change: (inventory: Inventory) => void): Promise<void> {
     return this.editing.take(async () => {
       const inventory = this.current;
       if (!inventory) return;
       change(inventory);
-      if (!keepsSizes) tally(inventory.tree, inventory.removed);
       await inventory.recount();
       await this.update(inventory);
       if (this.isSaved(inventory)) await this.saveEdits(inventory);
@@ -154,7 +151,7 @@ export class Snapshots {
 
   private async applyThreshold(bytes: number): Promise<void> {
     if (this.current?.largeThresholdBytes !== bytes)
-      await this.edit((inventory) => (inventory.largeThresholdBytes = bytes), { keepsSizes: true });
+      await this.edit((inventory) => (inventory.largeThresholdBytes = bytes));
   }
 
   private saveEdits({ snapshot, removed, keeperChoice }: Inventory): Promise<void> {

@@ -135,7 +135,7 @@ export class Scans {
             await this.snapshots.show(result.inventory);
           },
           onCompared: async (comparison) => {
-            await this.snapshots.edit((current) => (current.comparison = comparison), { keepsSizes: true });
+            await this.snapshots.edit((current) => (current.comparison = comparison));
             this.compared.next();
             void this.snapshots.saveCurrent();
           },

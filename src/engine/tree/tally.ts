@@ -1,7 +1,7 @@
-import { inSteps } from '../pace';
+import { inSteps, takeSteps, type Pace } from '../pace';
 import { DERIVED_FLAGS, Flag } from './flags';
 import { sharedCounter } from './shared';
-import type { Tree } from './tree';
+import { Tree } from './tree';
 
 const { Folder, Incomplete, Removed, Uncounted, Unsized } = Flag;
 const NOT_SEEN_WHOLE = Flag.Unread | Flag.Mount | Flag.CloudOnly | Incomplete;
@@ -11,12 +11,27 @@ export function tally(tree: Tree, removed: Iterable<number> = []): void {
   Array.from(tallySteps(tree, removed));
 }
 
+/** The tree as it is without the `removed` nodes: itself, or a copy, so that it can be read meanwhile. */
+export async function talliedWithout(tree: Tree, removed: ReadonlySet<number>, pace: Pace): Promise<Tree> {
+  const { leftOut, flags, size, length } = tree;
+  if (leftOut.length === removed.size && leftOut.every((item) => removed.has(item))) return tree;
+  const copy = Object.assign(new Tree(), tree, {
+    flags: flags.slice(),
+    size: size.slice(),
+    length: length.slice(),
+  });
+  await takeSteps(tallySteps(copy, removed), pace);
+  return copy;
+}
+
 /** `tally`, a step at a time. The tree must not be read before the last. */
 export function* tallySteps(tree: Tree, removed: Iterable<number> = []): Generator<void> {
   const { count, flags } = tree;
+  tree.leftOut = [...removed];
   tree.fileCount = new Uint32Array(count);
   yield* inSteps(count, (from, to) => reset(tree, from, to));
-  for (const item of removed) tree.visit(item, (node) => void (flags[node] |= Removed));
+  for (const item of tree.leftOut) flags[item] |= Removed;
+  if (tree.leftOut.length > 0) yield* inSteps(count, (from, to) => removeContents(tree, from, to));
   yield* inSteps(tree.sharedCount, sharedCounter(tree));
   yield* inSteps(count - 1, (from, to) => addUp(tree, count - to, count - from));
 }
@@ -28,6 +43,10 @@ function reset({ flags, size, length, fileCount }: Tree, from: number, to: numbe
     if (own & Folder) size[node] = length[node] = 0;
     else fileCount[node] = 1;
   }
+}
+
+function removeContents({ parent, flags }: Tree, from: number, to: number): void {
+  for (let node = from; node < to; node++) flags[node] |= flags[parent[node]] & Removed;
 }
 
 /** Goes backwards, so that a folder is whole before it is added to its parent. */

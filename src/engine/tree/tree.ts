@@ -10,6 +10,8 @@ export const TOP = 0;
  * and `modified` cover everything in it. Removed nodes keep their rows, and no method here leads to them.
  */
 export class Tree extends Columns {
+  /** The removed items, as of the last `tally`. */
+  leftOut: readonly number[] = [];
   fileCount = new Uint32Array(0);
   /** For a shared file, a number that all the names of its bytes have in common. */
   storage = new Uint32Array(0);

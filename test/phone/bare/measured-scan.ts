@@ -5,6 +5,7 @@ import { setTimeout } from 'node:timers/promises';
 import { localServices } from '../../../dev/stand-ins/local-services';
 import { apiRouter } from '../../../src/engine/api/router';
 import { openEngine } from '../../../src/engine/engine';
+import { TOP } from '../../../src/engine/tree/tree';
 import { phonePorts, thisSystem } from '../../../src/platform/phone/phone-ports';
 import { phone } from '../native/phone';
 
@@ -58,6 +59,14 @@ async function main() {
         () => api.findings.list({ category: 'dev' }),
       ];
       for (const page of pages) await setTimeout(5).then(page);
+    });
+    await measured('Follow a removal and its Undo', async () => {
+      const { tree } = engine.snapshots.require();
+      const [location] = tree.children(TOP);
+      await engine.snapshots.edit(({ removed }) =>
+        tree.children(location).forEach((item) => removed.add(item)),
+      );
+      await engine.snapshots.edit(({ removed }) => removed.clear());
     });
     await api.scan.start();
     await setTimeout(500);
