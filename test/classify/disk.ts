@@ -1,16 +1,12 @@
-import { mkdtempSync } from 'node:fs';
-import { afterAll } from 'vitest';
 import { pathText, rawPath } from '../../src/model/path';
 import { refusalsOf } from '../../src/engine/classify/refusals';
 import { riskOf } from '../../src/engine/classify/risk';
 import { rootsOf } from '../../src/engine/scan/roots';
 import { newSnapshot, scan } from '../../src/engine/scan/scan';
 import { nodeFiles } from '../../src/platform/desktop/files/node-files';
+import { scratch } from '../support/app';
 import { manualClock } from '../support/clock';
-import { makeScratch, removeScratch, writeFiles } from '../support/folder';
-
-const disks = makeScratch();
-afterAll(() => removeScratch(disks));
+import { writeFiles } from '../support/folder';
 
 export const HOME = '/Users/me';
 
@@ -24,7 +20,7 @@ export async function scanDisk(
   files,
   { locations = ['.'], keep = [], prepare, traits = {}, ...device } = {},
 ) {
-  const disk = mkdtempSync(`${disks}/`);
+  const disk = scratch();
   writeFiles(disk, Object.fromEntries(Object.entries(files).map(([name, value]) => [absolute(name), value])));
   await prepare?.(disk + HOME);
   const real = nodeFiles();

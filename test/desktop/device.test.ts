@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { delimiter, join } from 'node:path';
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { rawPath } from '../../src/model/path';
 import { hasNetwork } from '../../src/platform/desktop/device/device';
 import { fileSecrets } from '../../src/platform/desktop/device/file-secrets';
@@ -9,8 +9,6 @@ import { macos } from '../../src/platform/desktop/device/macos';
 import { scratch } from '../support/app';
 
 const ODD_FOLDER = '/Users/demo/"it\'s" $(here)\nübrigens ';
-
-afterEach(() => vi.unstubAllEnvs());
 
 /** Puts shell scripts in place of the system's programs, on a machine with a display. */
 function install(programs) {

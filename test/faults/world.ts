@@ -3,16 +3,12 @@ import { join } from 'node:path';
 import { apiRouter } from '../../src/engine/api/router';
 import { openEngine } from '../../src/engine/engine';
 import { rawPath } from '../../src/model/path';
-import { nodeFiles } from '../../src/platform/desktop/files/node-files';
 import { confirmAll } from '../support/cleanup';
 import { manualClock } from '../support/clock';
 import { isAtOrBelow, readDisk } from '../support/disk';
 import { bytesOnDisk, MB, writeFiles } from '../support/folder';
-import { testPorts } from '../support/ports';
+import { emptyReserve, testPorts } from '../support/ports';
 import { Saboteur } from './saboteur';
-
-// One for all trials, so that its purge workers start once.
-const files = nodeFiles();
 
 const COPY = Buffer.alloc(MB, 'the same song');
 export const DUPLICATES = ['home/songs/first.bin', 'home/songs/second.bin'];
@@ -75,6 +71,7 @@ export class World {
   async ports(clock, tier) {
     const home = join(this.disk, 'home');
     const ports = await testPorts({ home, data: this.data, tier, clock });
+    const { files } = ports;
     const isOnCard = (path) => isAtOrBelow(path, join(this.disk, 'card'));
     const volume = async (path) => ({ ...(await files.volume(path)), ...(isOnCard(path) && { id: 'card' }) });
     return { ...ports, files: { ...files, volume } };
@@ -92,11 +89,7 @@ export class World {
   /** Makes the files, and starts the app with the whole plan reviewed and ready to run. */
   async prepare() {
     writeFiles(this.disk, FILES);
-    // An empty reserve is spent like a real one, and saves writing megabytes in each of thousands of trials.
-    writeFiles(
-      this.data,
-      Object.fromEntries([...Array(8).keys()].map((at) => [this.journalFile(`reserve-${at}`), ''])),
-    );
+    writeFiles(this.data, emptyReserve(this.journalFile));
     for (const folder of ['home/work/sealed', 'home/locked']) fs.chmodSync(join(this.disk, folder), 0o555);
 
     const app = await this.open(undefined, 'core');

@@ -4,9 +4,9 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { TOP } from '../../src/engine/tree/tree';
-import { nodeFiles } from '../../src/platform/desktop/files/node-files';
 import { nodeRemovalPorts } from '../../src/platform/desktop/removal';
 import { readDisk } from '../support/disk';
+import { realFiles } from '../support/ports';
 
 export const CACHE = 'Library/Caches/org.example.viewer';
 
@@ -14,12 +14,11 @@ export const realPrograms = nodeRemovalPorts('').programs;
 
 /** The real disk, with some calls passed through a function of `(real, ...values)`. */
 export function filesWith(hooks) {
-  const files = nodeFiles();
   const hooked = Object.entries(hooks).map(([name, hook]) => [
     name,
-    (...values) => hook(files[name], ...values),
+    (...values) => hook(realFiles[name], ...values),
   ]);
-  return { ...files, ...Object.fromEntries(hooked) };
+  return { ...realFiles, ...Object.fromEntries(hooked) };
 }
 
 /** Starts another program that holds the file open. The result quits it. */

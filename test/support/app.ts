@@ -6,7 +6,7 @@ import { openEngine } from '../../src/engine/engine';
 import { rawPath } from '../../src/model/path';
 import { manualClock } from './clock';
 import { makeScratch, removeScratch, writeFiles } from './folder';
-import { memorySecrets, testPorts } from './ports';
+import { emptyReserve, memorySecrets, testPorts } from './ports';
 
 /** A folder that goes when the test ends. */
 export function scratch(files = {}) {
@@ -30,6 +30,7 @@ export async function openApp(files = {}, options = {}) {
   const { home, data, clock } = settings;
   for (const path of [home, data]) mkdirSync(path, { recursive: true });
   writeFiles(home, files);
+  if (!options.data) writeFiles(data, emptyReserve());
 
   const app = {
     home,

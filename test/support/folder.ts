@@ -10,8 +10,13 @@ export function makeScratch() {
 }
 
 export function removeScratch(folder) {
-  execFileSync('chmod', ['-R', 'u+rwX', folder]);
-  execFileSync('rm', ['-rf', folder]);
+  try {
+    fs.rmSync(folder, { recursive: true });
+  } catch {
+    // Slower, but they get into closed folders and below the longest path.
+    execFileSync('chmod', ['-R', 'u+rwX', folder]);
+    execFileSync('rm', ['-rf', folder]);
+  }
 }
 
 /**

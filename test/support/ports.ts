@@ -7,6 +7,13 @@ import { nodeFiles } from '../../src/platform/desktop/files/node-files';
 import { nodeRemovalPorts } from '../../src/platform/desktop/removal';
 import { manualClock } from './clock';
 
+/** One for all tests, so that its purge workers start once. */
+export const realFiles = nodeFiles();
+
+/** Files that are spent like a real reserve, and save each start of the engine syncing megabytes. */
+export const emptyReserve = (fileOf = (name) => `journals/${name}`) =>
+  Object.fromEntries([...Array(8).keys()].map((at) => [fileOf(`reserve-${at}`), '']));
+
 export function memorySecrets() {
   const values = new Map();
   return {
@@ -19,7 +26,7 @@ export function memorySecrets() {
 /** The real disk and SQLite, in the given folders. `device` and the other ports replace the defaults. */
 export async function testPorts({ home, data, tier, device, secrets = memorySecrets(), ...others }) {
   return {
-    files: nodeFiles(),
+    files: { ...realFiles },
     ...nodeRemovalPorts(data),
     // What else runs on this machine must not decide a test.
     programs: { running: async () => [], openPaths: async () => [] },
