@@ -12,6 +12,8 @@ export const Snapshot = v.object({
   id: Id,
   startedAt: DateTime,
   finishedAt: v.optional(DateTime),
+  /** If only a few paths were read for it, when the scan ended that the rest is from. */
+  basedOnScanAt: v.optional(DateTime),
   status: v.picklist(['running', 'completed', 'stopped', 'failed', 'partial']),
   /** Why its status is `failed`. */
   failure: v.optional(Failure),
@@ -22,3 +24,10 @@ export const Snapshot = v.object({
   fileCount: Count,
 });
 export type Snapshot = v.InferOutput<typeof Snapshot>;
+
+export type SnapshotTimes = Pick<Snapshot, 'startedAt' | 'finishedAt' | 'basedOnScanAt'>;
+
+/** How old a snapshot's figures are. */
+export function scanTimeOf({ startedAt, finishedAt, basedOnScanAt }: SnapshotTimes): string {
+  return basedOnScanAt ?? finishedAt ?? startedAt;
+}

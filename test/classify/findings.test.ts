@@ -20,6 +20,17 @@ describe('a cache that is not one', () => {
     expect(disk.risk('.toolbox/cache').risk).toBe('medium');
   });
 
+  it('does not take the .cache of a project for that of a home, when the project is the location', async () => {
+    const files = { ...project('shop'), 'shop/.cache/uploads/a': 'x' };
+    expect(await offered(files, { locations: ['shop'] })).toEqual(['shop/node_modules']);
+  });
+
+  it('offers nothing in a backup that is a plain copy', async () => {
+    const backups = ['disk/daily.0/shop', 'disk/backintime/laptop/me/1/20250301-120000-417/backup/shop'];
+    const files = Object.assign({}, ...[...backups, 'daily.news'].map(project));
+    expect(await offered(files)).toEqual(['daily.news/node_modules']);
+  });
+
   it('does not treat Poetry’s environments as its cache', async () => {
     const poetry = 'Library/Caches/pypoetry';
     const disk = await scanDisk({

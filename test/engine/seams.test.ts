@@ -1,6 +1,8 @@
 import fs from 'node:fs';
 import { describe, expect, test } from 'vitest';
+import { DAY_MS } from '../../src/model/basics';
 import { rawPath } from '../../src/model/path';
+import { scanTimeOf } from '../../src/model/snapshot';
 import { bulkReader } from '../../src/platform/desktop/readers/bulk-reader';
 import { CACHE, exists, expectMapToMatchDisk, filesWith } from '../removal/fixtures';
 import { openApp } from '../support/app';
@@ -151,6 +153,31 @@ test('a quit while a few paths are read again leaves the snapshot whole', async 
   await app.restart();
   expect(app.inventory().snapshot).toEqual(snapshot);
   expect(await app.api.overview.lastScan()).toEqual(snapshot);
+});
+
+test('reading a few paths again does not make the rest of a snapshot look new', async () => {
+  const app = await openApp({ 'a.bin': 9000 });
+  const { finishedAt } = await app.scan();
+  for (const days of [7, 1]) {
+    app.clock.advance(days * DAY_MS);
+    await app.engine.scans.refresh([rawPath(app.path('a.bin'))]);
+    expect(scanTimeOf(await app.api.overview.lastScan())).toBe(finishedAt);
+  }
+});
+
+test('a path stays a task when reading it is stopped after access was granted', async () => {
+  function list(real, path) {
+    const { scans, snapshots } = app.engine;
+    if (scans.progress && snapshots.current) void scans.stop();
+    return real(path);
+  }
+  const app = await openApp({ 'closed/a.bin': 9000 }, { files: filesWith({ list }) });
+  fs.chmodSync(app.path('closed'), 0);
+  await app.scan();
+  fs.chmodSync(app.path('closed'), 0o755);
+  await app.api.permissions.grant((await app.api.permissions.tasks({})).items[0]);
+  expect(app.inventory().snapshot).toMatchObject({ status: 'partial', fileCount: 0 });
+  expect(await app.api.permissions.tasks({})).toMatchObject({ total: 1 });
 });
 
 test('a countdown outlasts a rescan and a restart, and its Undo reaches the new snapshot', async () => {

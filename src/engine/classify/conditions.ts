@@ -48,6 +48,8 @@ export function isWellPlaced({ tree, marks }: Search, candidate: Candidate): boo
     return false;
   if (profile.takes !== 'both' && tree.isFolder(node) === (profile.takes === 'files')) return false;
   if (profile.isGeneric && marks[node] & (Mark.Kept | Mark.HoldsKept | Mark.ToolFolder)) return false;
+  // A granted folder counts as a home, but a project's `.cache` is not where apps keep theirs.
+  if (profile.isGeneric && anchor?.kind === 'granted' && marks[node] & Mark.Project) return false;
   const project = projectFolderOf(tree, candidate);
   if (project !== undefined) return project !== TOP && !(marks[project] & NOT_A_PERSONS);
   const around = marks[profile.isGeneric ? node : tree.parent[node]];

@@ -63,6 +63,8 @@ export class Permissions {
       await this.resolve(new Set([task.path]), 'granted');
       await this.scans.idle();
       await this.scans.refresh([task.path]);
+      // If that was stopped or failed, the snapshot still lacks the path.
+      await this.resolve(new Set([task.path]), 'open');
     }
     return true;
   }

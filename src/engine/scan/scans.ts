@@ -4,7 +4,7 @@ import { dateTime } from '../../model/basics';
 import type { RawPath } from '../../model/path';
 import { FileProblem, Problem } from '../../model/problem';
 import { advanced, NO_PROGRESS, type ScanProgress } from '../../model/scan-progress';
-import type { Snapshot } from '../../model/snapshot';
+import { scanTimeOf, type Snapshot } from '../../model/snapshot';
 import { rememberApps } from '../apps/seen-apps';
 import type { Core } from '../core';
 import type { Root } from '../inventory/details';
@@ -113,6 +113,7 @@ export class Scans {
     const snapshot = newSnapshot(ports.device.newId(), startedAt, roots);
     const { signal } = this.stopper;
     const refreshed = refresh && this.snapshots.current?.snapshot;
+    if (refreshed) snapshot.basedOnScanAt = scanTimeOf(refreshed);
     try {
       await store.snapshots.put(snapshot);
       const { inventory, blocked } = await scan(

@@ -88,7 +88,7 @@ function GroupHeading({ group, filter }: FindingListProps) {
   const { isWide, target } = useLayout();
   const totalText = useTotalText();
   const planPart = usePlanPart();
-  const low = group.risks.find(({ risk, removableCount }) => risk === 'low' && removableCount > 0);
+  const low = group.risks.find(({ risk, proven }) => risk === 'low' && proven.removableCount > 0)?.proven;
   const isAllPlanned = low?.plannedCount === low?.removableCount;
   return (
     <Row
@@ -112,7 +112,9 @@ function GroupHeading({ group, filter }: FindingListProps) {
         <Button
           kind="link"
           label={isAllPlanned ? t`Take low risk out of plan` : t`Add all low risk to plan`}
-          onPress={() => planPart({ ...filter, ecosystem: group.ecosystem, risk: 'low' }, !isAllPlanned)}
+          onPress={() =>
+            planPart({ ...filter, ecosystem: group.ecosystem, risk: 'low', onlyProven: true }, !isAllPlanned)
+          }
         />
       )}
     </Row>

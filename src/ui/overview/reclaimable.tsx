@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import type { Snapshot } from '../../model/snapshot';
+import { scanTimeOf, type Snapshot } from '../../model/snapshot';
 import { api, type Outputs } from '../api/client';
 import {
   Button,
@@ -154,7 +154,7 @@ function NothingToClean({ snapshot }: { snapshot: Snapshot }) {
   const { t } = useLingui();
   const format = useFormat();
   const go = useGo();
-  const scannedAt = snapshot.finishedAt ?? snapshot.startedAt;
+  const scannedAt = scanTimeOf(snapshot);
   const [day, time] = [format.date(scannedAt), format.time(scannedAt)];
   return (
     <Card flush>

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 import { sum } from '../../model/basics';
 import type { Category, CategorySums } from '../../model/category';
-import type { Snapshot } from '../../model/snapshot';
+import { scanTimeOf, type Snapshot } from '../../model/snapshot';
 import {
   Button,
   Chevron,
@@ -47,7 +47,7 @@ export function TopCategories({ snapshot, sums }: { snapshot: Snapshot; sums: Ca
           />
         ) : (
           <Text variant="caption" color="text3">
-            {format.dateTime(snapshot.finishedAt ?? snapshot.startedAt)}
+            {format.dateTime(scanTimeOf(snapshot))}
           </Text>
         )
       }

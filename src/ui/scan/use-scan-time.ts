@@ -1,13 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Snapshot } from '../../model/snapshot';
+import { scanTimeOf, type SnapshotTimes } from '../../model/snapshot';
 import { useFormat } from '../language/use-format';
 
-export function useScanTime({
-  startedAt,
-  finishedAt = startedAt,
-}: Pick<Snapshot, 'startedAt' | 'finishedAt'>): string {
+export function useScanTime(snapshot: SnapshotTimes): string {
   const { t } = useLingui();
   const format = useFormat();
-  const [day, time] = [format.date(finishedAt), format.time(finishedAt)];
-  return format.isToday(finishedAt) ? t`Scanned today at ${time}` : t`Scanned ${day} at ${time}`;
+  const scannedAt = scanTimeOf(snapshot);
+  const [day, time] = [format.date(scannedAt), format.time(scannedAt)];
+  return format.isToday(scannedAt) ? t`Scanned today at ${time}` : t`Scanned ${day} at ${time}`;
 }
