@@ -29,5 +29,8 @@ export function* inSteps(count: number, work: (from: number, to: number) => void
 }
 
 export async function takeSteps(steps: Iterator<void>, pace: Pace): Promise<void> {
-  while (!steps.next().done) await pace();
+  while (!steps.next().done) {
+    const pause = pace();
+    if (pause) await pause;
+  }
 }

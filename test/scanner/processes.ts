@@ -16,6 +16,10 @@ function liveWorkers() {
 export const workersOf = (parent) =>
   liveWorkers().flatMap((worker) => (worker.parent === parent ? worker.pid : []));
 
+/** On Linux, whether one of its threads waits for a disk. */
+export const hasStuckThread = (pid) =>
+  execFileSync('ps', ['-L', '-o', 'state=', '-p', String(pid)], { encoding: 'utf8' }).includes('D');
+
 export async function untilEnded(pid) {
   expect(pid).toBeGreaterThan(0);
   await expect

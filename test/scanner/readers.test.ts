@@ -8,6 +8,8 @@ import { chooseLister } from '../../src/platform/desktop/readers/choose-lister';
 import { linuxLister } from '../../src/platform/desktop/readers/linux-lister';
 import { macCalls, macLister } from '../../src/platform/desktop/readers/mac-lister';
 import { referenceLister } from '../../src/platform/desktop/readers/reference-lister';
+import { ownThreads } from '../../src/platform/desktop/workers/own-threads';
+import { WorkerPool } from '../../src/platform/desktop/workers/pool';
 import { scratch } from '../support/app';
 import { bytesOnDisk } from '../support/folder';
 import { bindMount, canMount, canMountDead, mountDead, mountTmpfs } from '../support/mounts';
@@ -18,6 +20,7 @@ const fastLister = () => (process.platform === 'darwin' ? macLister(macCalls()) 
 const fast = fastLister();
 const readers = {
   workers: bulkReader(),
+  'workers in this process': bulkReader(new WorkerPool(2, ownThreads)),
   'the fast lister': readerOn(() => fast),
   'the reference': readerOn(referenceLister),
   'files.list': undefined,
@@ -133,7 +136,8 @@ it('leaves out what vanishes between the listing and the look at it', async () =
     if (name === 'folder' || name === 'swapped') fs.rmSync(`${root}/${name}`, { recursive: true });
     if (name === 'swapped') fs.symlinkSync(elsewhere, `${root}/swapped`);
   };
-  const { nodes, problems } = await walkFolder(root, { folderReader: readerOn(() => ({ ...fast, size })) });
+  const list = (folder, batch, parent) => fast.list(folder, batch, parent);
+  const { nodes, problems } = await walkFolder(root, { folderReader: readerOn(() => ({ list, size })) });
   expect([Object.keys(nodes), nodes[''].files, nodes[''].flags, problems]).toEqual([
     ['', 'stays'],
     1,

@@ -1,7 +1,7 @@
 import { pathBytes, rawPath, type RawPath } from '../../model/path';
 import { inSteps } from '../pace';
 import type { Tree } from '../tree/tree';
-import { expand, matchesGlob } from './glob';
+import { expand, matchesGlob, WILDCARD } from './glob';
 
 /** With fewer globs than this, trying them all is quicker than keeping an index. */
 const WORTH_INDEXING = 16;
@@ -43,6 +43,8 @@ export class Patterns<Value> {
   /** The steps, by key. Those of the first bucket have none, and are tried for every name. */
   private buckets = [this.steps];
   private bucketOfKey?: Uint16Array;
+  /** For each bucket, the first bytes that its globs allow, as a bit for each value of the low five bits. */
+  private initials?: Int32Array;
 
   constructor(
     private readonly glob = '',
@@ -80,11 +82,11 @@ export class Patterns<Value> {
   matchRows(tree: Tree, from: number, to: number, onMatch: OnMatch<Value>): void {
     if (!this.bucketOfKey && this.steps.length >= WORTH_INDEXING) this.index();
     const { names, nameEnd } = tree;
-    const { buckets, bucketOfKey } = this;
+    const { buckets, bucketOfKey, initials } = this;
     const hasKeyless = buckets[0].length > 0;
     for (let node = from; node < to; node++) {
       if (hasKeyless) this.follow(buckets[0], tree, node, onMatch);
-      else if (bucketOfKey) node = firstWithKey(bucketOfKey, names, nameEnd, node, to);
+      else if (bucketOfKey && initials) node = firstWithKey(bucketOfKey, initials, tree, node, to);
       if (!bucketOfKey || node === to || nameEnd[node] - nameEnd[node - 1] < 3) continue;
       const byEnd = bucketOfKey[keyAt(names, nameEnd[node] - 3)];
       const byStart = bucketOfKey[keyAt(names, nameEnd[node - 1]) + AT_START];
@@ -118,10 +120,13 @@ export class Patterns<Value> {
 
   private index(): void {
     const bucketOfKey = (this.bucketOfKey = new Uint16Array(2 * AT_START));
+    const initials = (this.initials = new Int32Array(this.steps.length + 1));
     this.buckets = [[]];
     for (const step of this.steps) {
       const key = keyOf(step.glob);
-      this.buckets[key === undefined ? 0 : (bucketOfKey[key] ||= this.buckets.push([]) - 1)].push(step);
+      const bucket = key === undefined ? 0 : (bucketOfKey[key] ||= this.buckets.push([]) - 1);
+      this.buckets[bucket].push(step);
+      initials[bucket] |= WILDCARD.test(step.glob.charAt(0)) ? -1 : 1 << (step.glob.charCodeAt(0) & 31);
     }
   }
 }
@@ -129,8 +134,8 @@ export class Patterns<Value> {
 /** Nearly every row ends here. It is a function of its own, and small, so that the JIT compiles it at once. */
 function firstWithKey(
   keys: Uint16Array,
-  names: Uint8Array,
-  nameEnd: Uint32Array,
+  initials: Int32Array,
+  { names, nameEnd }: Tree,
   from: number,
   to: number,
 ): number {
@@ -138,7 +143,9 @@ function firstWithKey(
   for (; node < to; node++) {
     const start = nameEnd[node - 1];
     const last = nameEnd[node] - 3;
-    if (last >= start && keys[keyAt(names, last)] | keys[keyAt(names, start) + AT_START]) break;
+    if (last < start) continue;
+    const allowed = initials[keys[keyAt(names, last)]] | initials[keys[keyAt(names, start) + AT_START]];
+    if (allowed & (1 << (names[start] & 31))) break;
   }
   return node;
 }

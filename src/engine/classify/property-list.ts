@@ -1,4 +1,3 @@
-import { parse } from 'plist';
 import * as v from 'valibot';
 import { MB } from '../../model/basics';
 import type { RawPath } from '../../model/path';
@@ -14,6 +13,8 @@ export async function readPropertyList(
 ): Promise<Record<string, unknown> | undefined> {
   const bytes = await lookups.bytes(path, LIMIT);
   if (isLack(bytes)) return undefined;
+  // Loading it takes longer than the whole of a small scan.
+  const { parse } = await import('plist');
   // The XML parser under `plist` prints each fault that it meets, and `plist` has no option against that.
   const { error, warn } = console;
   console.error = console.warn = () => undefined;

@@ -18,7 +18,12 @@ export class BatchWriter extends Columns {
 
   startSizing({ names, nameEnd }: SizeJob): this {
     this.dropFrom(0);
-    for (const end of nameEnd) this.addName(0, names, this.nameStart(this.count), end);
+    this.count = nameEnd.length;
+    this.reserve(this.count, names.length);
+    this.names.set(names);
+    this.nameEnd.set(nameEnd);
+    this.parent.fill(0, 0, this.count);
+    this.flags.fill(Flag.Unsized, 0, this.count);
     return this;
   }
 

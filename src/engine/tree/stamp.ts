@@ -7,7 +7,7 @@ export function mix(hash: number, word: number): number {
 /** A hash that changes when a file is replaced or written to. A folder's covers its inode alone. */
 export function stampOf(inodeLow: number, inodeHigh: number, length = 0, seconds = 0, nanos = 0): number {
   const identity = mix(mix(1, inodeLow), inodeHigh);
-  return mix(mix(mix(mix(identity, length), length / 2 ** 32), seconds), nanos) >>> 0;
+  return mix(mix(mix(mix(identity, length), (length / 2 ** 32) | 0), seconds), nanos) >>> 0;
 }
 
 /** The upper half of a file's id, changed so that equal ids on two devices differ. */

@@ -27,21 +27,41 @@ const CAUSES: Partial<Record<ProblemCode, string>> = {
 
 const EXIT = { failed: 1, misused: 2 };
 
+class Failure extends Error {
+  constructor(
+    readonly exitCode: number,
+    message: string,
+  ) {
+    super(message.trimEnd());
+  }
+}
+
 export async function runCommand(args: string[], pool: WorkerPool): Promise<void> {
+  try {
+    await scanAndPrint(args, pool);
+  } catch (error) {
+    if (!(error instanceof Failure)) throw error;
+    console.error(error.message);
+    process.exitCode = error.exitCode;
+  } finally {
+    pool.dismiss();
+  }
+}
+
+async function scanAndPrint(args: string[], pool: WorkerPool): Promise<void> {
   const { values, positionals } = parse(args);
   if (values.help) return print(USAGE);
-  if (positionals.length === 0) fail(EXIT.misused, `Name a folder to scan.\n\n${USAGE}`);
+  if (positionals.length === 0) throw new Failure(EXIT.misused, `Name a folder to scan.\n\n${USAGE}`);
 
   const result = await scanFolders(positionals, !values['no-duplicates'], pool).catch((error: unknown) => {
     if (!(error instanceof Problem)) throw error;
     const path = displayName(String(error.details.path ?? positionals.join('", "')));
-    return fail(EXIT.failed, `Cannot scan "${path}": ${CAUSES[error.code] ?? 'it could not be read'}.`);
+    throw new Failure(EXIT.failed, `Cannot scan "${path}": ${CAUSES[error.code] ?? 'it could not be read'}.`);
   });
   await print(values.json ? jsonOf(result) : summaryOf(result));
   // Ending by the signal tells the shell of the interruption, and waits for no thread that is stuck.
   if (result.inventory.snapshot.status === 'stopped')
     process.removeAllListeners('SIGINT').kill(process.pid, 'SIGINT');
-  else process.exit();
 }
 
 function parse(args: string[]) {
@@ -53,19 +73,17 @@ function parse(args: string[]) {
       options: { json: flag, 'no-duplicates': flag, help: { ...flag, short: 'h' } },
     });
   } catch (error) {
-    return fail(EXIT.misused, `${displayName((error as Error).message.split('. ')[0])}.\n\n${USAGE}`);
+    throw new Failure(EXIT.misused, `${displayName((error as Error).message.split('. ')[0])}.\n\n${USAGE}`);
   }
 }
 
 /** A reader that has seen enough, as `head` does, is no failure. */
 function print(text: string): Promise<void> {
-  process.stdout.on('error', (error: NodeJS.ErrnoException) => {
-    if (error.code !== 'EPIPE') fail(EXIT.failed, `Cannot write the result: ${error.message}`);
+  return new Promise((resolve, reject) => {
+    process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+      if (error.code === 'EPIPE') resolve();
+      else reject(new Failure(EXIT.failed, `Cannot write the result: ${error.message}`));
+    });
+    process.stdout.write(text, (error) => error ?? resolve());
   });
-  return new Promise((resolve) => process.stdout.write(text, () => resolve()));
-}
-
-function fail(exitCode: number, message: string): never {
-  console.error(message.trimEnd());
-  process.exit(exitCode);
 }

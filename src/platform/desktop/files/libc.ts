@@ -42,6 +42,17 @@ export function forbidDownloads(): void {
   checked(() => setPolicy(MATERIALIZE_DATALESS_FILES, WHOLE_PROCESS, OFF));
 }
 
+const CLONE_FILES = 0x400;
+const unshare = IS_MAC ? undefined : bind<[number]>('int unshare(int)');
+
+/**
+ * Gives this thread its own table of descriptors, which Linux then need not lock. A refusal does no harm.
+ * It is not for a thread that purges: glibc's `fchmodat` looks for descriptors in the main thread's table.
+ */
+export function keepOwnDescriptors(): void {
+  unshare?.(CLONE_FILES);
+}
+
 export function cString(path: RawPath): Buffer {
   return Buffer.from(`${path}\0`, 'latin1');
 }

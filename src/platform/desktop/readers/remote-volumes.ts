@@ -19,7 +19,7 @@ let last = { device: -1, isRemote: false };
 export function mayBeRemote(folder: OpenFolder): boolean {
   if (folder === NO_FOLDER) return true;
   if (folder.device !== last.device) {
-    const { type } = statfsSync(`/proc/self/fd/${folder.descriptor}`);
+    const { type } = statfsSync(`/proc/thread-self/fd/${folder.descriptor}`);
     last = { device: folder.device, isRemote: REMOTE_TYPES.has(type >>> 0) };
   }
   return last.isRemote;

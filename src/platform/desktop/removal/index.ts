@@ -1,5 +1,5 @@
 import type { RemovalPorts } from '../../../engine/ports';
-import { crewPids } from '../workers/crew';
+import { crewPids } from '../workers/child-threads';
 import { linuxPrograms } from './linux-programs';
 import { macPrivateBytes } from './mac-private-bytes';
 import { macPrograms } from './mac-programs';

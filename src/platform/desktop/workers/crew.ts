@@ -1,13 +1,5 @@
-import { spawn, type ChildProcess } from 'node:child_process';
-import { createRequire } from 'node:module';
-import type { Socket } from 'node:net';
-import { frameSplitter } from './frames';
 import type { Answer } from './tasks';
-
-const FIRST_PIPE = 3;
-
-/** The children that are alive, so that the files they read are not taken for another program's. */
-export const crewPids = new Set<number | undefined>();
+import type { StartThreads, Threads } from './threads';
 
 export interface Call {
   message: Buffer;
@@ -15,62 +7,43 @@ export interface Call {
   settle(answer: Answer): void;
 }
 
-/** One child process with its worker threads. Each thread answers the calls on its own pipe, in order. */
+/** Worker threads, and the calls that each has yet to answer. */
 export class Crew {
-  private readonly child: ChildProcess;
-  private readonly lanes: { pipe: Socket; calls: Call[] }[];
+  private readonly threads: Threads;
+  private readonly lanes: Call[][];
 
-  constructor(size: number, events: { answered(): void; died(): void }) {
-    const pipes = Array.from({ length: size }, (_, index) => FIRST_PIPE + index);
-    const script = createRequire(import.meta.filename).resolve('#workers');
-    this.child = spawn(process.execPath, [script, ...pipes.map(String)], {
-      stdio: ['pipe', 'ignore', 'inherit', ...pipes.map(() => 'pipe' as const)],
-      // Loaders, debuggers and extra certificates would only slow its start.
-      env: { ...process.env, NODE_OPTIONS: undefined, NODE_EXTRA_CA_CERTS: undefined },
-    });
-    crewPids.add(this.child.pid);
-    this.child.on('close', () => crewPids.delete(this.child.pid));
-    this.child.on('error', () => events.died()).on('exit', () => events.died());
-    this.lanes = pipes.map((descriptor) => {
-      const lane = { pipe: this.child.stdio[descriptor] as Socket, calls: [] as Call[] };
-      const onAnswer = (answer: unknown) => {
-        lane.calls.shift()?.settle(answer as Answer);
+  constructor(start: StartThreads, size: number, events: { answered(): void; died(): void }) {
+    this.lanes = Array.from({ length: size }, () => []);
+    this.threads = start(size, {
+      ...events,
+      answered: (thread, answer) => {
+        this.lanes[thread].shift()?.settle(answer as Answer);
         events.answered();
-      };
-      // A broken pipe means that the child has ended, which its own event tells.
-      lane.pipe
-        .on('data', frameSplitter(onAnswer))
-        .on('error', () => undefined)
-        .unref();
-      return lane;
+      },
     });
   }
 
   get load(): number {
-    return this.lanes.reduce((total, { calls }) => total + calls.length, 0);
+    return this.lanes.reduce((total, calls) => total + calls.length, 0);
   }
 
   isWorkingFor(signal: AbortSignal): boolean {
-    return this.lanes.some(({ calls }) => calls.some((call) => call.signal === signal));
+    return this.lanes.some((calls) => calls.some((call) => call.signal === signal));
   }
 
   send(call: Call): void {
-    const lane = this.lanes.reduce((best, other) => (other.calls.length < best.calls.length ? other : best));
-    lane.calls.push(call);
-    lane.pipe.write(call.message);
-    this.child.ref();
+    const lane = this.lanes.reduce((best, other) => (other.length < best.length ? other : best));
+    lane.push(call);
+    this.threads.send(this.lanes.indexOf(lane), call.message);
   }
 
-  /** Lets this process exit while the child is idle. */
   rest(): void {
-    this.child.unref();
+    this.threads.rest?.();
   }
 
-  /** Kills the child, and gives back the calls that it had not answered. */
   dismiss(): Call[] {
-    this.child.removeAllListeners('exit').kill('SIGKILL');
+    this.threads.end();
     this.rest();
-    for (const { pipe } of this.lanes) pipe.destroy();
-    return this.lanes.flatMap(({ calls }) => calls.splice(0));
+    return this.lanes.flatMap((calls) => calls.splice(0));
   }
 }

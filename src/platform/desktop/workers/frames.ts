@@ -14,6 +14,10 @@ export function frame(message: unknown): Buffer {
   return bytes;
 }
 
+export function unframe(bytes: Uint8Array): unknown {
+  return deserialize(bytes.subarray(HEADER_BYTES));
+}
+
 /** Gives a listener for a stream's chunks, which may end anywhere in a message. */
 export function frameSplitter(onMessage: (message: unknown) => void): (chunk: Buffer) => void {
   const header = Buffer.alloc(HEADER_BYTES);

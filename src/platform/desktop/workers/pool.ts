@@ -1,19 +1,17 @@
 import { availableParallelism } from 'node:os';
 import { Problem } from '../../../model/problem';
+import { childThreads } from './child-threads';
 import { Crew, type Call } from './crew';
 import { frame } from './frames';
 import type { JobOf, ResultOf, Task } from './tasks';
 
 /** More threads than this only wait for the file system's locks. */
 const MOST_THREADS = 16;
-/** With a second job in its pipe, a thread never waits for this process. */
+/** With a second job at hand, a thread never waits for this process. */
 const JOBS_PER_THREAD = 2;
 const IDLE_MS = 3000;
 
-/**
- * Runs tasks on all cores. The threads live in a child process, because one that is stuck on a dead network
- * mount can be ended in no other way. The child starts when needed, and ends when idle.
- */
+/** Runs tasks on all cores. The threads start when needed, and end when idle. */
 export class WorkerPool {
   readonly capacity: number;
   private crew?: Crew;
@@ -21,13 +19,19 @@ export class WorkerPool {
   private readonly watched = new WeakSet<AbortSignal>();
   private idleTimer?: NodeJS.Timeout;
 
-  constructor(readonly size = Math.min(availableParallelism(), MOST_THREADS)) {
+  constructor(
+    readonly size = Math.min(availableParallelism(), MOST_THREADS),
+    private readonly startThreads = childThreads,
+  ) {
     this.capacity = size * JOBS_PER_THREAD;
   }
 
   /** Starts the threads ahead of the first task. */
   start(): Crew {
-    return (this.crew ??= new Crew(this.size, { answered: () => this.feed(), died: () => this.failSent() }));
+    return (this.crew ??= new Crew(this.startThreads, this.size, {
+      answered: () => this.feed(),
+      died: () => this.failSent(),
+    }));
   }
 
   run<Name extends Task>(task: Name, job: JobOf<Name>, signal?: AbortSignal): Promise<ResultOf<Name>> {
@@ -60,7 +64,7 @@ export class WorkerPool {
     this.idleTimer = (setTimeout(() => this.dismiss(), IDLE_MS) as unknown as NodeJS.Timeout).unref();
   }
 
-  /** A job that was sent may never answer, so the child goes. Its other jobs start again in a new one. */
+  /** A job that was sent may never answer, so the crew goes. Its other jobs start again in a new one. */
   private cancel(signal: AbortSignal): void {
     if (this.crew?.isWorkingFor(signal)) for (const call of this.dismiss()) this.waiting.add(call);
     for (const call of this.waiting) {
@@ -74,7 +78,8 @@ export class WorkerPool {
     this.feed();
   }
 
-  private dismiss(): Call[] {
+  /** Ends the threads, and gives back the calls that they had not answered. */
+  dismiss(): Call[] {
     const calls = this.crew?.dismiss() ?? [];
     this.crew = undefined;
     return calls;

@@ -21,8 +21,8 @@ export function listFolders(job: ListJob, lister: Lister): Batch {
     const first = batch.count;
     try {
       thenClose(open(), (folder) => {
-        lister.list(folder, batch, row);
         // The rest of a huge folder is sized by all the workers together.
+        lister.list(folder, batch, row, first + job.budget);
         const sized = Math.min(batch.count, first + job.budget);
         const anyFailed = sizeRows(folder, first, sized, lister);
         // A folder that can be listed but not searched denies every entry. That is one problem, not many.

@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import type { ListJob, SizeJob } from '../../../engine/ports/folder-reader';
 import { parentPath, rawPath, type RawPath } from '../../../model/path';
-import { forbidDownloads, IS_MAC } from '../files/libc';
+import { forbidDownloads, IS_MAC, keepOwnDescriptors } from '../files/libc';
 import { chooseLister } from '../readers/choose-lister';
 import { linuxLister } from '../readers/linux-lister';
 import { macCalls, macLister, privateSizes } from '../readers/mac-lister';
@@ -17,7 +17,10 @@ const lister = chooseLister(() => (IS_MAC ? macLister(macCalls()) : linuxLister(
 
 /** What a worker thread can do. A task blocks its thread, and must be safe to start again. */
 export const tasks = {
-  list: (job: ListJob) => listFolders(job, lister()),
+  list: (job: ListJob) => {
+    keepOwnDescriptors();
+    return listFolders(job, lister());
+  },
   size: (job: SizeJob) => sizeEntries(job, lister()),
   compare: compareFiles,
   privateSizes: (files: RawPath[]) => privateSizes(macCalls(), files),

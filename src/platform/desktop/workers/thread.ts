@@ -1,13 +1,21 @@
-import { serve } from './frames';
+import { parentPort } from 'node:worker_threads';
+import { frame, serve, unframe } from './frames';
 import { tasks, type Answer, type Task } from './tasks';
 
-export function work(pipe: number): void {
-  serve(pipe, (message): Answer => {
-    const { task, job } = message as { task: Task; job: never };
-    try {
-      return { result: tasks[task](job) };
-    } catch (error) {
-      return { error: error as Error };
-    }
+function answer(message: unknown): Answer {
+  const { task, job } = message as { task: Task; job: never };
+  try {
+    return { result: tasks[task](job) };
+  } catch (error) {
+    return { error: error as Error };
+  }
+}
+
+/** Without a pipe, it works for the process that it is in. */
+export function work(pipe?: number): void {
+  if (pipe !== undefined) return serve(pipe, answer);
+  parentPort?.on('message', (message?: Uint8Array) => {
+    if (message) parentPort?.postMessage(frame(answer(unframe(message))));
+    else parentPort?.close();
   });
 }
