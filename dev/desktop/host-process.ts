@@ -27,6 +27,7 @@ export async function startDevHost(folder: string, args: string[], options: Fork
   });
   return {
     ...running,
+    pid: child.pid,
     /** Calls `listener` if the host ends without having been stopped. */
     onCrash: (listener: () => void) => void exited.then(() => child.killed || listener()),
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
