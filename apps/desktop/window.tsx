@@ -1,9 +1,13 @@
+import { focusManager } from '@tanstack/react-query';
 import { registerRootComponent } from 'expo';
 import { connect } from '../../src/platform/desktop/window/connection';
 import { reportUncaughtErrors } from '../../src/platform/desktop/window/uncaught-errors';
 import { windowPlatform } from '../../src/platform/desktop/window/window-platform';
 import { App } from '../../src/ui/app';
 import { NoAccess } from '../../src/ui/no-access';
+
+// A window stays visible while the user quits a program or grants access beside it.
+addEventListener('focus', () => focusManager.onFocus());
 
 void connect().then((link) => {
   if (link) reportUncaughtErrors(link);

@@ -71,10 +71,9 @@ async function stores({ ports, locations }: Engine) {
 export const findingsRouter = router({
   /** Dev Cleanup or Caches, down to the cards. */
   list: procedure.input(ListQuery).query(async ({ ctx, input }) => {
-    const { inventory, shown, hidden } = await listed(ctx, input);
-    const planned = new Set(ctx.removal.plan.record?.itemIds);
+    const { shown, hidden } = await listed(ctx, input);
     return {
-      ...outlineOf(shown, input.sort, (node) => planned.has(inventory.idOf(node))),
+      ...outlineOf(shown, input.sort, (node) => ctx.removal.plan.has(node)),
       hidden: totalOf(hidden),
     };
   }),
@@ -92,7 +91,7 @@ export const findingsRouter = router({
     return removableIn(shown).map((node) => inventory.idOf(node));
   }),
 
-  /** The rows that a program uses now. Nothing announces a change in this, so a screen asks again now and then. */
+  /** The rows that a program uses now. Nothing announces a change in this, so a screen asks when it is looked at again. */
   inUse: procedure.input(ListQuery).query(async ({ ctx, input }) => {
     const [{ inventory, shown }, runningAmong, users] = await Promise.all([
       listed(ctx, input),

@@ -56,6 +56,10 @@ export class Plan {
     return this.revise();
   }
 
+  has(node: number): boolean {
+    return this.items.has(node);
+  }
+
   /** Risk is asked anew each time, since it can rise while the plan stands. */
   entries(): PlanEntry[] {
     return [...this.items].map(([node, { confirmation, isCopy, belonging }], index) => {

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { CheckRow } from '../clean/check-row';
+import { RowChecked } from '../clean/summary';
 import { useOpenSheet } from '../design';
 import { ItemMenu } from '../explore/item-menu';
 import { APP_FILE_KINDS, EVIDENCE } from '../words/app-files';
@@ -34,15 +35,16 @@ export function AppFileRow({ file, isLast, isPlanned, isLocked, onCheck }: AppFi
   ].flatMap((note) => note || []);
 
   return (
-    <CheckRow
-      row={{ ...file, label: t(APP_FILE_KINDS[kind].name) }}
-      notes={notes}
-      isLast={isLast}
-      checked={isPlanned}
-      disabled={isLocked && !isPlanned}
-      onCheck={onCheck}
-      onOpen={() => openSheet(AppFileSheet, { file })}
-      menu={<ItemMenu node={file} />}
-    />
+    <RowChecked value={isPlanned}>
+      <CheckRow
+        row={{ ...file, label: t(APP_FILE_KINDS[kind].name) }}
+        notes={notes}
+        isLast={isLast}
+        disabled={isLocked && !isPlanned}
+        onCheck={onCheck}
+        onOpen={() => openSheet(AppFileSheet, { file })}
+        menu={<ItemMenu node={file} />}
+      />
+    </RowChecked>
   );
 }

@@ -1,11 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api, FROM_OUTSIDE, PAGED } from '../api/client';
 import { usePlan, useScanConfirmation } from '../plan/use-plan';
 import type { AppFile, AppGroup } from './groups';
-
-const STATE_INTERVAL_MS = 5000;
 
 export function useUninstaller() {
   const plan = usePlan();
@@ -17,8 +14,7 @@ export function useUninstaller() {
   );
   const states = api.apps.states.useQuery(undefined, {
     ...FROM_OUTSIDE,
-    enabled: useIsFocused() && Boolean(query.data?.pages[0].total),
-    refetchInterval: STATE_INTERVAL_MS,
+    enabled: Boolean(query.data?.pages[0].total),
   });
   const add = api.apps.plan.useMutation({
     onError: (error, input): void => {

@@ -1,24 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import type { Node } from '../../model/node';
-import {
-  Checkbox,
-  type Checked,
-  NameText,
-  PathText,
-  type Press,
-  Pressable,
-  RADIUS,
-  Row,
-  Text,
-  useLayout,
-} from '../design';
+import { Checkbox, NameText, PathText, type Press, Pressable, RADIUS, Row, Text, useLayout } from '../design';
 import { useFormat } from '../language/use-format';
 import { displayName } from '../words/names';
 import { RISK_NAMES } from '../words/risks';
 import { useInlinePath } from '../words/use-inline-path';
 import { CardSlice } from './card-slice';
-import { Summary } from './summary';
+import { RowChecked, Summary } from './summary';
 
 interface CheckRowProps {
   row: Pick<Node, 'path' | 'sizeBytes' | 'risk' | 'modifiedAt'> & { label: string };
@@ -26,89 +15,87 @@ interface CheckRowProps {
   picture?: ReactNode;
   menu: ReactNode;
   isLast: boolean;
-  checked: Checked;
   disabled: boolean;
   onCheck: (isChecked: boolean, press: Press) => void;
   onOpen: () => void;
 }
 
-/** A row of a card, which is checked while it is in the plan. */
-export function CheckRow({
-  row,
-  notes,
-  picture,
-  menu,
-  isLast,
-  checked,
-  disabled,
-  onCheck,
-  onOpen,
-}: CheckRowProps) {
+type WithCheckboxProps = Pick<CheckRowProps, 'isLast' | 'disabled' | 'onCheck'> & {
+  label: string;
+  children: ReactNode;
+};
+
+function WithCheckbox({ isLast, onCheck, children, ...box }: WithCheckboxProps) {
+  const { isWide, isTouch } = useLayout();
+  const checked = use(RowChecked);
+  return (
+    <CardSlice isLast={isLast} isSelected={checked !== false}>
+      <Row style={{ paddingStart: isTouch ? 2 : 8, paddingEnd: isWide ? 8 : 0 }}>
+        <Checkbox {...box} checked={checked} onChange={onCheck} />
+        {children}
+      </Row>
+    </CardSlice>
+  );
+}
+
+/** A row of a card. The `RowChecked` around it tells whether it is in the plan. */
+export function CheckRow({ row, notes, picture, menu, onOpen, ...box }: CheckRowProps) {
   const { t } = useLingui();
   const { isWide, isTouch } = useLayout();
   const format = useFormat();
   const inlinePath = useInlinePath();
   const name = displayName(row.label);
-  const isSelected = checked !== false;
+  const label = [
+    name,
+    format.size(row.sizeBytes),
+    t(RISK_NAMES[row.risk]),
+    inlinePath(row.path),
+    ...notes,
+  ].join(', ');
 
   return (
-    <CardSlice isLast={isLast} isSelected={isSelected}>
-      <Row style={{ paddingStart: isTouch ? 2 : 8, paddingEnd: isWide ? 8 : 0 }}>
-        <Checkbox
-          label={[
-            name,
-            format.size(row.sizeBytes),
-            t(RISK_NAMES[row.risk]),
-            inlinePath(row.path),
-            ...notes,
-          ].join(', ')}
-          checked={checked}
-          disabled={disabled}
-          onChange={onCheck}
+    <WithCheckbox label={label} {...box}>
+      <Pressable
+        label={t`${name}, details`}
+        aria-haspopup="dialog"
+        onPress={onOpen}
+        style={{
+          flex: 1,
+          flexDirection: 'row',
+          alignItems: 'center',
+          gap: 10,
+          minHeight: isTouch ? 44 : 39,
+          paddingVertical: isTouch ? 10 : 6,
+          paddingHorizontal: isWide ? 4 : 0,
+          borderRadius: RADIUS.tile,
+        }}
+      >
+        {picture}
+        <Summary
+          title={
+            <NameText
+              name={row.label}
+              weight={500}
+              style={isWide && { minWidth: '19%', maxWidth: '50%', flexShrink: 0, paddingEnd: 4 }}
+            />
+          }
+          path={<PathText path={row.path} variant="caption" muted grow={isWide} />}
+          facts={
+            <Text
+              variant="caption"
+              color="text2"
+              tabular
+              style={{ flexShrink: 0, marginStart: isWide ? 8 : 0 }}
+            >
+              {format.age(row.modifiedAt)}
+            </Text>
+          }
+          notes={notes}
+          risk={row.risk}
+          bytes={row.sizeBytes}
         />
-        <Pressable
-          label={t`${name}, details`}
-          aria-haspopup="dialog"
-          onPress={onOpen}
-          style={{
-            flex: 1,
-            flexDirection: 'row',
-            alignItems: 'center',
-            gap: 10,
-            minHeight: isTouch ? 44 : 39,
-            paddingVertical: isTouch ? 10 : 6,
-            paddingHorizontal: isWide ? 4 : 0,
-            borderRadius: RADIUS.tile,
-          }}
-        >
-          {picture}
-          <Summary
-            isSelected={isSelected}
-            title={
-              <NameText
-                name={row.label}
-                weight={500}
-                style={isWide && { minWidth: '19%', maxWidth: '50%', flexShrink: 0, paddingEnd: 4 }}
-              />
-            }
-            path={<PathText path={row.path} variant="caption" muted grow={isWide} />}
-            facts={
-              <Text
-                variant="caption"
-                color="text2"
-                tabular
-                style={{ flexShrink: 0, marginStart: isWide ? 8 : 0 }}
-              >
-                {format.age(row.modifiedAt)}
-              </Text>
-            }
-            notes={notes}
-            risk={row.risk}
-            bytes={row.sizeBytes}
-          />
-        </Pressable>
-        {menu}
-      </Row>
-    </CardSlice>
+      </Pressable>
+      {menu}
+    </WithCheckbox>
   );
 }

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { checkedOf, IconButton, type Press } from '../design';
+import { memo } from 'react';
+import { IconButton, type Press } from '../design';
 import { ItemMenu } from '../explore/item-menu';
 import { Thumbnail } from '../explore/node-icon';
 import { useFormat } from '../language/use-format';
@@ -11,21 +12,31 @@ import { refusalText } from '../words/refusals';
 import { riskReasonText } from '../words/risk-reasons';
 import { useShortList } from '../words/use-short-list';
 import { CheckRow } from './check-row';
-import type { Line } from './use-lines';
+import type { FindingRow } from './use-findings';
 
-type RowLine = Extract<Line, { type: 'row' }>;
-
-interface FindingLineProps {
-  line: RowLine;
-  plannedParts: number;
-  onCheck: (isChecked: boolean, press: Press) => void;
-  onOpen: () => void;
+interface Noted {
+  row: FindingRow;
+  isReportOnly: boolean;
+  /** A running program that uses it. */
+  program?: string;
 }
 
-export function FindingLine({ line, plannedParts, onCheck, onOpen }: FindingLineProps) {
+interface FindingLineProps extends Noted {
+  isLast: boolean;
+  onCheck: (row: FindingRow, isChecked: boolean, press: Press) => void;
+  onOpen: (row: FindingRow) => void;
+}
+
+export const FindingLine = memo(function FindingLine({
+  isLast,
+  onCheck,
+  onOpen,
+  ...noted
+}: FindingLineProps) {
   const { t } = useLingui();
-  const { row, isLast } = line;
-  const notes = useNotes(line);
+  const { row } = noted;
+  const notes = useNotes(noted);
+  const open = () => onOpen(row);
   const name = displayName(row.label);
   const [part] = row.parts;
 
@@ -34,24 +45,23 @@ export function FindingLine({ line, plannedParts, onCheck, onOpen }: FindingLine
       row={row}
       notes={notes}
       isLast={isLast}
-      checked={checkedOf(plannedParts, row.nodeIds.length)}
       disabled={row.nodeIds.length === 0}
-      onCheck={onCheck}
-      onOpen={onOpen}
+      onCheck={(isChecked, press) => onCheck(row, isChecked, press)}
+      onOpen={open}
       picture={<Thumbnail node={part} size={48} />}
       menu={
         row.partCount === 1 ? (
           <ItemMenu node={{ ...part, name: row.label }} />
         ) : (
-          <IconButton icon={Ellipsis} label={t`More for ${name}`} onPress={onOpen} />
+          <IconButton icon={Ellipsis} label={t`More for ${name}`} onPress={open} />
         )
       }
     />
   );
-}
+});
 
 /** What a row has to say beyond its card. */
-function useNotes({ row, card, program }: RowLine): string[] {
+function useNotes({ row, isReportOnly, program }: Noted): string[] {
   const { t } = useLingui();
   const format = useFormat();
   const shortList = useShortList();
@@ -67,7 +77,7 @@ function useNotes({ row, card, program }: RowLine): string[] {
     // The path of a row with several parts is a folder that stays, so the row has to say what goes.
     dotted(row.partCount > 1 && t`Only ${parts}`, row.isProject && t`Sources last changed: ${when}`),
     app && t`In use by ${app}. Quit it before you run the plan.`,
-    row.refusal && !card.isReportOnly && t(refusalText(row.refusal)),
+    row.refusal && !isReportOnly && t(refusalText(row.refusal)),
     !row.refusal && row.risk === 'high' && t(riskReasonText(row)),
     !row.refusal && row.neededBy.length > 0 && t`It can only go together with what uses it: ${users}`,
     size && t(GAPS.remainder.sentence),

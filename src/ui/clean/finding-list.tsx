@@ -1,6 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { Button, Column, LongList, Pending, Row, Text, useLayout, useOpenSheet } from '../design';
+import {
+  Button,
+  checkedOf,
+  Column,
+  LongList,
+  Pending,
+  type Press,
+  Row,
+  Text,
+  useLayout,
+  useOpenSheet,
+} from '../design';
+import { useLasting } from '../design/use-lasting';
 import { usePlan } from '../plan/use-plan';
 import { useRange } from '../plan/use-range';
 import { ECOSYSTEM_NAMES } from '../words/ecosystems';
@@ -9,7 +21,8 @@ import { CardSlice } from './card-slice';
 import { FindingLine } from './finding-line';
 import { FindingSheet } from './finding-sheet';
 import { RiskHeading } from './risk-heading';
-import type { Filter, Group } from './use-findings';
+import { RowChecked } from './summary';
+import type { Filter, FindingRow, Group } from './use-findings';
 import { type Line, useLines } from './use-lines';
 import { usePlanPart } from './use-plan-part';
 import { useTotalText } from './use-total-text';
@@ -28,7 +41,18 @@ export function FindingList({ group, filter, children }: FindingListProps) {
   const openSheet = useOpenSheet();
   const plan = usePlan();
   const planPart = usePlanPart();
-  const rangeTo = useRange(lines.flatMap((line) => (line.type === 'row' ? line.row : [])));
+  const rowLines = lines.filter((line) => line.type === 'row');
+  const rangeTo = useRange(rowLines.map(({ row }) => row));
+  const check = useLasting((row: FindingRow, isChecked: boolean, press: Press) =>
+    plan.set(
+      rangeTo(row, press).flatMap(({ nodeIds }) => nodeIds),
+      isChecked,
+    ),
+  );
+  const open = useLasting((opened: FindingRow) => {
+    const card = rowLines.find(({ row }) => row.id === opened.id)?.card;
+    if (card) openSheet(FindingSheet, { category: filter.category, card, opened });
+  });
 
   function render(line: Line) {
     switch (line.type) {
@@ -44,19 +68,16 @@ export function FindingList({ group, filter, children }: FindingListProps) {
         );
       case 'row':
         return (
-          <FindingLine
-            line={line}
-            onOpen={() =>
-              openSheet(FindingSheet, { category: filter.category, card: line.card, opened: line.row })
-            }
-            plannedParts={line.row.nodeIds.filter(plan.has).length}
-            onCheck={(isChecked, press) =>
-              plan.set(
-                rangeTo(line.row, press).flatMap((row) => row.nodeIds),
-                isChecked,
-              )
-            }
-          />
+          <RowChecked value={checkedOf(line.row.nodeIds.filter(plan.has).length, line.row.nodeIds.length)}>
+            <FindingLine
+              row={line.row}
+              isReportOnly={line.card.isReportOnly}
+              program={line.program}
+              isLast={line.isLast}
+              onCheck={check}
+              onOpen={open}
+            />
+          </RowChecked>
         );
       case 'more':
         return (

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import type { Risk } from '../../model/risk';
-import { Column, RiskBadge, Row, SizeText, Text, useLayout } from '../design';
+import { type Checked, Column, RiskBadge, Row, SizeText, Text, useLayout } from '../design';
 
 interface SummaryProps {
   title: ReactNode;
@@ -12,13 +12,19 @@ interface SummaryProps {
   risk: Risk;
   bytes: number;
   isTotal?: boolean;
-  isSelected?: boolean;
+}
+
+/** The state of a row's checkbox. It goes past the row, which is slow to render, to the few parts that show it. */
+export const RowChecked = createContext<Checked>(false);
+
+function RowBadge({ risk }: { risk: Risk }) {
+  return <RiskBadge risk={risk} short onSelected={use(RowChecked) !== false} />;
 }
 
 /** The layout that a card's head and its rows share, so that their risks and sizes line up. */
-export function Summary({ title, path, facts, notes, risk, bytes, isTotal, isSelected }: SummaryProps) {
+export function Summary({ title, path, facts, notes, risk, bytes, isTotal }: SummaryProps) {
   const { isWide } = useLayout();
-  const badge = <RiskBadge risk={risk} short onSelected={isSelected} />;
+  const badge = <RowBadge risk={risk} />;
   const size = <SizeText bytes={bytes} width={isWide ? 64 : 0} weight={isTotal ? 600 : 400} />;
   const lines = notes.map((note) => (
     <Text key={note} variant="caption" color="text2">

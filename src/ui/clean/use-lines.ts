@@ -1,10 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { api, FROM_OUTSIDE } from '../api/client';
 import type { Filter, FindingRow, Group, ProfileCard, RiskGroup } from './use-findings';
 
 const PAGE = 100;
-const IN_USE_INTERVAL_MS = 5000;
 
 /** `program` is a running program that uses it. */
 export type Line = { key: string } & (
@@ -27,10 +25,7 @@ export function useLines(group: Group, filter: Filter) {
     })),
   );
   const replies = api.useQueries((query) => requests.map((request) => query.findings.rows(request)));
-  const inUse = api.findings.inUse.useQuery(
-    { ...filter, ecosystem: group.ecosystem },
-    { ...FROM_OUTSIDE, enabled: useIsFocused(), refetchInterval: IN_USE_INTERVAL_MS },
-  );
+  const inUse = api.findings.inUse.useQuery({ ...filter, ecosystem: group.ecosystem }, FROM_OUTSIDE);
   const programs = new Map(
     inUse.data?.flatMap(({ rowId, cardId, program }) => [rowId, cardId].map((id) => [id, program] as const)),
   );

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Column } from './stack';
 import { useLayout, useTheme } from './theme';
@@ -18,7 +19,7 @@ interface IconProps {
 }
 
 /** Decoration only: the control or text beside it carries the name. */
-export function Icon({ icon: Drawing, size = 16, color = 'text2', mirrors }: IconProps) {
+export const Icon = memo(function Icon({ icon: Drawing, size = 16, color = 'text2', mirrors }: IconProps) {
   const { colors } = useTheme();
   const { direction } = useLayout();
   return (
@@ -26,7 +27,7 @@ export function Icon({ icon: Drawing, size = 16, color = 'text2', mirrors }: Ico
       <Drawing size={size} color={colors[color]} strokeWidth={1.8} />
     </View>
   );
-}
+});
 
 export function Chevron({ expanded, color = 'text3' }: { expanded?: boolean; color?: Color }) {
   return <Icon icon={expanded ? ChevronDown : ChevronRight} color={color} mirrors />;

@@ -1,11 +1,37 @@
+import { memo, type ReactNode } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
+
+interface Place<Item> {
+  item: Item;
+  index: number;
+}
+
+interface LongListProps<Item> extends Omit<FlatListProps<Item>, 'renderItem'> {
+  renderItem: (place: Place<Item>) => ReactNode;
+}
+
+function ListedRow<Item>({ render, ...place }: Place<Item> & { render: LongListProps<Item>['renderItem'] }) {
+  return render(place);
+}
+
+/** react-native-web would render every row again at each step of scrolling. */
+const StillRow = memo(ListedRow) as typeof ListedRow;
 
 /**
  * A list that renders only the rows near the screen. It does not recycle them, so their order for the Tab key
  * and for screen readers stays the one that is seen.
  */
-export function LongList<Item>(props: FlatListProps<Item>) {
-  return <FlatList initialNumToRender={16} windowSize={5} keyboardShouldPersistTaps="handled" {...props} />;
+export function LongList<Item>({ renderItem, ...props }: LongListProps<Item>) {
+  return (
+    <FlatList
+      initialNumToRender={16}
+      windowSize={3}
+      maxToRenderPerBatch={4}
+      keyboardShouldPersistTaps="handled"
+      renderItem={({ item, index }) => <StillRow item={item} index={index} render={renderItem} />}
+      {...props}
+    />
+  );
 }
 
 interface PagedQuery<Item> {
@@ -22,7 +48,7 @@ export function itemsOf<Item>({ data }: PagedQuery<Item>): Item[] {
 export function PagedList<Item>({
   query,
   ...props
-}: Omit<FlatListProps<Item>, 'data'> & { query: PagedQuery<Item> }) {
+}: Omit<LongListProps<Item>, 'data'> & { query: PagedQuery<Item> }) {
   return (
     <LongList
       {...props}

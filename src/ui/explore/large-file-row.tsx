@@ -38,7 +38,12 @@ interface LargeFileRowProps {
   onCheck: (file: LargeFile, isChecked: boolean, press: Press) => void;
 }
 
-export function LargeFileRow({ file, isPlanned, isInPlannedFolder, onCheck }: LargeFileRowProps) {
+export const LargeFileRow = memo(function LargeFileRow({
+  file,
+  isPlanned,
+  isInPlannedFolder,
+  onCheck,
+}: LargeFileRowProps) {
   const { t } = useLingui();
   const { colors } = useTheme();
   const { isWide } = useLayout();
@@ -78,7 +83,7 @@ export function LargeFileRow({ file, isPlanned, isInPlannedFolder, onCheck }: La
       <ItemMenu node={file} />
     </Row>
   );
-}
+});
 
 /** It stays as it is when rows are checked, which makes "Select all" quick. */
 const Details = memo(function Details({

@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { lazy, Suspense, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { lazy, Suspense, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type WebKeyEvent } from 'react-native';
 import { FocusArea, LoadingState, useLayout } from '../design';
 import { Signal } from '../design/signal';
+import { useLasting } from '../design/use-lasting';
 import { usePlan } from '../plan/use-plan';
 import { HoverDetails } from './hover-details';
 import { TileButton } from './tile-button';
@@ -55,17 +56,12 @@ export function Treemap({ map, browsing, canDraw, onList }: TreemapProps) {
     if (next) browsing.select(next.key);
   }
 
-  function press({ node, folderId }: Cell) {
+  const onPress = useLasting(({ node, folderId }: Cell) => {
     hovered.set(undefined);
     if (node) browsing.press(node);
     else if (folderId === map.folder.id) onList();
     else browsing.press({ id: folderId, isDir: true });
-  }
-
-  // One lasting function, so that a new selection renders two tiles and not hundreds.
-  const latestPress = useRef(press);
-  useEffect(() => void (latestPress.current = press));
-  const onPress = useCallback((cell: Cell) => latestPress.current(cell), []);
+  });
 
   return (
     <FocusArea

@@ -5,8 +5,8 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Lock from 'lucide-react-native/icons/lock';
 import type { Node } from '../../model/node';
 import { toolAt } from '../../model/tool';
-import { api } from '../api/client';
 import { useDevice } from '../api/use-device';
+import { useSend } from '../api/use-send';
 import { notify } from '../design';
 import { usePlatform } from '../platform';
 import { displayName } from '../words/names';
@@ -29,21 +29,22 @@ export function useItemActions({ id: nodeId, name: rawName, path }: Item) {
   const copy = useCopy();
   const name = displayName(rawName);
   const device = useDevice();
-  const reveal = api.device.reveal.useMutation();
-  const quickLook = api.device.quickLook.useMutation();
-  const keep = api.keep.add.useMutation({
-    onSuccess: () => notify(t`“${name}” will always be kept. You can change that in Settings.`),
-  });
+  const send = useSend();
+  const reveal = () => send((engine) => engine.device.reveal.mutate({ nodeId }));
+  const quickLook = () => send((engine) => engine.device.quickLook.mutate({ nodeId }));
+  const keep = () =>
+    send(async (engine) => {
+      await engine.keep.add.mutate({ nodeId });
+      notify(t`“${name}” will always be kept. You can change that in Settings.`);
+    });
   return {
     reveal:
-      device.canReveal && !toolAt(path)
-        ? { label: t`Reveal`, icon: FolderOpen, onPress: () => reveal.mutate({ nodeId }) }
-        : undefined,
+      device.canReveal && !toolAt(path) ? { label: t`Reveal`, icon: FolderOpen, onPress: reveal } : undefined,
     quickLook:
       device.canQuickLook && !toolAt(path)
-        ? { label: t`Quick Look`, icon: Eye, onPress: () => quickLook.mutate({ nodeId }) }
+        ? { label: t`Quick Look`, icon: Eye, onPress: quickLook }
         : undefined,
     copyPath: { label: t`Copy path`, icon: Copy, onPress: () => copy(path) },
-    keep: { label: t`Always keep`, icon: Lock, onPress: () => keep.mutate({ nodeId }) },
+    keep: { label: t`Always keep`, icon: Lock, onPress: keep },
   };
 }

@@ -2,6 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api, type Inputs, type Outputs, PAGED } from '../api/client';
 import { checkedOf, itemsOf, type Press } from '../design';
+import { useLasting } from '../design/use-lasting';
 import { useKeys } from '../navigation/use-keys';
 import { usePlan } from '../plan/use-plan';
 import { useRange } from '../plan/use-range';
@@ -22,12 +23,12 @@ export function useLargeFiles() {
   const checkAll = (isChecked: boolean) => plan.set(allIds, isChecked);
   const rangeTo = useRange(itemsOf(files));
 
-  function check(file: LargeFile, isChecked: boolean, press: Press) {
+  const check = useLasting((file: LargeFile, isChecked: boolean, press: Press) => {
     plan.set(
       rangeTo(file, press).flatMap(({ id, refusal }) => (refusal ? [] : id)),
       isChecked,
     );
-  }
+  });
 
   useKeys(({ key, command, typing }) => {
     const isSelectAll = key === 'a' && command && !typing;

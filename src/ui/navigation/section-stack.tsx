@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashBoundary } from '../crash-boundary';
 import { Segmented, useLayout } from '../design';
 import { PageFrameContext } from '../design/screen';
+import { AsleepOutOfSight } from './asleep-out-of-sight';
 import { Dock } from './dock';
 import type { OUTLINE } from './outline';
 import { type PageName, PAGES } from './pages';
@@ -50,7 +51,9 @@ export function SectionStack({ title, pages, listed }: (typeof OUTLINE)[number])
           const back = page.isListed ? undefined : { label: t`Back`, onPress };
           return (
             <PageFrameContext value={{ title: t(page.title), switcher, back }}>
-              <CrashBoundary>{children}</CrashBoundary>
+              <CrashBoundary>
+                <AsleepOutOfSight isSectionShown={isFocused}>{children}</AsleepOutOfSight>
+              </CrashBoundary>
             </PageFrameContext>
           );
         }}

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -19,7 +20,7 @@ import { type PageName, PAGES } from './pages';
 import { SidebarStatus } from './sidebar-status';
 import { useGo } from './use-go';
 
-export function Sidebar({ current }: { current: PageName | undefined }) {
+export const Sidebar = memo(function Sidebar({ current }: { current: PageName | undefined }) {
   const { t } = useLingui();
   const { colors } = useTheme();
   const { direction } = useLayout();
@@ -64,7 +65,7 @@ export function Sidebar({ current }: { current: PageName | undefined }) {
       <SidebarStatus showsScan={current !== 'overview'} />
     </View>
   );
-}
+});
 
 interface EntryProps {
   label: string;

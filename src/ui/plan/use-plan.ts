@@ -1,6 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { api, type Outputs, problemOf } from '../api/client';
+import { useSend } from '../api/use-send';
 import { notify, useOpenSheet } from '../design';
 import { refusalText } from '../words/refusals';
 import { useProblemText } from '../words/use-problem-text';
@@ -22,23 +23,29 @@ export function usePlan() {
   sets.set(itemIds, planned);
 
   const askOrTell = useScanConfirmation();
-  const remove = api.plan.remove.useMutation();
-  const add = api.plan.add.useMutation({
-    onError: (error, input): void => askOrTell(error, () => add.mutate(input)),
-    onSuccess: ({ refused, addedCount }, { nodeIds }) => {
-      const count = refused.length;
-      if (count > 0 && nodeIds.length === 1) notify(t(refusalText(refused[0].refusal)));
-      else if (count > 0)
-        notify(
-          t`${plural(count, { one: '# protected item was left out.', other: '# protected items were left out.' })}`,
-        );
-      else if (addedCount === 0 && nodeIds.length > 0) notify(t`Already in the plan.`);
-    },
-  });
+  const send = useSend();
+
+  function tell({ refused, addedCount }: Outputs['plan']['add'], askedCount: number) {
+    const count = refused.length;
+    if (count > 0 && askedCount === 1) notify(t(refusalText(refused[0].refusal)));
+    else if (count > 0)
+      notify(
+        t`${plural(count, { one: '# protected item was left out.', other: '# protected items were left out.' })}`,
+      );
+    else if (addedCount === 0 && askedCount > 0) notify(t`Already in the plan.`);
+  }
+
+  function add(nodeIds: string[]) {
+    send(
+      async ({ plan }) => tell(await plan.add.mutate({ nodeIds }), nodeIds.length),
+      (error) => askOrTell(error, () => add(nodeIds)),
+    );
+  }
 
   return {
     has: (id: string) => planned.has(id),
-    set: (nodeIds: string[], isPlanned: boolean) => (isPlanned ? add : remove).mutate({ nodeIds }),
+    set: (nodeIds: string[], isPlanned: boolean) =>
+      isPlanned ? add(nodeIds) : send(({ plan }) => plan.remove.mutate({ nodeIds })),
   };
 }
 
