@@ -10,7 +10,8 @@ import { makeScratch, removeScratch } from '../support/folder';
 
 const root = makeScratch();
 const project = join(root, 'apps/phone');
-const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+// Expo leaves its template in the temporary folder, and keeps settings in the home.
+const env = { ...process.env, HOME: root, TMPDIR: root, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 const run = (tool, ...values) =>
   execFileSync(resolve('node_modules/.bin', tool), values, { cwd: project, env, stdio: 'pipe' });
 const generated = (name) => fs.readFileSync(join(project, name), 'utf8');
