@@ -1,9 +1,12 @@
 import fs from 'node:fs';
+import { screen, waitFor } from '@testing-library/react-native';
 import { MB } from '../support/folder';
+import { freePort } from '../support/free-port';
 import { phone } from './native/phone';
-import { find, front, giveSize, go, holdCall, launch, see, tap } from './support/app';
+import { find, front, giveSize, go, holdCall, launch, see, tap, type } from './support/app';
 import { cachesOnDisk, planCaches, run, runEndsAs, waitOutCountdown } from './support/cleaning';
-import { realPath } from './support/device';
+import { put, realPath } from './support/device';
+import { ask, switchEndpointOn } from './support/endpoint';
 
 const statusOf = async ({ api }) => (await api.overview.lastScan()).status;
 
@@ -101,6 +104,54 @@ test('9. two identical 5 MB files are one group with 2 files and 5 MB wasted, an
   await waitOutCountdown(app);
   await see('No duplicates found');
   expect(fs.readdirSync(realPath('Stuff'))).toEqual(['a.mp4']);
+});
+
+test('10. Compare is locked on Core, and after the upgrade shows the change per category and exports', async () => {
+  const app = await launch({ files: { 'Stuff/Films/old.mov': 3 * MB }, tier: 'core' });
+  await app.scan('Stuff');
+  fs.rmSync(realPath('Stuff/Films/old.mov'));
+  put({ 'Stuff/.npm/_cacache/blob': 8 * MB, 'Stuff/Café, 写真/notes.txt': 2 * MB });
+  await tap('Scan again');
+  await see(/^10\sMB$/);
+  await app.engine.scans.idle();
+  await go('Reports', 'Compare');
+  await see('Compare is locked');
+
+  await tap('Unlock Compare');
+  await tap(/^Buy Developer/);
+  await type('E-mail address', 'sam@example.com');
+  await tap(/^Pay/);
+  await see(/^7\sMB more in use$/);
+  expect(screen.root).toHaveTextContent(/Developer\D*\+8\sMB/);
+  expect(screen.root).toHaveTextContent(/Media−3\sMB/);
+
+  await tap('Export CSV');
+  await waitFor(() => expect(phone.shared).toMatchObject([{ type: 'text/csv' }]));
+  await tap('Export JSON');
+  await waitFor(() => expect(phone.shared).toHaveLength(2));
+  const [csv, json] = phone.shared;
+  expect(csv.name).toMatch(/^storage-report-.*\.csv$/);
+  expect(csv.text).toMatch(/^\uFEFF"type",/);
+  expect(csv.text).toContain('/Café, 写真",2000000,');
+  expect(JSON.parse(json.text).report).toMatchObject({ totalBytes: 10 * MB, categorySums: { dev: 8 * MB } });
+});
+
+test('11. the endpoint refuses DELETE, and answers GET with JSON that has no contents', async () => {
+  const app = await launch({ files: { 'Stuff/lettre à moi.txt': 'the words inside' } });
+  await app.scan('Stuff');
+  const port = await freePort();
+  await switchEndpointOn(port);
+  await see(`Read-only, at 127.0.0.1:${port}`);
+  expect([...phone.servers.values()].map((server) => server.address().address)).toEqual(['127.0.0.1']);
+
+  expect((await ask(port, 'DELETE /children')).status).toBe(405);
+  const [{ path }] = (await ask(port, 'GET /children')).body.items;
+  const reply = await ask(port, `GET /children?path=${encodeURIComponent(path)}`);
+  expect(reply).toMatchObject({
+    status: 200,
+    body: { items: [{ path: `${path}/lettre à moi.txt`, sizeBytes: 16 }] },
+  });
+  expect(JSON.stringify(reply)).not.toContain('words inside');
 });
 
 test('12. offline, Buy says "Needs connection" and the tier stays', async () => {

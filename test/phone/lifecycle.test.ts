@@ -1,10 +1,14 @@
+import { once } from 'node:events';
+import net from 'node:net';
 import { waitFor } from '@testing-library/react-native';
 import { readDisk } from '../support/disk';
 import { MB } from '../support/folder';
+import { freePort } from '../support/free-port';
 import { phone } from './native/phone';
 import { find, go, holdCall, launch, pass, see, tap } from './support/app';
 import { cachesOnDisk, KEPT, planCaches, run, runEndsAs } from './support/cleaning';
-import { has, onPhone } from './support/device';
+import { has, isIos, onPhone } from './support/device';
+import { ask } from './support/endpoint';
 
 test('time in the background does not use up the Undo window', async () => {
   const app = await planCaches('core');
@@ -66,4 +70,39 @@ test('access that was revoked meanwhile is a task, and picking the folder again 
     expect(await app.api.locations.list()).toMatchObject([{ accessState: 'granted' }]),
   );
   expect(phone.picks).toEqual([]);
+});
+
+test('the endpoint answers again after the background, and after a kill', async () => {
+  const app = await launch();
+  const port = await freePort();
+  await app.api.settings.update({ endpointEnabled: true, endpointPort: port });
+  phone.setAppState('background');
+  if (isIos) await expect(ask(port, 'GET /')).rejects.toMatchObject({ code: 'ECONNREFUSED' });
+  else expect((await ask(port, 'GET /', 'end')).status).toBe(200);
+  phone.setAppState('active');
+  await waitFor(async () => expect((await ask(port, 'GET /')).status).toBe(200));
+  await app.killAndRelaunch();
+  expect((await ask(port, 'GET /')).status).toBe(200);
+});
+
+test('the endpoint tells of a taken port and of a listener that fails, and can start again', async () => {
+  const { api } = await launch();
+  const other = net.createServer().listen(0, '127.0.0.1').unref();
+  await once(other, 'listening');
+  const { port } = other.address();
+  await api.settings.update({ endpointEnabled: true, endpointPort: port });
+  expect(await api.settings.endpointState()).toBe('port_taken');
+  await once(other.close(), 'close');
+
+  const restart = async () => {
+    for (const endpointEnabled of [false, true]) await api.settings.update({ endpointEnabled });
+  };
+  await restart();
+  const [server] = phone.servers.values();
+  net.connect(port, '127.0.0.1').resume();
+  await once(server, 'connection');
+  server.emit('error', new Error('accept failed: EMFILE (Too many open files)'));
+  expect(await api.settings.endpointState()).toBe('failed');
+  await restart();
+  expect((await ask(port, 'GET /')).status).toBe(200);
 });

@@ -21,7 +21,7 @@ export class Endpoint {
   /** Starts, moves or stops the listener. */
   follow({ endpointEnabled, endpointPort }: Settings): Promise<void> {
     return this.turns.take(async () => {
-      if (endpointEnabled && this.listener?.port === endpointPort) return;
+      if (endpointEnabled && this.state === 'listening' && this.listener?.port === endpointPort) return;
       this.stop();
       if (endpointEnabled) this.state = await this.listen(endpointPort);
     });
@@ -32,14 +32,18 @@ export class Endpoint {
   }
 
   private listen(port: number): Promise<EndpointState> {
-    const server = this.tcp.createServer((socket) => {
+    // Otherwise Android closes in the middle of a reply to a client that has ended its own side.
+    const server = this.tcp.createServer({ allowHalfOpen: true }, (socket) => {
       this.sockets.add(socket);
       socket.on('close', () => this.sockets.delete(socket));
       serveOnce(socket, (request) => respond(request, this.current()));
     });
     return new Promise((resolve) => {
-      // The phone's library passes on only the system's message.
-      server.on('error', ({ message }) => resolve(/already in use/i.test(message) ? 'port_taken' : 'failed'));
+      server.on('error', ({ message }) => {
+        if (server === this.listener?.server && !server.listening) this.state = 'failed';
+        // The phone's library passes on only the system's message.
+        resolve(/already in use/i.test(message) ? 'port_taken' : 'failed');
+      });
       server.listen({ host: ENDPOINT_HOST, port }, () => {
         this.listener = { server, port };
         resolve('listening');
@@ -48,7 +52,8 @@ export class Endpoint {
   }
 
   private stop(): void {
-    this.listener?.server.close();
+    // The phone's library closes a server that fails, and on Android a second close ends the app.
+    if (this.listener?.server.listening) this.listener.server.close();
     for (const socket of this.sockets) socket.destroy();
     this.listener = undefined;
     this.state = 'off';

@@ -36,7 +36,8 @@ export function serveOnce(socket: TcpSocket, respond: (request: Request) => Repl
   socket.setTimeout(IDLE_MS, () => socket.destroy());
   socket.on('error', () => socket.destroy());
   socket.on('data', (data) => {
-    if (received === undefined) return;
+    // On a phone, data can still arrive for a destroyed socket, and writing to it throws.
+    if (received === undefined || socket.destroyed) return;
     received += data.toString();
     const [head, body] = received.split(/\r?\n\r?\n/, 2);
     if (body === undefined && head.length <= MAX_HEAD_LENGTH) return;

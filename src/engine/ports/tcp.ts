@@ -1,15 +1,17 @@
 /** The part of `node:net` that react-native-tcp-socket has too. */
 export interface Tcp {
-  createServer(onConnection: (socket: TcpSocket) => void): TcpServer;
+  createServer(options: { allowHalfOpen: boolean }, onConnection: (socket: TcpSocket) => void): TcpServer;
 }
 
 export interface TcpServer {
+  readonly listening: boolean;
   listen(address: { host: string; port: number }, onListening: () => void): unknown;
   on(event: 'error', listener: (error: Error) => void): unknown;
   close(): unknown;
 }
 
 export interface TcpSocket {
+  readonly destroyed: boolean;
   setEncoding(encoding: 'utf8'): unknown;
   setTimeout(milliseconds: number, onIdle: () => void): unknown;
   on(event: 'data', listener: (data: { toString(): string }) => void): unknown;

@@ -50,6 +50,9 @@ export const phone = {
       /** Runs before each native call, and may hold it up or fail it. */
       beforeCall: undefined,
       databases: new Set(),
+      /** Real listeners and connections, by their native ids. */
+      servers: new Map(),
+      connections: new Map(),
       appStateListeners: new Set(),
       process: {},
     });
@@ -67,6 +70,9 @@ export const phone = {
   },
 
   setAppState(state) {
+    // iOS may take a suspended app's listening sockets, and tells nobody.
+    if (phone.system === 'ios' && state === 'background')
+      for (const server of phone.servers.values()) server.close();
     for (const listener of phone.appStateListeners) listener(state);
   },
 
@@ -78,6 +84,10 @@ export const phone = {
     phone.scopes.clear();
     for (const database of phone.databases) database.close();
     phone.databases.clear();
+    for (const server of phone.servers.values()) server.close();
+    phone.servers.clear();
+    for (const connection of phone.connections.values()) connection.destroy();
+    phone.connections.clear();
     // Work that only paused for a turn runs on until it makes a native call, and ends there.
     for (let turn = 0; turn < 10; turn++) await setTimeout(0);
     phone.process = {};
