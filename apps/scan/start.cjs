@@ -18,7 +18,7 @@ function runCompiled(bundle) {
     : undefined;
   const source = `(function (require, __filename) {${fs.readFileSync(bundle, 'utf8')}\n})`;
   const script = new Script(source, { filename: bundle, cachedData });
-  if (!cachedData)
+  if (!cachedData || script.cachedDataRejected)
     process.on('exit', () => replaceFile(cache, Buffer.concat([stamp, script.createCachedData()])));
   script.runInThisContext()(createRequire(bundle), bundle);
 }

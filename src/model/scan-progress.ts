@@ -17,6 +17,8 @@ export interface ScanProgress extends WalkProgress {
   percent: number;
   /** The duplicates stage's own percentage. */
   duplicatesPercent: number;
+  /** The disk is no longer read. What was read is being added up, which takes a moment for millions of files. */
+  isStopped?: boolean;
 }
 
 export const NO_PROGRESS: ScanProgress = {

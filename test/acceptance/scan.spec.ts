@@ -39,6 +39,7 @@ test('Stop halts a scan within a second, and the snapshot is stopped', async ({ 
   await page.evaluate(() => addEventListener('pointerup', () => (window.tappedAt = Date.now()), true));
   await button(page, 'Stop').click();
   await expect(text(page, 'The scan was stopped')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Scan progress' })).toBeHidden();
   const { status, finishedAt } = await app.api.overview.lastScan.query();
   expect(status).toBe('stopped');
   expect(Date.parse(finishedAt) - (await page.evaluate(() => window.tappedAt))).toBeLessThan(1000);

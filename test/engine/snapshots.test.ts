@@ -56,7 +56,9 @@ test('only the last three trees are kept', async () => {
 test('Stop keeps what was read, while a folder never answers', async () => {
   const app = await startStuckScan();
   await expectProblem(app.api.scan.start(), 'scan_running');
-  await app.api.scan.stop();
+  const stopping = app.engine.scans.stop();
+  expect(app.engine.scans.progress.isStopped).toBe(true);
+  await stopping;
   expect(await app.api.scan.progress()).toBeNull();
   expect(app.inventory().snapshot).toMatchObject({
     status: 'stopped',

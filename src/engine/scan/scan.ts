@@ -84,8 +84,11 @@ export async function scan(request: ScanRequest, ports: ScanPorts): Promise<Scan
   onProgress?.({ stage: 'classify' });
   const details = await inquiry.addTo(walked.tree, await classify(walked.tree, ports, request));
   const comparison = await carryOver(earlier, walked.tree);
+  // No file will be compared now, so the first count of the categories can be the last.
+  const isStopped = signal?.aborted;
+  if (isStopped) comparison.status = 'stopped';
   const inventory = await Inventory.of(
-    snapshot,
+    isStopped ? { ...snapshot, status: 'stopped' } : snapshot,
     walked.tree,
     { ...details, comparison, keeperChoice: earlier?.keeperChoice },
     request.largeThresholdBytes,
@@ -94,7 +97,7 @@ export async function scan(request: ScanRequest, ports: ScanPorts): Promise<Scan
   const blocked = blockedPathsOf(walked, snapshot.id);
   await request.onClassified?.({ inventory, blocked });
 
-  if (request.findDuplicates) await addDuplicates(inventory, request, ports);
+  if (request.findDuplicates && !isStopped) await addDuplicates(inventory, request, ports);
 
   onProgress?.({ stage: 'finalize' });
   const status = signal?.aborted ? 'stopped' : finishedStatus(blocked);

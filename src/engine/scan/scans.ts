@@ -67,6 +67,7 @@ export class Scans {
 
   async stop(): Promise<void> {
     this.stopper.abort();
+    this.advance({ isStopped: true });
     await this.running;
   }
 
@@ -164,7 +165,8 @@ export class Scans {
     if (!before) return;
     const next = (this.progress = advanced(before, change));
     const now = this.core.ports.clock.now();
-    if (next.stage === before.stage && now - this.toldAt < PROGRESS_INTERVAL_MS) return;
+    const isNews = next.stage !== before.stage || next.isStopped !== before.isStopped;
+    if (!isNews && now - this.toldAt < PROGRESS_INTERVAL_MS) return;
     this.toldAt = now;
     this.core.changes.next('scan');
   }

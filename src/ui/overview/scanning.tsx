@@ -45,7 +45,9 @@ function ProgressCard({ progress }: { progress: ScanProgress }) {
   const total = progress.filesTotal;
   return (
     <Card gap={12}>
-      <Text color="text2" weight={500} level={2} numberOfLines={2}>{t`Scanning ${locations}`}</Text>
+      <Text color="text2" weight={500} level={2} numberOfLines={2}>
+        {progress.isStopped ? t`The scan was stopped` : t`Scanning ${locations}`}
+      </Text>
       <Row wrap align="baseline" justify="space-between" style={{ columnGap: 12 }}>
         <Text variant="display" tabular>
           {format.percent(percentOf(progress) / 100)}

@@ -3,13 +3,8 @@ import { resolveTyped } from '../../../engine/locations/typed-path';
 import { rootsOf } from '../../../engine/scan/roots';
 import { newSnapshot, scan, type ScanResult } from '../../../engine/scan/scan';
 import { DEFAULT_SETTINGS } from '../../../model/settings';
-import { nodeClock as clock } from '../clock';
-import { desktopDevice } from '../device/device';
-import { nodeFiles } from '../files/node-files';
-import { APP_NAME, dataFolderOf } from '../host/launch-settings';
-import { bulkComparer } from '../readers/bulk-comparer';
-import { bulkReader } from '../readers/bulk-reader';
 import type { WorkerPool } from '../workers/pool';
+import { commandPorts } from './ports';
 import { progressLine } from './progress-line';
 
 /** Ctrl+C arrives twice, from the terminal and through npm. Only a later one means "quit now". */
@@ -21,8 +16,8 @@ export async function scanFolders(
   findDuplicates: boolean,
   pool: WorkerPool,
 ): Promise<ScanResult> {
-  const files = nodeFiles();
-  const device = await desktopDevice(dataFolderOf(APP_NAME));
+  const ports = await commandPorts(pool);
+  const { files, clock, device } = ports;
   // npm runs a script in the project's folder, and tells where the command was typed.
   const workingFolder = (process.env.npm_lifecycle_event === 'scan' && process.env.INIT_CWD) || process.cwd();
   const locations = [];
@@ -30,7 +25,6 @@ export async function scanFolders(
     const { path } = await resolveTyped(folder, { files, home: device.home, workingFolder });
     locations.push({ id: device.newId(), path });
   }
-  const ports = { files, folderReader: bulkReader(pool), comparer: bulkComparer(pool), clock, device };
   const roots = await rootsOf(locations, ports);
 
   const line = progressLine();
