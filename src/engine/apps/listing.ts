@@ -4,7 +4,7 @@ import { pathText, type RawPath } from '../../model/path';
 import type { Inventory } from '../inventory/inventory';
 import { Flag } from '../tree/flags';
 
-export interface AppFile {
+interface AppFile {
   node: number;
   belonging: Belonging;
   /** Another app that uses it, and is not about to go. */

@@ -1,6 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Outputs } from '../api/client';
+import { AppStepCard } from '../apps/app-step-card';
 import { Card, Column, FocusArea, Text, useLayout } from '../design';
 import { useFormat } from '../language/use-format';
 import { lossText } from '../words/losses';
@@ -15,7 +16,9 @@ export type Step = NonNullable<Outputs['plan']['nextStep']['step']>;
 const WHY = { low: msg`Why low risk`, medium: msg`Why medium risk`, high: msg`Why high risk` };
 
 /** One decision: an item, or a few that belong together, with the reason for its risk and what removing it costs. */
-export function PreflightStep({ step: { id, items, maxRisk, totalBytes } }: { step: Step }) {
+export function PreflightStep({ step }: { step: Step }) {
+  const { id, items, maxRisk, totalBytes } = step;
+  const app = items.length > 1 && items[0].owner;
   const { t } = useLingui();
   const { gap } = useLayout();
   const format = useFormat();
@@ -35,9 +38,11 @@ export function PreflightStep({ step: { id, items, maxRisk, totalBytes } }: { st
       label={[names, format.size(totalBytes), t(RISK_NAMES[maxRisk])].join(', ')}
       style={{ gap }}
     >
-      {items.map((item) => (
-        <ItemCard key={item.id} item={item} />
-      ))}
+      {app ? (
+        <AppStepCard app={app} step={step} />
+      ) : (
+        items.map((item) => <ItemCard key={item.id} item={item} />)
+      )}
       <Card gap={12}>
         {explanations.map(
           ([title, sentences]) =>
