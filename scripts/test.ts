@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { sum } from '../src/model/basics';
 
 /** These use one core, and run beside the suites, which leave one free. */
-const CHECKS = ['typecheck', 'lint', 'imports', 'languages'];
+const CHECKS = ['typecheck', 'lint', 'imports', 'unused', 'languages'];
 const SUITES = ['test:unit', 'test:phone'];
 /** The browser's Undo window is ten real seconds, so nothing runs beside it. */
 const ALONE = ['test:acceptance', ...process.argv.slice(2)];
