@@ -42,6 +42,8 @@ test('leftovers, an app and the files of an app that Finder had to remove go in 
   await expect(box(page, 'Shop')).toBeDisabled();
   chmodSync(app.path('Applications/Store'), 0o755);
   rmSync(app.path('Applications/Store/Shop.app'), { recursive: true });
+  // The user comes back from Finder.
+  await page.evaluate(() => dispatchEvent(new Event('focus')));
   await expect(text(card(page, 'Shop'), /^The app is gone/)).toBeVisible();
   await box(page, 'Shop').click();
   await expect(text(card(page, 'Shop'), '1 in plan')).toBeVisible();
