@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 
-const ADMIN_URL = process.env.DATABASE_URL || `postgres://${userInfo().username}@localhost/postgres`;
+/** As Linux installs it, PostgreSQL knows a local user on this socket, but wants a password over TCP. */
+const SOCKET_FOLDER = '/var/run/postgresql';
+const route = existsSync(`${SOCKET_FOLDER}/.s.PGSQL.5432`) ? `?host=${SOCKET_FOLDER}` : '';
+const ADMIN_URL = process.env.DATABASE_URL || `postgres://${userInfo().username}@localhost/postgres${route}`;
 
 async function query(url: string, text: string, values?: unknown[]) {
   const client = new pg.Client(url);

@@ -12,7 +12,10 @@ export async function httpPeer(answer) {
 
 /** A line to the service at `url` that a test can cut, at once or when a given text is about to cross it. */
 export async function lineTo(url, defaultPort) {
-  const { hostname, port } = new URL(url);
+  const { hostname, port: givenPort, searchParams } = new URL(url);
+  const port = Number(givenPort || defaultPort);
+  const socketFolder = searchParams.get('host');
+  searchParams.delete('host');
   const sockets = new Set();
   let isCut = false;
   let fatalText;
@@ -22,7 +25,7 @@ export async function lineTo(url, defaultPort) {
   }
   const server = net.createServer((near) => {
     if (isCut) return void near.destroy();
-    const far = net.connect(Number(port || defaultPort), hostname);
+    const far = socketFolder ? net.connect(`${socketFolder}/.s.PGSQL.${port}`) : net.connect(port, hostname);
     for (const socket of [near, far]) sockets.add(socket.on('error', () => {}));
     near.on('data', (bytes) => (fatalText && bytes.includes(fatalText) ? cut() : far.write(bytes)));
     near.on('close', () => far.destroy());
@@ -34,7 +37,8 @@ export async function lineTo(url, defaultPort) {
     cut();
   });
   return {
-    url: Object.assign(new URL(url), { host: `127.0.0.1:${server.address().port}` }).href,
+    url: Object.assign(new URL(url), { host: `127.0.0.1:${server.address().port}`, search: searchParams })
+      .href,
     cut,
     cutAt: (text) => void (fatalText = text),
     mend() {
