@@ -65,7 +65,7 @@ export function summaryOf(result: ScanResult): string {
     ...section(
       'Largest',
       largestFirst(
-        roots.flatMap((root) => tree.children(root)),
+        roots.reduce<number[]>((nodes, root) => nodes.concat(tree.children(root)), []),
         (node) => tree.bytes(node),
       ),
       (node) => `${share(tree.bytes(node))}  ${pathOf(node)}`,
