@@ -45,6 +45,7 @@ export function PlanRow({ filter, group, place, isLast }: PlanRowProps) {
   const name = displayName(item.name);
   const review = risk !== 'low' && (item.needsReview ? t`Not reviewed` : t`Confirmed`);
   const words = objection ? t(obstacleText(objection)) : review;
+  const isAllLowRisk = group?.maxRisk === 'low';
   const status = (
     <Row wrap={!isWide} style={{ columnGap: 8 }}>
       {words && (
@@ -52,7 +53,7 @@ export function PlanRow({ filter, group, place, isLast }: PlanRowProps) {
           {words}
         </Text>
       )}
-      {risk !== group?.maxRisk && (
+      {!isAllLowRisk && (
         <Row style={{ minWidth: STATUS_WIDTH }}>
           <RiskBadge risk={risk} short />
         </Row>
