@@ -7,4 +7,9 @@ export class Turns {
     this.last = result.catch(() => undefined);
     return result;
   }
+
+  /** Resolves when every action that was asked for so far has ended. */
+  idle(): Promise<void> {
+    return this.take(() => Promise.resolve());
+  }
 }

@@ -30,3 +30,19 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
   }
   return groups;
 }
+
+interface Memory<Key, Value> {
+  has(key: Key): boolean;
+  get(key: Key): Value | undefined;
+  set(key: Key, value: Value): unknown;
+}
+
+/** What a `Map` or a `WeakMap` has for `key`. The first time, that is made and put there. */
+export function remembered<Key, Value>(
+  memory: Memory<Key, Value>,
+  key: Key,
+  make: (key: Key) => NoInfer<Value>,
+): Value {
+  if (!memory.has(key)) memory.set(key, make(key));
+  return memory.get(key) as Value;
+}

@@ -55,3 +55,36 @@ export function isWithin(path: string, folder: string): boolean {
     (path.length === folder.length || folder === '/' || path[folder.length] === '/')
   );
 }
+
+/** `relative` is ASCII, and may go up with `..`. */
+export function resolvePath(start: RawPath, relative: string): RawPath {
+  return relative
+    .split('/')
+    .reduce<RawPath>(
+      (path, name) => (name === '..' ? parentPath(path) : /^\.?$/.test(name) ? path : joinPath(path, name)),
+      start,
+    );
+}
+
+/** The folders above a path, nearest first. */
+export function ancestorsOf<Path extends string>(path: Path): Path[] {
+  const ancestors = [];
+  for (let end = path.lastIndexOf('/'); end > 0; end = path.lastIndexOf('/', end - 1))
+    ancestors.push(path.slice(0, end));
+  return (path === '/' ? [] : [...ancestors, '/']) as Path[];
+}
+
+/** The one form of all of a path's spellings. A Mac has a second name for every path on its data volume. */
+export function comparable(path: RawPath): string {
+  return foldPath(path).replace(/^\/system\/volumes\/data(?=\/)/, '');
+}
+
+/** Each `%XX` is one byte. `decodeURIComponent` would refuse a name that is not valid UTF-8. */
+export function pathOfFileUrl(url: string): RawPath {
+  const escaped = rawPath(url.replace(/^file:\/\/(localhost)?/i, ''));
+  return escaped.replace(/%([\da-f]{2})/gi, (_, hex: string) =>
+    String.fromCharCode(parseInt(hex, 16)),
+  ) as RawPath;
+}
+
+export const byPath = (a: { path: string }, b: { path: string }) => (a.path < b.path ? -1 : 1);

@@ -76,3 +76,8 @@ export function fileProblemOf(error: unknown): FileProblem {
   if (error instanceof Problem && v.is(FileProblem, error.code)) return error.code;
   throw error;
 }
+
+/** Whether a file operation failed because nothing is at its path, rather than because it could not look. */
+export function isAbsence(error: unknown): boolean {
+  return ['missing', 'not_folder'].includes(fileProblemOf(error));
+}

@@ -9,8 +9,8 @@ import { KeeperChoice, sharesStorage } from '../duplicates/keeper-choice';
 import { decidingFolders, groupRow, inPathOrder, leftOutRows } from '../duplicates/rows';
 import type { Engine } from '../engine';
 import type { Inventory } from '../inventory/inventory';
-import { offerOf, onSnapshot } from './explore';
-import { procedure, router } from './procedure';
+import { offerOf } from './explore';
+import { onSnapshot, procedure, router } from './procedure';
 
 /** The group of the node with this id. A group's own id is that of one of its nodes, which may be removed. */
 function groupWith(inventory: Inventory, id: string): Group {

@@ -9,14 +9,10 @@ import { inspect } from '../explore/inspect';
 import { largeFiles, LargeFilter, largeNodes } from '../explore/large-files';
 import type { Inventory } from '../inventory/inventory';
 import { Flag } from '../tree/flags';
-import { procedure, router } from './procedure';
+import { onSnapshot, router } from './procedure';
 
 /** No file system has longer names. */
 const NameQuery = v.pipe(v.string(), v.maxLength(255));
-
-export const onSnapshot = procedure.use(({ ctx, next }) =>
-  next({ ctx: { inventory: ctx.snapshots.require() } }),
-);
 
 /** Gives what a screen must know to offer a node for the plan: its refusal, and the folders that would take it along. */
 export function offerOf(context: Core & { inventory: Inventory }) {

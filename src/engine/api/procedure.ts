@@ -23,3 +23,8 @@ export const procedure = trpc.procedure.use(async ({ ctx, next }) => {
     void ctx.reporter.engineFailed(result.error.cause);
   return result;
 });
+
+/** For what needs a scan. It gets the current snapshot as `ctx.inventory`. */
+export const onSnapshot = procedure.use(({ ctx, next }) =>
+  next({ ctx: { inventory: ctx.snapshots.require() } }),
+);

@@ -1,8 +1,8 @@
 import type { Belonging } from '../../model/app';
 import { groupBy } from '../../model/basics';
 import type { Objection } from '../../model/obstacle';
-import type { RawPath } from '../../model/path';
-import { ancestorsOf, Lookups } from '../classify/lookups';
+import { ancestorsOf, type RawPath } from '../../model/path';
+import { Lookups } from '../classify/lookups';
 import type { Core } from '../core';
 import type { Check } from '../removal/verdict';
 import { AppList } from './app-list';

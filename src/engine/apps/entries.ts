@@ -1,8 +1,8 @@
 import type { AppSystem, Belonging } from '../../model/app';
-import { joinPath, pathText, rawPath, type RawPath } from '../../model/path';
+import { joinPath, pathText, rawPath, resolvePath, type RawPath } from '../../model/path';
+import { isPhone } from '../../model/platform';
 import { APP_DATA_PLACES, KNOWN_APP_DATA, OWNERLESS_NAMES, type AppDataPlace } from '../../rules/app-data';
 import { expand } from '../classify/glob';
-import { resolvePath } from '../classify/lookups';
 import { Mark } from '../classify/marks';
 import { Patterns } from '../classify/patterns';
 import { readPropertyList } from '../classify/property-list';
@@ -40,7 +40,7 @@ function isOwnerless(label: string): boolean {
 
 export async function dataEntriesIn(search: Search, home: RawPath): Promise<DataEntry[]> {
   const { tree, marks, ports, pace } = search;
-  const isPhone = ports.device.platform === 'ios' || ports.device.platform === 'android';
+  const { platform } = ports.device;
   const entries: DataEntry[] = [];
   function add(node: number, entry: Pick<DataEntry, 'system' | 'kind' | 'also' | 'label' | 'program'>) {
     if (tree.has(node, Flag.Link | Flag.Special) || tree.fileCount[node] === 0) return;
@@ -49,7 +49,7 @@ export async function dataEntriesIn(search: Search, home: RawPath): Promise<Data
     entries.push({ ...entry, node, home, key: keyOf(entry.label), isGuarded: guards !== 0 });
   }
 
-  for (const place of APP_DATA_PLACES.filter(({ isOnPhonesOnly }) => isPhone || !isOnPhonesOnly)) {
+  for (const place of APP_DATA_PLACES.filter(({ isOnPhonesOnly }) => !isOnPhonesOnly || isPhone(platform))) {
     const { system = 'mac', kind, also } = place;
     const folders = expand(place.folder).flatMap((folder) => tree.find(resolvePath(home, folder)) ?? []);
     for (const node of folders.flatMap((folder) => tree.children(folder))) {

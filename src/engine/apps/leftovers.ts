@@ -6,6 +6,7 @@ import type { Findings } from '../classify/findings';
 import { Mark } from '../classify/marks';
 import type { Search } from '../classify/search';
 import { isSystemPath } from '../classify/system-paths';
+import { pathBelow } from '../tree/ancestry';
 import { NOT_REGULAR_FILE } from '../tree/flags';
 import type { AppIndex } from './app-index';
 import type { AppList } from './app-list';
@@ -121,7 +122,5 @@ function preciousIn({ tree, marks }: Search, entry: number): string | undefined 
       found ??= node;
     return found === undefined;
   });
-  return found === undefined
-    ? undefined
-    : pathText(tree.path(found).slice(tree.path(entry).length + 1) as RawPath);
+  return found === undefined ? undefined : pathText(pathBelow(tree, entry, found).slice(1) as RawPath);
 }

@@ -4,7 +4,7 @@ import type { Search } from '../classify/search';
 import { holds } from '../classify/select';
 import { isSystemPath } from '../classify/system-paths';
 import { inSteps, takeSteps } from '../pace';
-import { TRASH_PREFIX } from '../removal/trash-names';
+import { isInAppTrash } from '../removal/trash-names';
 import { Flag } from '../tree/flags';
 
 export interface ScannedBundle {
@@ -23,7 +23,7 @@ export async function scannedBundles({ tree, marks, ports, pace }: Search): Prom
     const path = tree.path(node);
     // The system's own apps have Apple's ids, under which nothing is ever offered.
     if (path.startsWith('/System/') || path.includes('/Library/Caches/')) return;
-    const isTrashed = marks[node] & Mark.Trash || path.includes(`/${TRASH_PREFIX}`);
+    const isTrashed = marks[node] & Mark.Trash || isInAppTrash(path);
     const isPart = marks[node] & (Mark.ToolFolder | Mark.AppData | Mark.Project);
     const isAccessory = (isPart && !path.includes('/Applications/')) || isSystemPath(path, ports.device.home);
     bundles.push({ node, path, role: isTrashed ? 'trashed' : isAccessory ? 'accessory' : 'app' });

@@ -1,10 +1,9 @@
-import { baseName, isWithin, pathText, rawPath, type RawPath } from '../../model/path';
+import { baseName, comparable, isWithin, pathText, rawPath, type RawPath } from '../../model/path';
 import { VARIABLES, type Layout } from '../../rules/variables';
 import type { Device } from '../ports/device';
 import { TOP } from '../tree/tree';
 import type { Search } from './search';
 import { holds, holdsOnly } from './select';
-import { comparable } from './system-paths';
 
 /** A folder from which anchored patterns start. */
 export interface Anchor {

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import { DAY_MS } from '../../model/basics';
-import { parentPath, pathText, rawPath, type RawPath } from '../../model/path';
+import { parentPath, pathOfFileUrl, pathText, resolvePath, type RawPath } from '../../model/path';
 import { Flag } from '../tree/flags';
 import { TOP, type Tree } from '../tree/tree';
 import type { Anchor } from './anchors';
-import { isLack, resolvePath } from './lookups';
+import { isLack } from './lookups';
 import { Mark } from './marks';
 import { readPropertyList } from './property-list';
 import type { Repositories } from './repositories';
@@ -106,10 +106,7 @@ async function isOrphaned({ lookups }: Search, record: RawPath): Promise<boolean
   const file = await lookups.text(record);
   const workspace = v.safeParse(Workspace, isLack(file) ? undefined : file.text);
   if (!workspace.success) return false;
-  const path = rawPath(workspace.output.folder.slice('file://'.length)).replace(
-    /%(..)/g,
-    (_, digits: string) => String.fromCharCode(parseInt(digits, 16)),
-  ) as RawPath;
+  const path = pathOfFileUrl(workspace.output.folder);
   if (/^\/(Volumes|mnt|media|run)\//.test(path)) return false;
   return (await lookups.stat(path)) === 'missing' && !isLack(await lookups.stat(parentPath(path)));
 }

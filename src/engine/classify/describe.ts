@@ -1,6 +1,7 @@
 import { CONSEQUENCE_REASONS } from '../../model/cleanup-profile';
 import type { Finding } from '../../model/finding';
 import { pathText, type RawPath } from '../../model/path';
+import { pathBelow } from '../tree/ancestry';
 import type { Tree } from '../tree/tree';
 import { projectFolderOf } from './conditions';
 import { labelOf, nameOf, openNames } from './labels';
@@ -60,9 +61,7 @@ function ownerOf(tree: Tree, candidate: Candidate): string | undefined {
 
 function preciousIn(tree: Tree, { node, profile }: Candidate): string | undefined {
   const found = profile.precious?.flatMap((pattern) => select(tree, node, pattern)).at(0);
-  return found === undefined
-    ? undefined
-    : pathText(tree.path(found).slice(tree.path(node).length + 1) as RawPath);
+  return found === undefined ? undefined : pathText(pathBelow(tree, node, found).slice(1) as RawPath);
 }
 
 /** In a workspace the lock file lies at the top, above the module whose output this is. */

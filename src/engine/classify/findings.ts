@@ -1,17 +1,8 @@
+import { remembered } from '../../model/basics';
 import type { Finding } from '../../model/finding';
+import { nearestIn } from '../tree/ancestry';
 import { Flag } from '../tree/flags';
 import { TOP, type Tree } from '../tree/tree';
-
-/** What `byNode` has for a node, or for the nearest folder above it. */
-export function nearestIn<Value>(
-  tree: Tree,
-  byNode: ReadonlyMap<number, Value>,
-  node: number,
-): Value | undefined {
-  let at = node;
-  while (at !== TOP && !byNode.has(at)) at = tree.parent[at];
-  return byNode.get(at);
-}
 
 /** A snapshot's findings, by where they lie. Removed ones are left out. */
 export class Findings {
@@ -40,7 +31,7 @@ export class Findings {
       this.byHolder = new Map();
       for (const finding of this.findings) {
         for (const holder of [TOP, ...this.tree.lineage(this.tree.parent[finding.node])])
-          if (!this.byHolder.get(holder)?.push(finding)) this.byHolder.set(holder, [finding]);
+          remembered(this.byHolder, holder, () => []).push(finding);
       }
     }
     return this.byHolder.get(folder)?.filter(this.isPresent) ?? [];

@@ -1,8 +1,8 @@
-import { baseName, pathText } from '../../model/path';
+import { baseName, pathText, resolvePath } from '../../model/path';
 import { runtimeName } from '../../model/tool';
 import type { Tree } from '../tree/tree';
 import { expand, WILDCARD } from './glob';
-import { isLack, resolvePath } from './lookups';
+import { isLack } from './lookups';
 import { readPropertyList, valueAt } from './property-list';
 import type { Search } from './search';
 import type { Candidate } from './survey';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { Count, DAY_MS, groupBy, sum } from '../../model/basics';
+import { Count, DAY_MS, groupBy, remembered, sum } from '../../model/basics';
 import { Ecosystem, ECOSYSTEMS } from '../../model/cleanup-profile';
 import type { About, Finding } from '../../model/finding';
 import { Risk, RISKS } from '../../model/risk';
@@ -70,8 +70,7 @@ export async function rowsOf(
   query: ListQuery,
   clock: Clock,
 ): Promise<{ shown: Row[]; hidden: Row[] }> {
-  const rows = gathered.get(offers) ?? gather(offers, pacer(clock));
-  gathered.set(offers, rows);
+  const rows = remembered(gathered, offers, () => gather(offers, pacer(clock)));
   const fits = (wanted: string | undefined, actual: string) => wanted === undefined || wanted === actual;
   const isAsked = (row: Row) =>
     query.category === row.category &&

@@ -1,5 +1,5 @@
-import { joinPath, parentPath, pathText, type RawPath } from '../../model/path';
-import { fileProblemOf } from '../../model/problem';
+import { pathText, type RawPath } from '../../model/path';
+import { isAbsence } from '../../model/problem';
 import type { ScanPorts } from '../ports';
 import type { Entry } from '../ports/files';
 
@@ -11,24 +11,6 @@ const TEXT_LIMIT = 65_536;
 export type Lack = 'missing' | 'unknown';
 
 export const isLack = (answer: unknown): answer is Lack => typeof answer === 'string';
-
-/** `relative` is ASCII, and may go up with `..`. */
-export function resolvePath(start: RawPath, relative: string): RawPath {
-  return relative
-    .split('/')
-    .reduce<RawPath>(
-      (path, name) => (name === '..' ? parentPath(path) : /^\.?$/.test(name) ? path : joinPath(path, name)),
-      start,
-    );
-}
-
-/** The folders above a path, nearest first. */
-export function ancestorsOf<Path extends string>(path: Path): Path[] {
-  const ancestors = [];
-  for (let end = path.lastIndexOf('/'); end > 0; end = path.lastIndexOf('/', end - 1))
-    ancestors.push(path.slice(0, end));
-  return (path === '/' ? [] : [...ancestors, '/']) as Path[];
-}
 
 /** The few questions that classifying puts to the disk. None rejects, and none outlasts Stop. */
 export class Lookups {
@@ -94,7 +76,7 @@ export class Lookups {
     return new Promise((resolve, reject) => {
       this.waiting.add(resolve);
       void question()
-        .catch((error) => (['missing', 'not_folder'].includes(fileProblemOf(error)) ? 'missing' : 'unknown'))
+        .catch((error) => (isAbsence(error) ? 'missing' : 'unknown'))
         .then(resolve, reject)
         .finally(() => this.waiting.delete(resolve));
     });

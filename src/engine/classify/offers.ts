@@ -28,7 +28,7 @@ export function totalOf(items: readonly { sizeBytes: number }[]): Total {
   return { count: items.length, bytes: sum(items, (item) => item.sizeBytes) };
 }
 
-const remembered = new WeakMap<RefusalTest, { minute: number; offers: Promise<Offer[]> }>();
+const lastOffers = new WeakMap<RefusalTest, { minute: number; offers: Promise<Offer[]> }>();
 
 /** Largest first. One screen asks several times over, so the answer is kept until what it rests on changes. */
 export function offersOf(
@@ -37,9 +37,9 @@ export function offersOf(
 ): Promise<readonly Offer[]> {
   const refusalOf = refusalsOf(inventory, core);
   const minute = Math.floor(inventory.clock.now() / MINUTE_MS);
-  const last = remembered.get(refusalOf);
+  const last = lastOffers.get(refusalOf);
   const offers = last?.minute === minute ? last.offers : judgeFindings(inventory, refusalOf);
-  remembered.set(refusalOf, { minute, offers });
+  lastOffers.set(refusalOf, { minute, offers });
   return offers;
 }
 

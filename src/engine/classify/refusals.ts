@@ -1,5 +1,6 @@
+import { remembered } from '../../model/basics';
 import type { Finding } from '../../model/finding';
-import { joinPath, pathText, type RawPath } from '../../model/path';
+import { ancestorsOf, comparable, joinPath, pathText, type RawPath } from '../../model/path';
 import type { Refusal } from '../../model/refusal';
 import { toolAt } from '../../model/tool';
 import { STANDARD_FOLDERS } from '../../rules/refused';
@@ -10,42 +11,14 @@ import { Flag } from '../tree/flags';
 import { TOP } from '../tree/tree';
 import type { Categories } from './categories';
 import { expand } from './glob';
-import { ancestorsOf } from './lookups';
+import { Guarded } from './guarded';
 import { Mark } from './marks';
-import { comparable, isRoot, isSystemPath } from './system-paths';
-
-type Code = Refusal['code'];
-
-/** Protected paths, looked up by an item's few ancestors however many of them there are. */
-class Guarded {
-  private readonly themselves = new Map<string, Code>();
-  private readonly withContents = new Map<string, Code>();
-  private readonly holders = new Map<string, Refusal>();
-
-  add(code: Code, reach: 'themselves' | 'withContents', paths: readonly RawPath[]): this {
-    for (const raw of paths) {
-      const path = comparable(raw);
-      this[reach].set(path, code);
-      for (const holder of ancestorsOf(path)) this.holders.set(holder, { code, path: pathText(raw) });
-    }
-    return this;
-  }
-
-  covering(path: string): Refusal | undefined {
-    const folder = [path, ...ancestorsOf(path)].find((above) => this.withContents.has(above));
-    const code = this.themselves.get(path) ?? this.withContents.get(folder ?? path);
-    return code && { code };
-  }
-
-  heldBy(path: string): Refusal | undefined {
-    return this.holders.get(path);
-  }
-}
+import { isRoot, isSystemPath } from './system-paths';
 
 export type RefusalTest = (node: number) => Refusal | undefined;
 
 /** Each recount makes new categories, which so stand for one state of a snapshot. */
-const remembered = new WeakMap<Categories, { rules: string; test: RefusalTest }>();
+const lastTests = new WeakMap<Categories, { rules: string; test: RefusalTest }>();
 
 /**
  * Gives the one test of what may not be removed. It is the same function, and keeps its answers, until the
@@ -53,12 +26,12 @@ const remembered = new WeakMap<Categories, { rules: string; test: RefusalTest }>
  */
 export function refusalsOf(inventory: Inventory, core: Pick<Core, 'ports' | 'store'>): RefusalTest {
   const rules = JSON.stringify([core.store.pathRules.all(), core.store.locations.all()]);
-  const last = remembered.get(inventory.categories);
+  const last = lastTests.get(inventory.categories);
   if (last?.rules === rules) return last.test;
   const judge = judgeBy(inventory, core);
   const answers = new Map<number, Refusal | undefined>();
-  const test = (node: number) => (answers.has(node) ? answers : answers.set(node, judge(node))).get(node);
-  remembered.set(inventory.categories, { rules, test });
+  const test = (node: number) => remembered(answers, node, judge);
+  lastTests.set(inventory.categories, { rules, test });
   return test;
 }
 

@@ -1,11 +1,20 @@
 import ignore from 'ignore';
 import { groupBy, MB } from '../../model/basics';
-import { foldPath, joinPath, parentPath, pathFromBytes, pathText, type RawPath } from '../../model/path';
+import {
+  ancestorsOf,
+  foldPath,
+  joinPath,
+  parentPath,
+  pathFromBytes,
+  pathText,
+  resolvePath,
+  type RawPath,
+} from '../../model/path';
 import type { Pace } from '../pace';
 import { Flag } from '../tree/flags';
 import { TOP } from '../tree/tree';
 import { readGitIndex } from './git-index';
-import { ancestorsOf, isLack, resolvePath, type Lack } from './lookups';
+import { isLack, type Lack } from './lookups';
 import type { Search } from './search';
 
 /** About half a million files, which is more than Chromium has. */

@@ -1,4 +1,4 @@
-import { isWithin, joinPath, type RawPath } from '../../model/path';
+import { ancestorsOf, isWithin, joinPath, type RawPath } from '../../model/path';
 import type { Profile } from '../../rules/catalog';
 import { SYNC_MARKER_FILES, SYNC_MARKERS } from '../../rules/zones';
 import { inSteps, takeSteps } from '../pace';
@@ -6,7 +6,7 @@ import { Flag } from '../tree/flags';
 import { TOP } from '../tree/tree';
 import { anchorsOf, type Anchor } from './anchors';
 import { expand, WILDCARD } from './glob';
-import { ancestorsOf, isLack } from './lookups';
+import { isLack } from './lookups';
 import { Mark, passedDown } from './marks';
 import type { Ending, OnMatch, Patterns } from './patterns';
 import { MEDIA_ZONE, rulebookFor, type Meaning, type Zone } from './rulebook';

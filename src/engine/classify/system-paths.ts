@@ -1,15 +1,9 @@
-import { foldPath, isWithin, type RawPath } from '../../model/path';
+import { ancestorsOf, comparable, isWithin, type RawPath } from '../../model/path';
 import { NOT_SYSTEM, ROOTS, SYSTEM_PATHS } from '../../rules/refused';
 import { expand } from './glob';
-import { ancestorsOf } from './lookups';
 
 const setOf = (patterns: string[]) => new Set(patterns.flatMap((pattern) => expand(pattern.toLowerCase())));
 const [roots, system, notSystem] = [[ROOTS], SYSTEM_PATHS, NOT_SYSTEM].map(setOf);
-
-/** The one form of all of a path's spellings. A Mac has a second name for every path on its data volume. */
-export function comparable(path: RawPath): string {
-  return foldPath(path).replace(/^\/system\/volumes\/data(?=\/)/, '');
-}
 
 export function isRoot(path: RawPath): boolean {
   return roots.has(comparable(path));

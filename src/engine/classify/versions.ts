@@ -1,5 +1,14 @@
-import { baseName, isWithin, joinPath, parentPath, pathText, rawPath, type RawPath } from '../../model/path';
-import { isLack, resolvePath } from './lookups';
+import {
+  baseName,
+  isWithin,
+  joinPath,
+  parentPath,
+  pathText,
+  rawPath,
+  resolvePath,
+  type RawPath,
+} from '../../model/path';
+import { isLack } from './lookups';
 import type { Search } from './search';
 import type { Candidate } from './survey';
 

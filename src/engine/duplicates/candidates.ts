@@ -1,12 +1,12 @@
 import { groupBy } from '../../model/basics';
 import { SMALLEST_DUPLICATE } from '../../model/duplicate-group';
-import { isWithin } from '../../model/path';
+import { byPath, isWithin } from '../../model/path';
 import { isDependedOn } from '../classify/item';
 import { isSystemPath } from '../classify/system-paths';
 import type { Inventory } from '../inventory/inventory';
 import { inSteps, pacer, takeSteps } from '../pace';
 import type { ScanPorts } from '../ports';
-import { TRASH_PREFIX } from '../removal/trash-names';
+import { isInAppTrash } from '../removal/trash-names';
 import { Flag, NOT_REGULAR_FILE } from '../tree/flags';
 
 /** The person's own files that have another of their length, in sets. Every scan gives a set the same order. */
@@ -36,9 +36,9 @@ export async function sameLengthSets(
     if (nodes.length < 2 || signal?.aborted) continue;
     const own = nodes
       .flatMap((node) => (isDependedOn(inventory, node) ? [] : { node, path: tree.path(node) }))
-      .filter(({ path }) => !path.includes(`/${TRASH_PREFIX}`) && !isWithin(path, device.dataFolder))
+      .filter(({ path }) => !isInAppTrash(path) && !isWithin(path, device.dataFolder))
       .filter(({ path }) => !isSystemPath(path, device.home))
-      .sort((a, b) => uncounted(a.node) - uncounted(b.node) || (a.path < b.path ? -1 : 1));
+      .sort((a, b) => uncounted(a.node) - uncounted(b.node) || byPath(a, b));
     if (own.length > 1) sets.push(own.map(({ node }) => node));
     await pace();
   }

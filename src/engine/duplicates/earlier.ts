@@ -1,6 +1,5 @@
 import { groupBy } from '../../model/basics';
-import type { RawPath } from '../../model/path';
-import { ancestorsOf } from '../classify/lookups';
+import { ancestorsOf, type RawPath } from '../../model/path';
 import type { Inventory } from '../inventory/inventory';
 import { pacer } from '../pace';
 import { nodeFinder } from '../removal/node-finder';

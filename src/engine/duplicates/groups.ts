@@ -1,8 +1,8 @@
 import { groupBy, sum } from '../../model/basics';
-import { nearestIn } from '../classify/findings';
 import { Mark } from '../classify/marks';
 import type { Inventory } from '../inventory/inventory';
 import { pacer } from '../pace';
+import { nearestIn } from '../tree/ancestry';
 import { bytesFreed } from '../tree/shared';
 import { membersOf, type Match } from './comparison';
 import { keeperRanking } from './keeper-choice';

@@ -3,9 +3,9 @@ import type { ScanPorts } from '../ports';
 import { nodeFinder } from '../removal/node-finder';
 import type { Check } from '../removal/verdict';
 import { walk } from '../scan/walk';
+import { pathBelow } from '../tree/ancestry';
 import { Flag, NOT_REGULAR_FILE } from '../tree/flags';
 import { compare } from './compare';
-import { pathBelow } from './matches';
 
 /**
  * Reads every duplicate in an item, and its keeper, from the disk again. Each file must have an identical one

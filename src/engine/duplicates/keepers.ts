@@ -1,11 +1,12 @@
-import { groupBy } from '../../model/basics';
+import { groupBy, remembered } from '../../model/basics';
 import type { CleanupRun, Keeper } from '../../model/cleanup-run';
 import type { RawPath } from '../../model/path';
 import type { Inventory } from '../inventory/inventory';
 import { nodeFinder } from '../removal/node-finder';
+import { pathBelow } from '../tree/ancestry';
 import { membersOf, type Match } from './comparison';
 import { isExtraCopy } from './groups';
-import { pathBelow, type Place } from './matches';
+import type { Place } from './matches';
 
 /** A duplicate that an item of the plan is, or holds. */
 interface Part extends Place {
@@ -24,8 +25,7 @@ export function keepersFor(inventory: Inventory, items: readonly number[], runs:
   const going = new Set(items);
   const heldIn = new Map<number, number[]>();
   for (const item of items)
-    for (const folder of tree.lineage(tree.parent[item]))
-      if (!heldIn.get(folder)?.push(item)) heldIn.set(folder, [item]);
+    for (const folder of tree.lineage(tree.parent[item])) remembered(heldIn, folder, () => []).push(item);
   const itemsTouching = (node: number) =>
     [...tree.lineage(node), ...(heldIn.get(node) ?? [])].filter((item) => going.has(item));
   const stays = (node: number) => itemsTouching(node).length === 0;
@@ -53,7 +53,7 @@ export function keepersFor(inventory: Inventory, items: readonly number[], runs:
     const path = tree.path(copies.find(stays) ?? copies[0]);
     for (const { item, node } of taken.filter((part) => going.has(part.item))) {
       const keeper = { part: pathBelow(tree, item, node), path };
-      if (!keepers.get(item)?.push(keeper)) keepers.set(item, [keeper]);
+      remembered(keepers, item, () => []).push(keeper);
     }
   }
   return { keepers, isSpared: (item: number) => !going.has(item) };
@@ -67,8 +67,7 @@ function partsOf({ tree, duplicates: { matches } }: Inventory, items: readonly n
   function add(item: number, member: number, node = member): boolean {
     const match = matches.of(member);
     if (!match) return false;
-    const present = members.get(match) ?? new Set(membersOf(tree, match));
-    members.set(match, present);
+    const present = remembered(members, match, () => new Set(membersOf(tree, match)));
     const isDuplicate = present.size > 1 && present.has(member);
     if (isDuplicate) parts.push({ item, node, match, below: pathBelow(tree, member, node) });
     return isDuplicate;

@@ -1,3 +1,4 @@
+import { pathBelow } from '../tree/ancestry';
 import { TOP, type Tree } from '../tree/tree';
 import type { Match } from './comparison';
 
@@ -39,10 +40,4 @@ export class Matches {
     }
     return undefined;
   }
-}
-
-export function pathBelow(tree: Tree, folder: number, node: number): string {
-  let path = '';
-  for (let at = node; at !== folder; at = tree.parent[at]) path = `/${tree.name(at)}${path}`;
-  return path;
 }

@@ -1,6 +1,6 @@
 import { groupBy, sum } from '../../model/basics';
 import type { DuplicateGroup } from '../../model/duplicate-group';
-import { foldPath, parentPath, pathText, rawPath } from '../../model/path';
+import { byPath, foldPath, parentPath, pathText, rawPath } from '../../model/path';
 import type { Inventory } from '../inventory/inventory';
 import { Flag } from '../tree/flags';
 import { bytesFreed } from '../tree/shared';
@@ -8,8 +8,6 @@ import type { Tree } from '../tree/tree';
 import { membersOf } from './comparison';
 import { isExtraCopy, type Group } from './groups';
 import { keeperRanking } from './keeper-choice';
-
-const byPath = (a: { path: string }, b: { path: string }) => (a.path < b.path ? -1 : 1);
 
 export function inPathOrder(tree: Tree, nodes: readonly number[]): number[] {
   return nodes

@@ -1,3 +1,4 @@
+import { remembered } from '../../model/basics';
 import { TOP, type Tree } from '../tree/tree';
 
 const ROWS_PER_RUN = 2048;
@@ -26,13 +27,11 @@ const indexes = new WeakMap<Tree, NameRun[]>();
 
 /** All names as a few long strings, which the runtime folds and searches natively. Made on first use. */
 export function nameIndex(tree: Tree): NameRun[] {
-  const runs =
-    indexes.get(tree) ??
+  return remembered(indexes, tree, () =>
     Array.from({ length: Math.ceil(tree.count / ROWS_PER_RUN) }, (_, run) =>
       runFrom(tree, run * ROWS_PER_RUN),
-    );
-  indexes.set(tree, runs);
-  return runs;
+    ),
+  );
 }
 
 function runFrom(tree: Tree, firstRow: number): NameRun {

@@ -1,6 +1,7 @@
 import { dateTime, sum } from '../../model/basics';
 import { CATEGORIES, perCategory, type Category, type CategorySums } from '../../model/category';
 import type { Node } from '../../model/node';
+import { isOfSnapshot, nodeIdOf, rowIn } from '../../model/node-id';
 import { baseName, pathText } from '../../model/path';
 import { Problem } from '../../model/problem';
 import type { Snapshot } from '../../model/snapshot';
@@ -93,13 +94,13 @@ export class Inventory {
   }
 
   idOf(node: number): string {
-    return `${this.snapshot.id}:${node}`;
+    return nodeIdOf(this.snapshot.id, node);
   }
 
   /** The row that an id of this snapshot names, even if it was removed. */
   rowOf(id: string): number | undefined {
-    const row = Number(id.slice(id.lastIndexOf(':') + 1)) >>> 0;
-    return id === this.idOf(row) && row < this.tree.count ? row : undefined;
+    const row = rowIn(id);
+    return isOfSnapshot(id, this.snapshot.id) && row < this.tree.count ? row : undefined;
   }
 
   /** Refuses the id of a removed node, or of another snapshot's. */

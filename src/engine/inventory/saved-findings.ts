@@ -8,8 +8,7 @@ const Part = v.array(Finding);
 
 export async function saveFindings(chunks: Chunks, snapshotId: string, findings: Finding[]): Promise<void> {
   for (let from = 0; from < findings.length; from += FINDINGS_PER_PART) {
-    const part = JSON.stringify(findings.slice(from, from + FINDINGS_PER_PART));
-    await chunks.write(snapshotId, `findings${from}`, new TextEncoder().encode(part));
+    await chunks.writeJson(snapshotId, `findings${from}`, findings.slice(from, from + FINDINGS_PER_PART));
   }
 }
 
@@ -20,9 +19,9 @@ export async function loadFindings(
 ): Promise<Finding[] | undefined> {
   const findings = [];
   for (let from = 0; from < count; from += FINDINGS_PER_PART) {
-    const part = await chunks.read(snapshotId, `findings${from}`);
+    const part = await chunks.readJson(snapshotId, `findings${from}`);
     if (!part) return undefined;
-    findings.push(...v.parse(Part, JSON.parse(new TextDecoder().decode(part))));
+    findings.push(...v.parse(Part, part));
   }
   return findings;
 }

@@ -1,7 +1,8 @@
 import type { BlockedPath } from '../../model/blocked-path';
-import { isWithin, type RawPath } from '../../model/path';
+import { byPath, isWithin, type RawPath } from '../../model/path';
 import type { PathRule } from '../../model/path-rule';
-import { fileProblemOf, Problem } from '../../model/problem';
+import { isPhone } from '../../model/platform';
+import { isAbsence, Problem } from '../../model/problem';
 import type { Core } from '../core';
 import type { Snapshots } from '../inventory/snapshots';
 import { finishedStatus } from '../scan/blocked';
@@ -41,7 +42,7 @@ export class Permissions {
       );
     const blocked = this.blockedPaths()
       .filter(({ resolution }) => resolution === 'open')
-      .sort((a, b) => (a.path < b.path ? -1 : 1))
+      .sort(byPath)
       .map(({ id, path, reason }) => ({ id, path, kind: 'path', reason }) as const);
     return [...lost, ...blocked].map((task) => ({ ...task, remedy: this.remedyFor(task.reason) }));
   }
@@ -101,7 +102,7 @@ export class Permissions {
 
   private remedyFor(reason: Task['reason']): Task['remedy'] {
     const { device } = this.core.ports;
-    if (device.platform === 'ios' || device.platform === 'android') return 'pick_again';
+    if (isPhone(device.platform)) return 'pick_again';
     if (reason === 'revoked') return device.pickFolder ? 'pick_again' : 'check_disk';
     if (reason === 'io_error') return 'check_disk';
     return reason === 'sandbox' && device.fullDiskAccess ? 'full_disk_access' : 'change_permissions';
@@ -112,7 +113,7 @@ export class Permissions {
     if (kind === 'path')
       return ports.files.list(path).then(
         () => true,
-        (error: unknown) => ['missing', 'not_folder'].includes(fileProblemOf(error)),
+        (error: unknown) => isAbsence(error),
       );
     const location = store.locations.get(id);
     return !location || (await this.locations.check(location)).accessState === 'granted';

@@ -1,4 +1,4 @@
-import { foldPath, joinPath, pathText, rawPath, type RawPath } from '../../model/path';
+import { foldPath, joinPath, pathOfFileUrl, pathText, rawPath, type RawPath } from '../../model/path';
 import { fileProblemOf, Problem } from '../../model/problem';
 import type { Files } from '../ports/files';
 
@@ -54,22 +54,15 @@ export async function completeTyped(typed: string, context: TypingContext): Prom
 /** The absolute paths that the text may stand for. The literal one is first: a name may end in a space. */
 function readingsOf(typed: string, { home, workingFolder }: TypingContext): string[] {
   const unquoted = typed.trim().replace(/^["'“‘„«`](.*)["'”’“»`]$/s, '$1');
-  const unescaped = /^file:\/\//i.test(unquoted) ? pathOfUrl(unquoted) : unquoted.replace(/\\(.)/gs, '$1');
+  const unescaped = /^file:\/\//i.test(unquoted)
+    ? pathText(pathOfFileUrl(unquoted))
+    : unquoted.replace(/\\(.)/gs, '$1');
   const readings = [typed, unquoted, unescaped.trim()].flatMap((reading) => {
     const path = home ? reading.replace(/^(~|\$HOME|\$\{HOME\})(?=\/|$)/, () => pathText(home)) : reading;
     if (path.startsWith('/')) return [path];
     return workingFolder && path.trim() ? [`${workingFolder}/${path}`] : [];
   });
   return [...new Set(readings)].filter((path) => !path.includes('\0'));
-}
-
-function pathOfUrl(url: string): string {
-  const escaped = rawPath(url.replace(/^file:\/\/(localhost)?/i, ''));
-  return pathText(
-    escaped.replace(/%([0-9a-f]{2})/gi, (_, hex: string) =>
-      String.fromCharCode(parseInt(hex, 16)),
-    ) as RawPath,
-  );
 }
 
 /** The path in the disk's own letter case and normal form, if only one path fits. */

@@ -1,3 +1,4 @@
+import { remembered } from '../../model/basics';
 import type { Objection } from '../../model/obstacle';
 import { parentPath, type RawPath } from '../../model/path';
 import { fileProblemOf } from '../../model/problem';
@@ -12,16 +13,6 @@ import type { KeepList } from './keep-list';
 import { entryAt, isAttached, wayTo } from './sites';
 import type { Candidate, Check } from './verdict';
 
-/** Asks once for each key, however many items share it. */
-function shared<Answer>(): (key: string, ask: () => Promise<Answer>) => Promise<Answer> {
-  const answers = new Map<string, Promise<Answer>>();
-  return (key, ask) => {
-    const answer = answers.get(key) ?? ask();
-    answers.set(key, answer);
-    return answer;
-  };
-}
-
 /** The item's path still means what it did: its disk is there, and no folder above it has become a link. */
 export function isInPlace({ files }: Ports): Check {
   async function ofSite({ site }: Candidate): Promise<Objection | undefined> {
@@ -35,13 +26,14 @@ export function isInPlace({ files }: Ports): Check {
   }
 
   return (candidates) => {
-    const once = shared<Objection | undefined>();
+    // Each folder is asked about once, however many items lie below it.
+    const answers = new Map<RawPath, Promise<Objection | undefined>>();
     async function objection(candidate: Candidate) {
       const { at, outcome, site } = candidate;
       // The way to an item in the app trash was checked when it was found there.
       if (at !== outcome.path) return undefined;
-      let found = await once(site.path, () => ofSite(candidate));
-      for (const folder of wayTo(site, parentPath(at))) found ??= await once(folder, () => ofFolder(folder));
+      let found = await remembered(answers, site.path, () => ofSite(candidate));
+      for (const folder of wayTo(site, parentPath(at))) found ??= await remembered(answers, folder, ofFolder);
       return found;
     }
     return Promise.all(

@@ -1,6 +1,5 @@
-import type { RawPath } from '../../model/path';
+import { ancestorsOf, type RawPath } from '../../model/path';
 import type { Programs } from '../ports/programs';
-import { ancestorsOf } from '../classify/lookups';
 
 /** Every path that is open in another program, or holds one that is, with that program's name. */
 export async function pathsInUse(programs: Programs | undefined): Promise<Map<RawPath, string>> {

@@ -1,7 +1,7 @@
-import { foldPath, type RawPath } from '../../model/path';
+import { comparable, type RawPath } from '../../model/path';
 import type { PathRule } from '../../model/path-rule';
+import { Guarded } from '../classify/guarded';
 import type { Core } from '../core';
-import { ancestorsOf } from '../classify/lookups';
 
 /** The paths that the user has marked "Always keep". */
 export class KeepList {
@@ -25,10 +25,10 @@ export class KeepList {
   /** Tells whether a path is kept, lies in a kept folder, or holds something kept. */
   matcher(): (path: RawPath) => boolean {
     const paths = this.all().map(({ path }) => path);
-    const kept = new Set(paths.map(foldPath));
-    const holders = new Set(paths.flatMap(ancestorsOf).map(foldPath));
-    return (path) =>
-      kept.size > 0 &&
-      (holders.has(foldPath(path)) || [path, ...ancestorsOf(path)].some((step) => kept.has(foldPath(step))));
+    const kept = new Guarded().add('always_keep', 'withContents', paths);
+    return (raw) => {
+      const path = comparable(raw);
+      return paths.length > 0 && (kept.covering(path) ?? kept.heldBy(path)) !== undefined;
+    };
   }
 }

@@ -1,4 +1,5 @@
 import type { CleanupRun } from '../../model/cleanup-run';
+import { isOfSnapshot, rowIn } from '../../model/node-id';
 import type { RawPath } from '../../model/path';
 import type { Core } from '../core';
 import type { Inventory } from '../inventory/inventory';
@@ -7,27 +8,10 @@ import type { Scans } from '../scan/scans';
 import { fingerprint } from '../tree/fingerprint';
 import { Turns } from '../turns';
 import { nodeFinder } from './node-finder';
-import { rowOf } from './remover';
-import { dataTrashFolder, TRASH_PREFIX } from './trash-names';
+import { trashNodes } from './trash-nodes';
 
 const isFrom = ({ snapshot }: Inventory, { outcomes }: CleanupRun) =>
-  outcomes[0].nodeId.startsWith(`${snapshot.id}:`);
-
-/** The app trash, as far as a scan came across it. */
-export function trashNodes({ tree }: Inventory, dataFolder: RawPath): number[] {
-  const folder = tree.find(dataTrashFolder(dataFolder));
-  const nodes = folder === undefined ? [] : tree.children(folder);
-  const { count, names, nameEnd } = tree;
-  const firstByte = TRASH_PREFIX.charCodeAt(0);
-  for (let node = 1; node < count; node++) {
-    const start = nameEnd[node - 1];
-    if (names[start] !== firstByte) continue;
-    let at = 1;
-    while (names[start + at] === TRASH_PREFIX.charCodeAt(at)) at++;
-    if (at === TRASH_PREFIX.length && start + at <= nameEnd[node]) nodes.push(node);
-  }
-  return nodes;
-}
+  isOfSnapshot(outcomes[0].nodeId, snapshot.id);
 
 /** Keeps the current snapshot in line with what the runs do to the disk. */
 export class MapFollower {
@@ -74,7 +58,7 @@ export class MapFollower {
   }
 
   idle(): Promise<void> {
-    return this.turns.take(() => Promise.resolve());
+    return this.turns.idle();
   }
 
   async close(): Promise<void> {
@@ -90,7 +74,7 @@ export class MapFollower {
     const runs = this.core.store.runs.all();
     for (const run of runs.filter((one) => isFrom(inventory, one))) {
       for (const outcome of run.outcomes) {
-        const node = rowOf(outcome);
+        const node = rowIn(outcome.nodeId);
         isRemoved.set(node, Boolean(outcome.isAway || isRemoved.get(node)));
       }
     }

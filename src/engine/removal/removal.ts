@@ -167,13 +167,13 @@ export class Removal {
   async idle(): Promise<void> {
     await this.runs.idle();
     await this.map.idle();
-    await this.edit(() => Promise.resolve());
+    await this.turns.idle();
   }
 
   async close(): Promise<void> {
-    await this.edit(() => Promise.resolve());
+    await this.turns.idle();
     await this.runs.close();
     await this.map.close();
-    await this.edit(() => Promise.resolve());
+    await this.turns.idle();
   }
 }

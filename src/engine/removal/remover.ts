@@ -1,4 +1,5 @@
 import type { CleanupRun, Outcome, Site } from '../../model/cleanup-run';
+import { rowIn } from '../../model/node-id';
 import type { Objection } from '../../model/obstacle';
 import type { RawPath } from '../../model/path';
 import { itemTag } from './trash-names';
@@ -11,12 +12,9 @@ export interface Item {
   readonly site: Site;
 }
 
-/** The item's row in the snapshot that it was planned from. */
-export const rowOf = ({ nodeId }: Outcome) => Number(nodeId.slice(nodeId.lastIndexOf(':') + 1));
-
 /** In a snapshot, a tool's object comes before those that can only go after it. */
 export function inPurgeOrder(items: readonly Item[]): Item[] {
-  return [...items].sort((a, b) => rowOf(a.outcome) - rowOf(b.outcome));
+  return [...items].sort((a, b) => rowIn(a.outcome.nodeId) - rowIn(b.outcome.nodeId));
 }
 
 export function itemsOf({ id, outcomes, sites }: CleanupRun): Item[] {

@@ -87,7 +87,7 @@ export class Run {
 
   /** Resolves when no step is under way. */
   idle(): Promise<void> {
-    return this.turns.take(() => Promise.resolve());
+    return this.turns.idle();
   }
 
   /** Leaves the rest to the next start. */

@@ -2,14 +2,13 @@ import { firstValueFrom, Subject } from 'rxjs';
 import type { CleanupRun } from '../../model/cleanup-run';
 import { fileProblemOf, Problem } from '../../model/problem';
 import type { Core } from '../core';
+import { ProgressThrottle } from '../progress-throttle';
 import { Journal, journalName } from './journal';
 import { recover } from './recovery';
 import type { Remover } from './remover';
 import type { Reserve } from './reserve';
 import { Run } from './run';
 import type { Check } from './verdict';
-
-const PROGRESS_INTERVAL_MS = 100;
 
 interface Parts {
   remover: Remover;
@@ -26,7 +25,7 @@ export class Runs {
   /** Tells of each fault of the program that a run has met. */
   readonly failed = new Subject<unknown>();
   readonly active = new Map<string, Run>();
-  private toldAt = 0;
+  private readonly throttle = new ProgressThrottle();
 
   constructor(
     private readonly core: Core,
@@ -122,9 +121,6 @@ export class Runs {
   }
 
   private tellProgress(): void {
-    const now = this.core.ports.clock.now();
-    if (Math.abs(now - this.toldAt) < PROGRESS_INTERVAL_MS) return;
-    this.toldAt = now;
-    this.core.changes.next('runs');
+    if (this.throttle.admits(this.core.ports.clock.now())) this.core.changes.next('runs');
   }
 }

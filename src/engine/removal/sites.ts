@@ -1,15 +1,14 @@
 import type { Site } from '../../model/cleanup-run';
-import { isWithin, type RawPath } from '../../model/path';
-import { fileProblemOf } from '../../model/problem';
+import { ancestorsOf, isWithin, type RawPath } from '../../model/path';
+import { fileProblemOf, isAbsence } from '../../model/problem';
 import type { Entry, Files } from '../ports/files';
-import { ancestorsOf } from '../classify/lookups';
 
 /** What is at `path`, if anything. "Cannot look" is not "nothing there", and rejects. */
 export async function entryAt(files: Files, path: RawPath): Promise<Entry | undefined> {
   try {
     return await files.stat(path);
   } catch (error) {
-    if (['missing', 'not_folder'].includes(fileProblemOf(error))) return undefined;
+    if (isAbsence(error)) return undefined;
     throw error;
   }
 }

@@ -22,6 +22,8 @@ export const itemTag = (runId: string, index: number) => `${runTag(runId)}-${ind
 /** Whether this is an item in the app trash, or a folder made to hold such items. */
 export const isTrashName = (name: string) => name.startsWith(TRASH_PREFIX);
 
+export const isInAppTrash = (path: RawPath) => path.includes(`/${TRASH_PREFIX}`);
+
 export const dataTrashFolder = (dataFolder: RawPath) => joinPath(dataFolder, 'trash');
 
 export const locationTrashFolder = (location: RawPath, runId: string) =>

@@ -1,6 +1,6 @@
 import { sum } from '../../model/basics';
 import type { Category } from '../../model/category';
-import { baseName, joinPath, pathText, type RawPath } from '../../model/path';
+import { baseName, byPath, joinPath, pathText, type RawPath } from '../../model/path';
 import type { Outline } from './outline';
 
 /** A folder is named when it accounts for this share of all the growing and shrinking. */
@@ -55,9 +55,7 @@ export function folderChanges(earlier: Outline, later: Outline): FolderChange[] 
     parent.earlierBytes += isNotable ? 0 : earlierBytes;
     parent.laterBytes += isNotable ? 0 : laterBytes;
   }
-  return changes.sort(
-    (a, b) => Math.abs(b.changeBytes) - Math.abs(a.changeBytes) || (a.path < b.path ? -1 : 1),
-  );
+  return changes.sort((a, b) => Math.abs(b.changeBytes) - Math.abs(a.changeBytes) || byPath(a, b));
 }
 
 interface Pair extends Pick<FolderChange, 'category' | 'earlierBytes' | 'laterBytes' | 'isRest'> {

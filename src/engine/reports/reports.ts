@@ -53,7 +53,7 @@ export class Reports {
 
   /** Resolves when no report is being written. */
   idle(): Promise<void> {
-    return this.turns.take(() => Promise.resolve());
+    return this.turns.idle();
   }
 
   async remove(id: string): Promise<void> {

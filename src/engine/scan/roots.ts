@@ -1,6 +1,5 @@
-import { isWithin, type RawPath } from '../../model/path';
+import { ancestorsOf, isWithin, type RawPath } from '../../model/path';
 import { toolAt } from '../../model/tool';
-import { ancestorsOf } from '../classify/lookups';
 import type { Root } from '../inventory/details';
 import { pacer } from '../pace';
 import type { ScanPorts } from '../ports';

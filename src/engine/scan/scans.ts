@@ -11,13 +11,12 @@ import type { Root } from '../inventory/details';
 import type { Inventory } from '../inventory/inventory';
 import type { Snapshots } from '../inventory/snapshots';
 import type { Locations } from '../locations/locations';
+import { ProgressThrottle } from '../progress-throttle';
 import { withStaleTools } from '../tools/stale-tools';
 import { finishedStatus } from './blocked';
 import { rewalk } from './rewalk';
 import { rootsOf } from './roots';
 import { newSnapshot, scan, type ScanRequest } from './scan';
-
-const PROGRESS_INTERVAL_MS = 100;
 
 type Refresh = Pick<ScanRequest, 'readTree' | 'reread'>;
 
@@ -36,7 +35,7 @@ export class Scans {
   readonly failed = new Subject<unknown>();
   private stopper = new AbortController();
   private running: Promise<void> = Promise.resolve();
-  private toldAt = 0;
+  private readonly throttle = new ProgressThrottle();
 
   constructor(
     private readonly core: Core,
@@ -164,11 +163,8 @@ export class Scans {
     const before = this.progress;
     if (!before) return;
     const next = (this.progress = advanced(before, change));
-    const now = this.core.ports.clock.now();
     const isNews = next.stage !== before.stage || next.isStopped !== before.isStopped;
-    if (!isNews && now - this.toldAt < PROGRESS_INTERVAL_MS) return;
-    this.toldAt = now;
-    this.core.changes.next('scan');
+    if (this.throttle.admits(this.core.ports.clock.now(), isNews)) this.core.changes.next('scan');
   }
 }
 

@@ -1,6 +1,5 @@
-import { isWithin, type RawPath } from '../../model/path';
+import { comparable, isWithin, type RawPath } from '../../model/path';
 import { objectKey, toolAt, type ToolListing } from '../../model/tool';
-import { comparable } from '../classify/system-paths';
 import type { Root } from '../inventory/details';
 import type { Inventory } from '../inventory/inventory';
 import { Flag } from '../tree/flags';

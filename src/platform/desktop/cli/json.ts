@@ -1,9 +1,7 @@
 import { fileGroups, leftOutRows } from '../../../engine/duplicates/rows';
 import { findingRow, findingsBySize } from '../../../engine/explore/finding-rows';
 import type { ScanResult } from '../../../engine/scan/scan';
-import { pathText } from '../../../model/path';
-
-const byPath = (a: { path: string }, b: { path: string }) => (a.path < b.path ? -1 : 1);
+import { byPath, pathText } from '../../../model/path';
 
 /** The result as plain data, in an order that does not depend on which worker was first. */
 export function reportOf({ inventory, blocked }: ScanResult) {

@@ -1,13 +1,12 @@
+import { ProgressThrottle } from '../../../engine/progress-throttle';
 import { advanced, NO_PROGRESS, type ScanProgress } from '../../../model/scan-progress';
 import { countText, sizeText } from './amounts';
-
-const REDRAW_MS = 100;
 
 /** One line that is redrawn in place. There is none unless a person is watching. */
 export function progressLine(output = process.stderr) {
   if (!output.isTTY) return undefined;
   let progress = NO_PROGRESS;
-  let drawnAt = 0;
+  const throttle = new ProgressThrottle();
   const draw = (text: string) => {
     output.cursorTo(0);
     output.write(text.slice(0, (output.columns || Infinity) - 1));
@@ -16,9 +15,7 @@ export function progressLine(output = process.stderr) {
   return {
     show: (change: Partial<ScanProgress>) => {
       progress = advanced(progress, change);
-      if (Date.now() - drawnAt < REDRAW_MS) return;
-      drawnAt = Date.now();
-      draw(textOf(progress));
+      if (throttle.admits(Date.now())) draw(textOf(progress));
     },
     clear: () => draw(''),
   };

@@ -3,7 +3,7 @@ import path from 'node:path';
 import * as v from 'valibot';
 import type { Secrets } from '../../../engine/ports/secrets';
 import { Problem } from '../../../model/problem';
-import { errnoOf, problemOfErrno } from '../files/errors';
+import { problemOfError } from '../files/errors';
 import { LaunchError } from '../host/launch-error';
 
 export const SECRETS_FILE = 'secrets.json';
@@ -27,7 +27,7 @@ export function fileSecrets(dataFolder: string): Secrets {
       renameSync(`${file}.new`, file);
       return Promise.resolve();
     } catch (cause) {
-      return Promise.reject(new Problem(problemOfErrno(errnoOf(cause)), { path: file }, { cause }));
+      return Promise.reject(new Problem(problemOfError(cause), { path: file }, { cause }));
     }
   }
 

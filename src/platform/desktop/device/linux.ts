@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { parentPath, pathText, type RawPath } from '../../../model/path';
+import { mountPointOf } from '../files/mounts';
 import type { System } from './device';
 import { hasDisplay } from './display';
 import { place } from './place';
@@ -27,9 +28,7 @@ async function reveal(path: RawPath): Promise<void> {
 
 /** The disks in a mount table, less those of the system. */
 export function volumesIn(mounts: string): string[] {
-  const folders = [...mounts.matchAll(/^\/dev\/\S+ (\S+)/gm)].map(([, escaped]) =>
-    escaped.replace(/\\([0-7]{3})/g, (_, octal: string) => String.fromCharCode(parseInt(octal, 8))),
-  );
+  const folders = [...mounts.matchAll(/^\/dev\/\S+ (\S+)/gm)].map(([, escaped]) => mountPointOf(escaped));
   return [...new Set(folders)].filter((folder) => !SYSTEM_MOUNT.test(folder));
 }
 

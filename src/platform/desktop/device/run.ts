@@ -11,9 +11,14 @@ process.once('exit', endPrograms);
 export async function run(
   program: string,
   args: string[],
-  options: Pick<ExecFileOptions, 'cwd' | 'env' | 'timeout' | 'maxBuffer'> = {},
+  options: Pick<ExecFileOptions, 'cwd' | 'env' | 'timeout' | 'maxBuffer'> & { encoding?: 'latin1' } = {},
 ): Promise<string> {
-  const { stdout } = await promisify(execFile)(program, args, { cwd: '/', ...options, signal: exit.signal });
+  const { stdout } = await promisify(execFile)(program, args, {
+    cwd: '/',
+    encoding: 'utf8',
+    ...options,
+    signal: exit.signal,
+  });
   return stdout.replace(/\n$/, '');
 }
 

@@ -15,10 +15,12 @@ export function knownMounts(): Map<RawPath, string> {
   return new Map(
     lines.map((line) => {
       const [, , fileSystem, , escaped] = line.split(' ');
-      const path = escaped.replace(/\\([0-7]{3})/g, (_, octal: string) =>
-        String.fromCharCode(parseInt(octal, 8)),
-      );
-      return [path as RawPath, fileSystem];
+      return [mountPointOf(escaped) as RawPath, fileSystem];
     }),
   );
+}
+
+/** A mount table writes spaces, line breaks and backslashes in octal. */
+export function mountPointOf(field: string): string {
+  return field.replace(/\\([0-7]{3})/g, (_, octal: string) => String.fromCharCode(parseInt(octal, 8)));
 }

@@ -1,8 +1,8 @@
-import { execFile } from 'node:child_process';
 import { lstat, readdir, readFile, readlink, realpath, statfs } from 'node:fs/promises';
-import { promisify } from 'node:util';
 import type { Volume } from '../../../engine/ports/files';
+import { remembered } from '../../../model/basics';
 import { baseName, isWithin, joinPath, parentPath, pathText, type RawPath } from '../../../model/path';
+import { run } from '../device/run';
 import { diskPath } from './entry';
 import { IS_MAC } from './libc';
 import { knownMounts, MAC_DATA_VOLUME } from './mounts';
@@ -47,16 +47,13 @@ async function findSystemName(): Promise<string> {
 
 const containers = new Map<string, Promise<string | undefined>>();
 
-function macContainer(top: RawPath, device: bigint): Promise<string | undefined> | undefined {
-  const key = joinPath(top, String(device));
-  if (!containers.has(key)) {
-    const listing = promisify(execFile)('/sbin/mount');
-    containers.set(
-      key,
-      listing.then(({ stdout }) => apfsContainer(stdout, pathText(top))).catch(() => undefined),
-    );
-  }
-  return containers.get(key);
+function macContainer(top: RawPath, device: bigint): Promise<string | undefined> {
+  return remembered(containers, joinPath(top, String(device)), () =>
+    run('/sbin/mount', []).then(
+      (mounts) => apfsContainer(mounts, pathText(top)),
+      () => undefined,
+    ),
+  );
 }
 
 /** Reads lines such as `/dev/disk3s1s1 on / (apfs, sealed, local)`. */
