@@ -46,10 +46,9 @@ function WithSettings() {
 }
 
 function Window() {
-  const platform = usePlatform();
-  const { scheme, page } = useTheme();
+  const { page } = useTheme();
   const settings = api.settings.get.useQuery();
-  useEffect(() => void platform.applyTheme?.(scheme, page), [platform, scheme, page]);
+
   return (
     <Directed style={{ flex: 1, backgroundColor: page }}>
       <CrashBoundary>{settings.data ? <Navigation /> : <Pending query={settings} />}</CrashBoundary>

@@ -54,8 +54,7 @@ test('pages have addresses, with Back, Forward and a shortcut for each section @
 }) => {
   const heading = page.getByRole('heading', { level: 1 });
   await app.open();
-  await goTo(page, 'Clean', 'Caches');
-  await goTo(page, 'Clean', 'Dev Cleanup');
+  for (const name of ['Dev Cleanup', 'Caches', 'Dev Cleanup']) await goTo(page, 'Clean', name);
   await page.keyboard.press('ControlOrMeta+5');
   await expect(page).toHaveURL(/\/settings$/);
 

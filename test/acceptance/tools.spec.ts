@@ -62,8 +62,9 @@ test(
       await expect(dialog(page, 'Guided Preflight').getByRole('heading', { name: 'web:1.9' })).toBeVisible();
       await page.keyboard.press('ArrowRight');
       await expect(dialog(page, 'Guided Preflight')).toBeHidden();
+      await expect(plan).not.toContainText('app trash');
       await button(plan, 'Run').click();
-      await expect(button(page, 'Undo')).toBeVisible();
+      await expect(text(page, '2 items will be removed')).toBeVisible();
       expect(engine.changes()).toEqual([]);
 
       await goTo(page, 'Reports', 'History');

@@ -31,6 +31,12 @@ async function outcomesOf(app, runId) {
   );
 }
 
+it("a cache is listed under its app's name, where that app is installed", async () => {
+  const app = await scanned({ ...SHOP, ...cacheOf('other-tool') });
+  const { items } = await app.api.findings.rows({ category: 'cache', sort: 'name' });
+  expect(items.map(({ label }) => label)).toEqual(['other-tool', 'Shop']);
+});
+
 describe('what the Uninstaller lists', () => {
   it('is each app with its size, and what carries its id or its exact name', async () => {
     const app = await scanned({

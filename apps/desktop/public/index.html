@@ -12,6 +12,10 @@
       #root {
         height: 100%;
       }
+      /* Japanese has no spaces, and would break in the middle of a word. */
+      :lang(ja) :is(h1, h2, h3) {
+        word-break: auto-phrase;
+      }
       body {
         margin: 0;
         overflow: hidden;

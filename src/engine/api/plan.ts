@@ -5,12 +5,14 @@ import type { Objection } from '../../model/obstacle';
 import { pageOf, PageRequest } from '../../model/page';
 import { pathText } from '../../model/path';
 import { RISKS } from '../../model/risk';
+import { toolAt } from '../../model/tool';
 import { ownerOf } from '../apps/listing';
 import { aboutItem } from '../classify/item';
 import { keepersFor } from '../duplicates/keepers';
 import type { Engine } from '../engine';
 import { highestRisk, type PlanEntry } from '../removal/plan';
 import { stepIdOf, stepsOf, stepWithId } from '../removal/preflight';
+import { TOP } from '../tree/tree';
 import { procedure, router } from './procedure';
 
 const NodeIds = v.object({ nodeIds: v.array(Id) });
@@ -67,6 +69,13 @@ function groupsOf({ snapshots }: Engine, entries: readonly PlanEntry[]) {
     .sort((a, b) => RISKS.indexOf(b.maxRisk) - RISKS.indexOf(a.maxRisk) || b.totalBytes - a.totalBytes);
 }
 
+function hasToolObjects({ snapshots }: Engine, entries: readonly PlanEntry[]) {
+  if (entries.length === 0) return false;
+  const { tree } = snapshots.require();
+  const tools = tree.children(TOP).filter((location) => toolAt(tree.name(location)));
+  return tools.some((tool) => entries.some(({ node }) => tree.isWithin(node, tool)));
+}
+
 const stepsIn = ({ snapshots: { current } }: Engine, entries: readonly PlanEntry[]) =>
   current ? stepsOf(current, entries) : [];
 
@@ -86,6 +95,7 @@ export const planRouter = router({
       mediumCount: entries.filter(({ risk }) => risk === 'medium').length,
       highCount: entries.filter(({ risk }) => risk === 'high').length,
       groups: groupsOf(ctx, entries),
+      hasToolObjects: hasToolObjects(ctx, entries),
       stepCount: steps.length,
       stepsToReview: steps.filter((step) => totalsOf(step).needsReview).length,
       neededTier,

@@ -5,6 +5,7 @@ import { CheckHead } from '../clean/check-head';
 import { Column } from '../design';
 import { useFormat } from '../language/use-format';
 import { usePlan } from '../plan/use-plan';
+import { useRange } from '../plan/use-range';
 import { dotted } from '../words/counts';
 import { displayName } from '../words/names';
 import { AppFileRow } from './app-file-row';
@@ -31,6 +32,7 @@ export function AppCard({ group, badge, notice, isLocked = false, isOpen, onOpen
   const plan = usePlan();
   const name = displayName(group.name);
   const files = inOrder(group);
+  const rangeTo = useRange(files);
   const usual = usualFiles(group);
   const planned = files.filter(({ id }) => plan.has(id));
   const userData = files.filter(({ owner }) => owner.kind === 'user_data');
@@ -72,7 +74,12 @@ export function AppCard({ group, badge, notice, isLocked = false, isOpen, onOpen
             isLast={file === files.at(-1)}
             isPlanned={planned.includes(file)}
             isLocked={isLocked || !canGo(file)}
-            onCheck={(isChecked) => onCheck([file], isChecked)}
+            onCheck={(isChecked, press) =>
+              onCheck(
+                rangeTo(file, press).filter((one) => !isChecked || canGo(one)),
+                isChecked,
+              )
+            }
           />
         ))}
     </Column>

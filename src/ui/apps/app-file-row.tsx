@@ -1,13 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { CheckRow } from '../clean/check-row';
 import { RowChecked } from '../clean/summary';
-import { useOpenSheet } from '../design';
+import { type Press, useOpenSheet } from '../design';
 import { ItemMenu } from '../explore/item-menu';
 import { APP_FILE_KINDS, EVIDENCE } from '../words/app-files';
 import { dotted, filesText } from '../words/counts';
-import { refusalText } from '../words/refusals';
 import { riskReasonText } from '../words/risk-reasons';
 import { useInlinePath } from '../words/use-inline-path';
+import { useRefusalText } from '../words/use-refusal-text';
 import { AppFileSheet } from './app-file-sheet';
 import type { AppFile } from './groups';
 
@@ -16,13 +16,14 @@ interface AppFileRowProps {
   isLast: boolean;
   isPlanned: boolean;
   isLocked: boolean;
-  onCheck: (isChecked: boolean) => void;
+  onCheck: (isChecked: boolean, press: Press) => void;
 }
 
 export function AppFileRow({ file, isLast, isPlanned, isLocked, onCheck }: AppFileRowProps) {
   const { t } = useLingui();
   const openSheet = useOpenSheet();
   const inlinePath = useInlinePath();
+  const refusalText = useRefusalText();
   const {
     owner: { kind, evidence },
     refusal,
@@ -31,7 +32,7 @@ export function AppFileRow({ file, isLast, isPlanned, isLocked, onCheck }: AppFi
   const notes = [
     dotted(kind !== 'app' && t(EVIDENCE[evidence]), file.isDir && t(filesText(file.itemCount))),
     app && t`It stays, because ${app} may use it too.`,
-    refusal ? t(refusalText(refusal)) : file.risk === 'high' && t(riskReasonText(file)),
+    refusal ? refusalText(refusal) : file.risk === 'high' && t(riskReasonText(file)),
   ].flatMap((note) => note || []);
 
   return (

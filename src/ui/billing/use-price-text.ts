@@ -6,6 +6,7 @@ export function usePriceText() {
   return ({ amount, currency }: Price) => {
     const format = new Intl.NumberFormat(i18n.locales ?? i18n.locale, { style: 'currency', currency });
     const { maximumFractionDigits = 2 } = format.resolvedOptions();
-    return format.format(amount / 10 ** maximumFractionDigits);
+    // In Arabic, the sign that ends “US$” would change sides.
+return format.format(amount / 10 ** maximumFractionDigits).replace(/[A-Z]\$$/, '$&\u200E');
   };
 }

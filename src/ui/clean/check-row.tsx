@@ -75,6 +75,7 @@ export function CheckRow({ row, notes, picture, menu, onOpen, ...box }: CheckRow
           title={
             <NameText
               name={row.label}
+              numberOfLines={isWide ? 1 : 2}
               weight={500}
               style={isWide && { minWidth: '19%', maxWidth: '50%', flexShrink: 0, paddingEnd: 4 }}
             />
@@ -85,7 +86,7 @@ export function CheckRow({ row, notes, picture, menu, onOpen, ...box }: CheckRow
               variant="caption"
               color="text2"
               tabular
-              style={{ flexShrink: 0, marginStart: isWide ? 8 : 0 }}
+              style={{ flexShrink: 0, marginStart: isWide ? 16 : 0 }}
             >
               {format.age(row.modifiedAt)}
             </Text>

@@ -8,8 +8,8 @@ import { useFormat } from '../language/use-format';
 import { dotted } from '../words/counts';
 import { GAPS } from '../words/gaps';
 import { displayName } from '../words/names';
-import { refusalText } from '../words/refusals';
 import { riskReasonText } from '../words/risk-reasons';
+import { useRefusalText } from '../words/use-refusal-text';
 import { useShortList } from '../words/use-short-list';
 import { CheckRow } from './check-row';
 import type { FindingRow } from './use-findings';
@@ -65,6 +65,7 @@ function useNotes({ row, isReportOnly, program }: Noted): string[] {
   const { t } = useLingui();
   const format = useFormat();
   const shortList = useShortList();
+  const refusalText = useRefusalText();
   const users = shortList(row.neededBy.map(displayName));
   const parts = shortList(
     row.parts.map((part) => displayName(part.name)),
@@ -77,7 +78,7 @@ function useNotes({ row, isReportOnly, program }: Noted): string[] {
     // The path of a row with several parts is a folder that stays, so the row has to say what goes.
     dotted(row.partCount > 1 && t`Only ${parts}`, row.isProject && t`Sources last changed: ${when}`),
     app && t`In use by ${app}. Quit it before you run the plan.`,
-    row.refusal && !isReportOnly && t(refusalText(row.refusal)),
+    row.refusal && !isReportOnly && refusalText(row.refusal),
     !row.refusal && row.risk === 'high' && t(riskReasonText(row)),
     !row.refusal && row.neededBy.length > 0 && t`It can only go together with what uses it: ${users}`,
     size && t(GAPS.remainder.sentence),

@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, use } from 'react';
 import type { Risk } from '../../model/risk';
-import { type Checked, Column, RiskBadge, Row, SizeText, Text, useLayout } from '../design';
+import { type Checked, Column, Pair, RiskBadge, Row, SizeText, Text, useLayout } from '../design';
 
 interface SummaryProps {
   title: ReactNode;
@@ -34,23 +34,23 @@ export function Summary({ title, path, facts, notes, risk, bytes, isTotal }: Sum
 
   return isWide ? (
     <Row grow>
-      <Column grow gap={2} style={{ marginEnd: 16 }}>
+      <Column grow gap={2}>
         <Row wrap={!path} style={{ columnGap: 8 }}>
           {title}
-          {path}
-          {facts}
+          {path ?? facts}
         </Row>
         {lines}
       </Column>
-      <Row style={{ minWidth: 88 }}>{badge}</Row>
+      {path ? facts : null}
+      <Row style={{ minWidth: 88, marginStart: 16 }}>{badge}</Row>
       {size}
     </Row>
   ) : (
     <Column grow gap={2}>
-      <Row gap={8} align="flex-start" justify="space-between">
+      <Pair align="flex-start">
         {title}
         {size}
-      </Row>
+      </Pair>
       {path}
       {lines}
       <Row wrap style={{ columnGap: 8, marginTop: 2 }}>

@@ -17,7 +17,8 @@ export function FocusArea({ label, subject, style, ...props }: FocusAreaProps) {
       role="group"
       aria-label={label}
       tabIndex={-1}
-      style={[{ outlineWidth: 0, outlineStyle: 'solid' }, style]}
+      // The margin keeps what stands above it in view.
+      style={[{ outlineWidth: 0, outlineStyle: 'solid', scrollMarginTop: 200 }, style]}
     />
   );
 }

@@ -1,13 +1,13 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-native';
 import type { Platform } from '../platform';
-import { type Direction, type Look, LookContext, type Scheme } from './theme';
+import { type Direction, type Look, LookContext, type Scheme, themeOf } from './theme';
 import { BREAKPOINT } from './tokens';
 
 interface LookProviderProps {
   theme: Scheme | 'system';
   direction: Direction;
-  platform: Pick<Platform, 'hasPointer' | 'fontFamily' | 'textZoom'>;
+  platform: Pick<Platform, 'hasPointer' | 'fontFamily' | 'textZoom' | 'applyTheme'>;
   children: ReactNode;
 }
 
@@ -36,6 +36,8 @@ export function LookProvider({ theme, direction, platform, children }: LookProvi
     }),
     [scheme, direction, isWide, isRoomy, hasPointer, reducesMotion, fontFamily, textZoom, textScale],
   );
+  const { page } = themeOf(look);
+  useEffect(() => void platform.applyTheme?.(scheme, page), [platform, scheme, page]);
   return <LookContext value={look}>{children}</LookContext>;
 }
 

@@ -4,6 +4,7 @@ import { usePlatform } from '../platform';
 import { displayName, displayPath } from '../words/names';
 import { Directed, Row } from './stack';
 import { Text, type TextProps } from './text';
+import { useLayout } from './theme';
 
 /** The user's home folder, which paths write as `~`. */
 export const HomeContext = createContext<string | undefined>(undefined);
@@ -30,6 +31,7 @@ interface PathTextProps extends Pick<TextProps, 'variant' | 'grow'> {
 /** A path reads left to right in every language, and gives up its middle first when it is too long. */
 export function PathText({ path, variant, grow, muted, wraps }: PathTextProps) {
   const shown = useDisplayPath()(path);
+  const reserve = ELLIPSIS_ROOM * useLayout().textScale;
   const cut = shown.lastIndexOf('/');
   const folder = shown.slice(0, Math.max(cut, 0));
   const isLong = folder.length > SHORT_FOLDER;
@@ -48,8 +50,12 @@ export function PathText({ path, variant, grow, muted, wraps }: PathTextProps) {
           {name}
         </Text>
       ) : (
-        <Directed accessible direction="ltr" style={[styles.line, isLong && styles.reserve]}>
-          <Text {...text} numberOfLines={1} style={isLong ? styles.intoReserve : styles.whole}>
+        <Directed accessible direction="ltr" style={[styles.line, isLong && { paddingStart: reserve }]}>
+          <Text
+            {...text}
+            numberOfLines={1}
+            style={isLong ? [styles.intoReserve, { marginStart: -reserve }] : styles.whole}
+          >
             {folder}
           </Text>
           <Text {...text} numberOfLines={1} ellipsizeMode="middle" style={isLong && styles.whole}>
@@ -64,7 +70,7 @@ export function PathText({ path, variant, grow, muted, wraps }: PathTextProps) {
 /** A file's name without its folder, on one line unless told otherwise. */
 export function NameText({ name, ...props }: Omit<TextProps, 'children'> & { name: string }) {
   return (
-    <Text numberOfLines={1} ellipsizeMode="middle" {...props}>
+    <Text numberOfLines={1} ellipsizeMode="middle" {...props} style={[{ minWidth: 0 }, props.style]}>
       <Text dir="ltr">{displayName(name)}</Text>
     </Text>
   );
@@ -72,8 +78,8 @@ export function NameText({ name, ...props }: Omit<TextProps, 'children'> & { nam
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexShrink: 1 },
-  reserve: { paddingStart: ELLIPSIS_ROOM },
+
   // In a browser one line of text is otherwise at most as wide as its row, less the reserve.
-  intoReserve: { marginStart: -ELLIPSIS_ROOM, maxWidth: '200%' },
+  intoReserve: { maxWidth: '200%' },
   whole: { flexShrink: 0, maxWidth: '100%' },
 });

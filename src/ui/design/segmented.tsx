@@ -71,7 +71,7 @@ export function Segmented<Value>({
             {option.icon && <Icon icon={option.icon} size={14} color={color} />}
             <Text
               variant={options.length > 3 ? 'caption' : 'body'}
-              weight={isChosen ? 600 : 500}
+              weight={isChosen && !hasLargeText ? 600 : 500}
               color={color}
               center
             >

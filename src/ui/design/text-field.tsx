@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactNode, type Ref, use, useEffect, useId, useImperativeHandle, useRef } from 'react';
+import { type ReactNode, type Ref, useId, useImperativeHandle } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Icon } from './icon';
-import { CanTakeFocus } from './overlay';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { useLayout, useTheme } from './theme';
+import { useFocusOn } from './use-focus-on';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -30,14 +30,11 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const { colors, scheme } = useTheme();
-  const { type, fontFamily, textZoom, hasLargeText, target, controlRadius } = useLayout();
+  const { type, direction, fontFamily, textZoom, hasLargeText, target, controlRadius } = useLayout();
   const noteId = useId();
-  const input = useRef<TextInput>(null);
+  const input = useFocusOn<TextInput>(autoFocus);
   useImperativeHandle(ref, () => input.current!);
-  const takesFocus = use(CanTakeFocus) && autoFocus;
-  useEffect(() => {
-    if (takesFocus) input.current?.focus();
-  }, [takesFocus]);
+
   return (
     <Column gap={6}>
       {!hidesLabel && (
@@ -49,6 +46,7 @@ export function TextField({
         <TextInput
           autoCapitalize="none"
           autoCorrect={false}
+          dir={props.value ? 'auto' : direction}
           {...props}
           ref={input}
           aria-label={label}

@@ -24,8 +24,9 @@ export interface Look {
 
 export const LookContext = createContext<Look | undefined>(undefined);
 
-export function useTheme() {
-  const { scheme, isWide } = useProvided(LookContext);
+export const useTheme = () => themeOf(useProvided(LookContext));
+
+export function themeOf({ scheme, isWide }: Look) {
   const colors = COLORS[scheme];
   return { scheme, colors, categories: CATEGORY_COLORS[scheme], page: isWide ? colors.bg : colors.sidebar };
 }

@@ -30,6 +30,7 @@ declare module 'react-native' {
   }
 
   interface ViewStyle {
+    scrollMarginTop?: number;
     touchAction?: 'pan-y';
     userSelect?: 'auto' | 'none' | 'text' | 'contain' | 'all';
   }

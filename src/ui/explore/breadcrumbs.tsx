@@ -29,14 +29,14 @@ interface BreadcrumbsProps {
 /** The way back from the folder on the map, and what that folder holds. */
 export function Breadcrumbs({ map: { breadcrumbs, folder }, onOpen, children }: BreadcrumbsProps) {
   const { t } = useLingui();
-  const { isWide, target } = useLayout();
+  const { isWide, hasLargeText, target } = useLayout();
   const nameOf = useTileName();
   const { size, length } = useSizeWords(folder);
   const variant = isWide ? 'body' : 'caption';
   const folded = breadcrumbs
     .slice(0, -1)
     .map((crumb) => ({ label: nameOf(crumb), icon: Folder, onPress: () => onOpen(crumb.id) }));
-  const shown = folded.splice(isWide ? -3 : folded.length > 1 ? folded.length : 0);
+  const shown = folded.splice(isWide ? -3 : folded.length > 1 || hasLargeText ? folded.length : 0);
 
   return (
     <Row gap={isWide ? 16 : 4} style={{ minHeight: 48 }}>

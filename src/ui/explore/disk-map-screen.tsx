@@ -46,8 +46,8 @@ function DiskMap({ snapshot: current }: { snapshot: Snapshot }) {
   // A phone on its side, or a zoomed window, has more room beside the map than under it.
   const isDocked = isRoomy || (height < LOW_WINDOW && width / textScale >= 2 * SIZE.inspector);
   const hasPanel = !older && !isDocked && browsing.selectedId !== undefined;
-  // In a low window the legend gives its room to the map, and sooner while the inspector is up.
-  const hasLegend = hasPanel ? height / textScale >= 800 : height >= LOW_WINDOW;
+  // In a low window the legend gives its room to the map, and sooner beside the inspector or a note.
+  const hasLegend = hasPanel || older ? height / textScale >= 800 : height >= LOW_WINDOW;
 
   const views = [
     { value: 'map', label: t`Map`, icon: LayoutDashboard },

@@ -5,6 +5,7 @@ import {
   CheckMark,
   Column,
   NameText,
+  Pair,
   PathText,
   type Press,
   Pressable,
@@ -110,10 +111,10 @@ const Details = memo(function Details({
     <>
       {isWide ? <NodeIcon node={file} /> : <Thumbnail node={file} size={48} />}
       <Column grow gap={isWide ? 0 : 2}>
-        <Row gap={8}>
-          <NameText name={file.name} weight={600} grow />
+        <Pair>
+          <NameText name={file.name} weight={600} />
           {!isWide && sizeText}
-        </Row>
+        </Pair>
         <PathText path={file.path} variant="caption" muted />
         {!isWide && (
           <Row wrap gap={8} style={{ marginVertical: 2 }}>

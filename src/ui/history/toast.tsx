@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Column,
+  FIXED_TEXT_GROWTH,
   Pressable,
   RADIUS,
   Row,
   SHADOW,
   Text,
   useAnnouncement,
-  useLayout,
   useTheme,
 } from '../design';
 import type { PressableProps } from '../design/pressable';
@@ -22,24 +22,23 @@ interface ToastProps {
 
 export function Toast({ title, detail, action, children }: ToastProps) {
   const { colors } = useTheme();
-  const { hasLargeText } = useLayout();
   useAnnouncement(title);
   return (
     <Row gap={12} style={[styles.toast, { backgroundColor: colors.toast }]}>
-      {!hasLargeText && children}
+      {children}
       <Column grow>
-        <Text color="onAccent" weight={600}>
+        <Text maxFontSizeMultiplier={FIXED_TEXT_GROWTH} color="onAccent" weight={600}>
           {title}
         </Text>
         {detail !== undefined && (
-          <Text variant="caption" color="onAccent" tabular>
+          <Text maxFontSizeMultiplier={FIXED_TEXT_GROWTH} variant="caption" color="onAccent" tabular>
             {detail}
           </Text>
         )}
       </Column>
       {action && (
         <Pressable {...action} style={[styles.action, { outlineColor: colors.toastLink }]}>
-          <Text color="toastLink" weight={600}>
+          <Text maxFontSizeMultiplier={FIXED_TEXT_GROWTH} color="toastLink" weight={600}>
             {action.label}
           </Text>
         </Pressable>

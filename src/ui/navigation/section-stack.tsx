@@ -6,11 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashBoundary } from '../crash-boundary';
 import { Segmented, useLayout } from '../design';
 import { PageFrameContext } from '../design/screen';
+import { usePlatform } from '../platform';
 import { AsleepOutOfSight } from './asleep-out-of-sight';
 import { Dock } from './dock';
+import { keepingHistory } from './keeping-history';
 import type { OUTLINE } from './outline';
 import { type PageName, PAGES } from './pages';
 import { useGo } from './use-go';
+import { Visit } from './visit';
 
 const Stack = createNativeStackNavigator<Record<PageName, undefined>>();
 
@@ -20,6 +23,7 @@ export function SectionStack({ title, pages, listed }: (typeof OUTLINE)[number])
   const { left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const go = useGo();
+  const { hasHistory } = usePlatform();
   const options = listed.map((page) => ({ value: page, label: t(PAGES[page].title) }));
   const [start, end] = direction === 'rtl' ? [right, left] : [left, right];
 
@@ -35,6 +39,7 @@ export function SectionStack({ title, pages, listed }: (typeof OUTLINE)[number])
       }}
     >
       <Stack.Navigator
+        UNSTABLE_router={hasHistory ? keepingHistory : undefined}
         screenOptions={({ route }) => ({
           headerShown: false,
           animation: PAGES[route.name].isListed || reducesMotion ? 'none' : 'default',
@@ -51,9 +56,11 @@ export function SectionStack({ title, pages, listed }: (typeof OUTLINE)[number])
           const back = page.isListed ? undefined : { label: t`Back`, onPress };
           return (
             <PageFrameContext value={{ title: t(page.title), switcher, back }}>
-              <CrashBoundary>
-                <AsleepOutOfSight isSectionShown={isFocused}>{children}</AsleepOutOfSight>
-              </CrashBoundary>
+              <Visit title={t(page.title)}>
+                <CrashBoundary>
+                  <AsleepOutOfSight isSectionShown={isFocused}>{children}</AsleepOutOfSight>
+                </CrashBoundary>
+              </Visit>
             </PageFrameContext>
           );
         }}

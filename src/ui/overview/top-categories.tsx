@@ -96,7 +96,10 @@ function CategoryRow({ category, bytes, ofLargest, ofAll }: CategoryRowProps) {
   return (
     <LinkLine label={`${name}, ${format.size(bytes)}`} onPress={() => go(CATEGORY_PAGES[category])}>
       <Swatch category={category} />
-      <Text weight={isWide ? 500 : 400} style={hasLargeText ? { flex: 1 } : { width: '33%' }}>
+      <Text
+        weight={isWide ? 500 : 400}
+        style={hasLargeText ? { flex: 1 } : { width: isWide ? '30%' : '37%' }}
+      >
         {name}
       </Text>
       <View style={{ flex: 1, display: hasLargeText ? 'none' : 'flex' }}>

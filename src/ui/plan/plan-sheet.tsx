@@ -22,6 +22,7 @@ import {
 import { afterDot } from '../words/counts';
 import { CheckResult } from './check-result';
 import { PlanList } from './plan-list';
+import type { Plan } from './use-plan';
 import { type PlanActions, usePlanActions } from './use-plan-actions';
 import { useSummary } from './use-summary';
 
@@ -62,7 +63,7 @@ export function PlanSheet({ onClose }: { onClose: () => void }) {
         />
       )}
       {plan && summary && (
-        <PlanList plan={plan} isPreview={isPreview} note={<UndoNote />}>
+        <PlanList plan={plan} isPreview={isPreview} note={<UndoNote {...plan} />}>
           {plan.check && <CheckResult check={plan.check} />}
           {plan.stepCount > 0 && !plan.needsReview && <Reviewed />}
         </PlanList>
@@ -83,9 +84,15 @@ function Reviewed() {
   );
 }
 
-function UndoNote() {
+function UndoNote({ hasToolObjects }: Plan) {
   const { t } = useLingui();
   const { isPhone } = useDevice();
+  if (hasToolObjects)
+    return (
+      <Note
+        icon={Undo}
+      >{t`After Run, you have 10 seconds to undo; then these items are removed for good.`}</Note>
+    );
   return (
     <Note icon={Undo}>
       {isPhone
@@ -104,7 +111,7 @@ function Actions({
   stepsToReview,
 }: PlanActions & { stepsToReview: number }) {
   const { t } = useLingui();
-  const { isWide } = useLayout();
+  const { isWide, hasLargeText } = useLayout();
   const clear = api.plan.clear.useMutation();
   const style = !isWide && { flexGrow: 1 };
   const toReview = t`${plural(stepsToReview, { one: '# to review', other: '# to review' })}`;
@@ -116,7 +123,7 @@ function Actions({
         )}
         {!isPreview && <Button {...preview} icon={Eye} label={t`Preview Removal`} style={style} />}
         <Button {...preflight} icon={ListChecks} label={t`Guided Preflight`} style={style}>
-          {stepsToReview > 0 && <Text color="text3">{afterDot(toReview)}</Text>}
+          {stepsToReview > 0 && !hasLargeText && <Text color="text3">{afterDot(toReview)}</Text>}
         </Button>
       </Row>
       <Row gap={8}>

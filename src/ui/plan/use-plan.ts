@@ -3,8 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import { api, type Outputs, problemOf } from '../api/client';
 import { useSend } from '../api/use-send';
 import { notify, useOpenSheet } from '../design';
-import { refusalText } from '../words/refusals';
 import { useProblemText } from '../words/use-problem-text';
+import { useRefusalText } from '../words/use-refusal-text';
 import { UnfinishedScanSheet } from './unfinished-scan-sheet';
 
 export type Plan = Outputs['plan']['current'];
@@ -23,11 +23,12 @@ export function usePlan() {
   sets.set(itemIds, planned);
 
   const askOrTell = useScanConfirmation();
+  const refusalText = useRefusalText();
   const send = useSend();
 
   function tell({ refused, addedCount }: Outputs['plan']['add'], askedCount: number) {
     const count = refused.length;
-    if (count > 0 && askedCount === 1) notify(t(refusalText(refused[0].refusal)));
+    if (count > 0 && askedCount === 1) notify(refusalText(refused[0].refusal));
     else if (count > 0)
       notify(
         t`${plural(count, { one: '# protected item was left out.', other: '# protected items were left out.' })}`,

@@ -77,7 +77,7 @@ export function PathField({ typed }: { typed: ReturnType<typeof useTypedPath> })
         ref={field}
         label={t`Folder path`}
         placeholder={t`Type or paste a path`}
-        dir={text ? 'ltr' : undefined}
+        {...(text !== '' && { dir: 'ltr' })}
         maxLength={LONGEST_PATH}
         value={text}
         error={typed.error ? problemText(typed.error) : undefined}

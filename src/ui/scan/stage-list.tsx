@@ -35,7 +35,7 @@ export function StageList({ progress }: { progress: ScanProgress }) {
             accessible
             gap={12}
             style={{
-              minHeight: isWide ? 48 : 60,
+              minHeight: isWide ? 48 : 56,
               borderTopWidth: index > 0 ? 1 : 0,
               borderColor: colors.border,
             }}

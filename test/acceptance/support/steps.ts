@@ -8,8 +8,8 @@ export const dialog = (page, name) => page.getByRole('dialog', { name });
 export const text = (scope, content) => scope.getByText(content).filter({ visible: true }).first();
 
 /** Goes to a section, and to a page of it: by the tabs on a phone, and by the sidebar in a wide window. */
-export async function goTo(page, section, name = section) {
-  const sections = page.getByRole('navigation', { name: 'Sections' });
+export async function goTo(page, section, name = section, landmark = 'Sections') {
+  const sections = page.getByRole('navigation', { name: landmark });
   if (!isPhone(page)) return button(sections, name).click();
   await sections.getByRole('tab', { name: section }).click();
   // A section with one page has its title in place of tabs.
