@@ -1,8 +1,8 @@
-import { pathText, rawPath } from '../../src/model/path';
-import { refusalsOf } from '../../src/engine/classify/refusals';
 import { riskOf } from '../../src/engine/classify/risk';
+import { refusalsOf } from '../../src/engine/refusals/refusals';
 import { rootsOf } from '../../src/engine/scan/roots';
 import { newSnapshot, scan } from '../../src/engine/scan/scan';
+import { pathText, rawPath } from '../../src/model/path';
 import { nodeFiles } from '../../src/platform/desktop/files/node-files';
 import { scratch } from '../support/app';
 import { manualClock } from '../support/clock';

@@ -10,13 +10,13 @@ import { ask, switchEndpointOn } from './support/endpoint';
 
 const statusOf = async ({ api }) => (await api.overview.lastScan()).status;
 
-test('1. a fresh install shows the first-launch state', async () => {
+test('a fresh install shows the first-launch state', async () => {
   await launch();
   await see('See what is using your space');
   await find('Add a location and scan');
 });
 
-test('2. Overview, the map and the category sums all show 300 MB', async () => {
+test('Overview, the map and the category sums all show 300 MB', async () => {
   const sizes = { 'Stuff/a.bin': 150 * MB, 'Stuff/b.mp4': 90 * MB, 'Stuff/c.txt': 60 * MB };
   const app = await launch({ files: Object.fromEntries(Object.keys(sizes).map((name) => [name, name])) });
   // A phone goes by length, so the files need not take the space.
@@ -30,7 +30,7 @@ test('2. Overview, the map and the category sums all show 300 MB', async () => {
   await find(/^a\.bin, 150\sMB/);
 });
 
-test('3. Stop ends a scan even while a folder does not answer', async () => {
+test('Stop ends a scan even while a folder does not answer', async () => {
   const app = await launch({ files: { 'Stuff/a.bin': MB, 'Stuff/slow/b.bin': MB } });
   const held = holdCall((method, path) => /Dir$/.test(method) && path.endsWith('slow'));
   await app.startScan('Stuff');
@@ -40,7 +40,7 @@ test('3. Stop ends a scan even while a folder does not answer', async () => {
   expect(await statusOf(app)).toBe('stopped');
 });
 
-test('4. an unreadable subfolder makes the scan partial, and is listed as a task', async () => {
+test('an unreadable subfolder makes the scan partial, and is listed as a task', async () => {
   const app = await launch({ files: { 'Stuff/a.bin': MB, 'Stuff/closed/b.bin': MB } });
   fs.chmodSync(realPath('Stuff/closed'), 0);
   await app.scan('Stuff');
@@ -52,21 +52,21 @@ test('4. an unreadable subfolder makes the scan partial, and is listed as a task
   await find(/^Grant access/);
 });
 
-test('5. on the free tier, Run shows the paywall and deletes nothing', async () => {
+test('on the free tier, Run shows the paywall and deletes nothing', async () => {
   await planCaches('free');
   await tap('Run');
   await find(/^Buy Core/);
   expect(cachesOnDisk()).toBe(2);
 });
 
-test('6. Dry Run shows what would be freed, and every file stays', async () => {
+test('Dry Run shows what would be freed, and every file stays', async () => {
   await planCaches('core');
   await tap('Dry Run');
   await see(/would free 5\sMB/);
   expect(cachesOnDisk()).toBe(2);
 });
 
-test('7. Undo restores the files, and the run is undone', async () => {
+test('Undo restores the files, and the run is undone', async () => {
   const app = await planCaches('core');
   await run(app);
   expect(cachesOnDisk()).toBe(0);
@@ -75,7 +75,7 @@ test('7. Undo restores the files, and the run is undone', async () => {
   expect(cachesOnDisk()).toBe(2);
 });
 
-test('8. after a run, the removed nodes are gone from Disk Map without a rescan', async () => {
+test('after a run, the removed nodes are gone from Disk Map without a rescan', async () => {
   const app = await planCaches('core');
   const { id } = await app.api.overview.lastScan();
   await run(app);
@@ -88,7 +88,7 @@ test('8. after a run, the removed nodes are gone from Disk Map without a rescan'
   expect(cachesOnDisk()).toBe(0);
 });
 
-test('9. two identical 5 MB files are one group with 2 files and 5 MB wasted, and one of them stays', async () => {
+test('two identical 5 MB files are one group with 2 files and 5 MB wasted, and one of them stays', async () => {
   const content = Buffer.alloc(5 * MB, 'the same film');
   const app = await launch({
     files: { 'Stuff/a.mp4': { content, daysOld: 200 }, 'Stuff/a (1).mp4': content },
@@ -106,7 +106,7 @@ test('9. two identical 5 MB files are one group with 2 files and 5 MB wasted, an
   expect(fs.readdirSync(realPath('Stuff'))).toEqual(['a.mp4']);
 });
 
-test('10. Compare is locked on Core, and after the upgrade shows the change per category and exports', async () => {
+test('Compare is locked on Core, and after the upgrade shows the change per category and exports', async () => {
   const app = await launch({ files: { 'Stuff/Films/old.mov': 3 * MB }, tier: 'core' });
   await app.scan('Stuff');
   fs.rmSync(realPath('Stuff/Films/old.mov'));
@@ -136,7 +136,7 @@ test('10. Compare is locked on Core, and after the upgrade shows the change per 
   expect(JSON.parse(json.text).report).toMatchObject({ totalBytes: 10 * MB, categorySums: { dev: 8 * MB } });
 });
 
-test('11. the endpoint refuses DELETE, and answers GET with JSON that has no contents', async () => {
+test('the endpoint refuses DELETE, and answers GET with JSON that has no contents', async () => {
   const app = await launch({ files: { 'Stuff/lettre à moi.txt': 'the words inside' } });
   await app.scan('Stuff');
   const port = await freePort();
@@ -154,7 +154,7 @@ test('11. the endpoint refuses DELETE, and answers GET with JSON that has no con
   expect(JSON.stringify(reply)).not.toContain('words inside');
 });
 
-test('12. offline, Buy says "Needs connection" and the tier stays', async () => {
+test('offline, Buy says "Needs connection" and the tier stays', async () => {
   phone.isOnline = false;
   const { api } = await launch();
   await go('Settings');

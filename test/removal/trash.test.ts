@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { numberedName, trashName } from '../../src/engine/removal/trash-names';
+import { numberedName, trashName } from '../../src/engine/removal/trash/names';
 import { pathText, rawPath } from '../../src/model/path';
 import { Problem } from '../../src/model/problem';
 import { openApp, scratch } from '../support/app';

@@ -5,8 +5,8 @@ import { joinPath, pathText } from '../../model/path';
 import { higherRisk } from '../../model/risk';
 import { installedGroups, leftoverGroups, ownerOf, type AppGroup } from '../apps/listing';
 import { appStates, planUninstall } from '../apps/uninstaller';
-import { refusalsOf } from '../classify/refusals';
 import type { Engine } from '../engine';
+import { refusalsOf } from '../refusals/refusals';
 import { procedure, router } from './procedure';
 
 const ORDERS = {
@@ -53,7 +53,7 @@ export const appsRouter = router({
       return shown(ctx, groups.sort(ORDERS[input.sort]), input);
     }),
 
-  /** Nothing announces a change in this, so a screen asks again now and then. */
+  /** Nothing announces a change in this, so a screen asks when it is looked at again. */
   states: procedure.query(({ ctx }) => appStates(ctx)),
 
   plan: procedure

@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 import { Id } from '../../model/basics';
 import { PageRequest } from '../../model/page';
-import { refusalsOf } from '../classify/refusals';
 import type { Core } from '../core';
 import { find } from '../explore/find';
 import { childrenOf, folderToShow, mapOf } from '../explore/folder';
 import { inspect } from '../explore/inspect';
 import { largeFiles, LargeFilter, largeNodes } from '../explore/large-files';
 import type { Inventory } from '../inventory/inventory';
+import { refusalsOf } from '../refusals/refusals';
 import { Flag } from '../tree/flags';
 import { onSnapshot, router } from './procedure';
 

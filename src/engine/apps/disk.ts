@@ -3,8 +3,8 @@ import { isLack, type Lack, type Lookups } from '../classify/lookups';
 import type { ScanPorts } from '../ports';
 import { within } from '../ports/clock';
 import type { Entry } from '../ports/files';
-import { nodeFinder } from '../removal/node-finder';
 import { Flag, NOT_ENTERED } from '../tree/flags';
+import { nodeFinder } from '../tree/node-finder';
 import type { Tree } from '../tree/tree';
 
 /** Long enough for a sleeping disk to spin up. */

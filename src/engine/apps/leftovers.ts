@@ -5,15 +5,15 @@ import { pathText, type RawPath } from '../../model/path';
 import type { Findings } from '../classify/findings';
 import { Mark } from '../classify/marks';
 import type { Search } from '../classify/search';
-import { isSystemPath } from '../classify/system-paths';
+import { isSystemPath } from '../refusals/system-paths';
 import { pathBelow } from '../tree/ancestry';
 import { NOT_REGULAR_FILE } from '../tree/flags';
 import type { AppIndex } from './app-index';
 import type { AppList } from './app-list';
 import type { DataEntry } from './entries';
 import { idsAbove, isAppId, keyOf } from './keys';
-import { whereabouts } from './whereabouts';
 import { standsForApp, suspectsOf, type Suspect } from './suspects';
+import { whereabouts } from './whereabouts';
 
 const UNTOUCHED_MS = 90 * DAY_MS;
 const BOOKKEEPING = /(-wal|-shm|-journal|^\.DS_Store|^\.localized|^\.nomedia)$/;

@@ -2,9 +2,9 @@ import type { RawPath } from '../../model/path';
 import { Mark } from '../classify/marks';
 import type { Search } from '../classify/search';
 import { holds } from '../classify/select';
-import { isSystemPath } from '../classify/system-paths';
 import { inSteps, takeSteps } from '../pace';
-import { isInAppTrash } from '../removal/trash-names';
+import { isSystemPath } from '../refusals/system-paths';
+import { isInAppTrash } from '../removal/trash/names';
 import { Flag } from '../tree/flags';
 
 export interface ScannedBundle {

@@ -1,7 +1,7 @@
 import type { InstalledApp } from '../../model/app';
 import { dateTime, DAY_MS } from '../../model/basics';
 import type { Core } from '../core';
-import { digest } from '../removal/digest';
+import { digest } from '../digest';
 
 const MEMORY_MS = 365 * DAY_MS;
 

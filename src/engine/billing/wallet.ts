@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { DateTime } from '../../model/basics';
 import type { Secrets } from '../ports/secrets';
+import { Turns } from '../turns';
 
 const INSTALL_ID_KEY = 'installId';
 const TOKEN_KEY = 'entitlement.v1';
@@ -15,7 +16,7 @@ export type KeptToken = v.InferOutput<typeof KeptToken>;
  */
 export class Wallet {
   private readonly unwritten = new Map<string, string | undefined>();
-  private writing = Promise.resolve();
+  private readonly turns = new Turns();
   private knownInstallId?: string;
 
   constructor(private readonly secrets: Secrets) {}
@@ -39,8 +40,7 @@ export class Wallet {
   }
 
   flush(): Promise<void> {
-    this.writing = this.writing.then(() => this.writeAll()).catch(() => undefined);
-    return this.writing;
+    return this.turns.take(() => this.writeAll()).catch(() => undefined);
   }
 
   private write(key: string, value: string | undefined): Promise<void> {

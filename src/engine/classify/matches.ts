@@ -3,6 +3,7 @@ import { CONSEQUENCE_REASONS } from '../../model/cleanup-profile';
 import type { Finding } from '../../model/finding';
 import { baseName, parentPath, type RawPath } from '../../model/path';
 import { inSteps, takeSteps } from '../pace';
+import { isSystemPath } from '../refusals/system-paths';
 import { nearestIn } from '../tree/ancestry';
 import { NOT_REGULAR_FILE } from '../tree/flags';
 import type { Tree } from '../tree/tree';
@@ -12,7 +13,6 @@ import { Projects } from './projects';
 import { Repositories } from './repositories';
 import type { Search } from './search';
 import type { Candidate, Survey } from './survey';
-import { isSystemPath } from './system-paths';
 
 /** The profiles' findings. Where two nest the outer one stays, and of two for one node the earlier profile's. */
 export async function findMatches(search: Search, survey: Survey): Promise<Finding[]> {

@@ -2,11 +2,11 @@ import { groupBy } from '../../model/basics';
 import { SMALLEST_DUPLICATE } from '../../model/duplicate-group';
 import { byPath, isWithin } from '../../model/path';
 import { isDependedOn } from '../classify/item';
-import { isSystemPath } from '../classify/system-paths';
 import type { Inventory } from '../inventory/inventory';
 import { inSteps, pacer, takeSteps } from '../pace';
 import type { ScanPorts } from '../ports';
-import { isInAppTrash } from '../removal/trash-names';
+import { isSystemPath } from '../refusals/system-paths';
+import { isInAppTrash } from '../removal/trash/names';
 import { Flag, NOT_REGULAR_FILE } from '../tree/flags';
 
 /** The person's own files that have another of their length, in sets. Every scan gives a set the same order. */

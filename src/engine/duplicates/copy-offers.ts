@@ -1,8 +1,8 @@
-import { refusalsOf } from '../classify/refusals';
 import { riskOf } from '../classify/risk';
 import type { Core } from '../core';
 import type { Inventory } from '../inventory/inventory';
 import { pacer } from '../pace';
+import { refusalsOf } from '../refusals/refusals';
 
 type CopyOffer = Awaited<ReturnType<typeof copyOffersOf>>[number];
 

@@ -2,8 +2,8 @@ import { groupBy } from '../../model/basics';
 import { ancestorsOf, type RawPath } from '../../model/path';
 import type { Inventory } from '../inventory/inventory';
 import { pacer } from '../pace';
-import { nodeFinder } from '../removal/node-finder';
 import { fingerprint } from '../tree/fingerprint';
+import { nodeFinder } from '../tree/node-finder';
 import type { Tree } from '../tree/tree';
 import { membersOf, type Comparison, type Match } from './comparison';
 

@@ -1,9 +1,9 @@
 import { isWithin, type RawPath } from '../../model/path';
 import { Mark } from '../classify/marks';
-import { standardFoldersOf } from '../classify/refusals';
 import type { Inventory } from '../inventory/inventory';
 import { pacer } from '../pace';
 import type { ScanPorts } from '../ports';
+import { standardFoldersOf } from '../refusals/refusals';
 import { Flag } from '../tree/flags';
 import { sameLengthSets } from './candidates';
 import { compare, type CompareOptions } from './compare';

@@ -1,6 +1,6 @@
 import { groupBy } from '../../model/basics';
+import { digest } from '../digest';
 import type { Pace } from '../pace';
-import { digest } from '../removal/digest';
 import { NOT_REGULAR_FILE } from '../tree/flags';
 import { mix } from '../tree/stamp';
 import { TOP, type Tree } from '../tree/tree';

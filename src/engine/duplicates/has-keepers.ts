@@ -1,10 +1,10 @@
 import type { RawPath } from '../../model/path';
 import type { ScanPorts } from '../ports';
-import { nodeFinder } from '../removal/node-finder';
 import type { Check } from '../removal/verdict';
 import { walk } from '../scan/walk';
 import { pathBelow } from '../tree/ancestry';
 import { Flag, NOT_REGULAR_FILE } from '../tree/flags';
+import { nodeFinder } from '../tree/node-finder';
 import { compare } from './compare';
 
 /**

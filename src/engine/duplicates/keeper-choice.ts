@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { RawPath } from '../../model/path';
-import { nodeFinder } from '../removal/node-finder';
 import { Flag } from '../tree/flags';
+import { nodeFinder } from '../tree/node-finder';
 import type { Tree } from '../tree/tree';
 
 /** Which copy of each group stays. It goes by paths, so that it holds for later scans too. */

@@ -2,7 +2,6 @@ import { remembered } from '../../model/basics';
 import type { Objection } from '../../model/obstacle';
 import { parentPath, type RawPath } from '../../model/path';
 import { fileProblemOf } from '../../model/problem';
-import { runningOwners } from '../classify/owners';
 import type { Ports } from '../ports';
 import { walk } from '../scan/walk';
 import { fingerprint } from '../tree/fingerprint';
@@ -10,6 +9,7 @@ import { Flag } from '../tree/flags';
 import { TOP } from '../tree/tree';
 import { pathsInUse } from './in-use';
 import type { KeepList } from './keep-list';
+import { runningOwners } from './running-owners';
 import { entryAt, isAttached, wayTo } from './sites';
 import type { Candidate, Check } from './verdict';
 

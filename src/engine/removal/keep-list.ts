@@ -1,7 +1,7 @@
 import { comparable, type RawPath } from '../../model/path';
 import type { PathRule } from '../../model/path-rule';
-import { Guarded } from '../classify/guarded';
 import type { Core } from '../core';
+import { Guarded } from '../refusals/guarded';
 
 /** The paths that the user has marked "Always keep". */
 export class KeepList {

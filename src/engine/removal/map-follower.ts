@@ -6,9 +6,9 @@ import type { Inventory } from '../inventory/inventory';
 import type { Snapshots } from '../inventory/snapshots';
 import type { Scans } from '../scan/scans';
 import { fingerprint } from '../tree/fingerprint';
+import { nodeFinder } from '../tree/node-finder';
 import { Turns } from '../turns';
-import { nodeFinder } from './node-finder';
-import { trashNodes } from './trash-nodes';
+import { trashNodes } from './trash/nodes';
 
 const isFrom = ({ snapshot }: Inventory, { outcomes }: CleanupRun) =>
   isOfSnapshot(outcomes[0].nodeId, snapshot.id);

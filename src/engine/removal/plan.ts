@@ -5,16 +5,16 @@ import { Problem } from '../../model/problem';
 import type { Refusal } from '../../model/refusal';
 import type { PlanItem, RemovalPlan } from '../../model/removal-plan';
 import { higherRisk, type Risk } from '../../model/risk';
-import { refusalsOf } from '../classify/refusals';
 import { riskOf } from '../classify/risk';
 import type { Core } from '../core';
+import { digest } from '../digest';
 import { isExtraCopy } from '../duplicates/groups';
 import type { Snapshots } from '../inventory/snapshots';
+import { refusalsOf } from '../refusals/refusals';
 import { nearestIn } from '../tree/ancestry';
 import { fingerprint } from '../tree/fingerprint';
+import { nodeFinder } from '../tree/node-finder';
 import { bytesFreed } from '../tree/shared';
-import { digest } from './digest';
-import { nodeFinder } from './node-finder';
 
 export interface PlanEntry {
   node: number;

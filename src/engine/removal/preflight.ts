@@ -1,9 +1,9 @@
 import { groupBy } from '../../model/basics';
 import { Problem } from '../../model/problem';
 import { stepKeyOf } from '../classify/item';
+import { digest } from '../digest';
 import type { Inventory } from '../inventory/inventory';
 import { fingerprint } from '../tree/fingerprint';
-import { digest } from './digest';
 import type { PlanEntry } from './plan';
 
 /** The medium and high risk items, in the order of the plan. Items that belong together are one step. */

@@ -3,18 +3,18 @@ import type { CleanupRun, Outcome, Site } from '../../model/cleanup-run';
 import type { Obstacle } from '../../model/obstacle';
 import { pathText } from '../../model/path';
 import { fileProblemOf } from '../../model/problem';
-import { appsGoingWith } from '../apps/check';
+import { appsGoingWith } from '../apps/has-lost-its-app';
 import { aboutItem, isSynced, programsOf } from '../classify/item';
-import { refusalsOf } from '../classify/refusals';
 import type { Core } from '../core';
 import { keepersFor } from '../duplicates/keepers';
 import type { Root } from '../inventory/details';
 import type { Inventory } from '../inventory/inventory';
+import { refusalsOf } from '../refusals/refusals';
 import { fingerprint } from '../tree/fingerprint';
 import { Flag } from '../tree/flags';
 import { TOP, type Tree } from '../tree/tree';
 import type { PlanEntry } from './plan';
-import { dataTrashFolder, locationTrashFolder } from './trash-names';
+import { dataTrashFolder, locationTrashFolder } from './trash/names';
 
 function holdsShared(tree: Tree, item: number): boolean {
   let isShared = false;

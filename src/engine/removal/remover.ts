@@ -2,7 +2,7 @@ import type { CleanupRun, Outcome, Site } from '../../model/cleanup-run';
 import { rowIn } from '../../model/node-id';
 import type { Objection } from '../../model/obstacle';
 import type { RawPath } from '../../model/path';
-import { itemTag } from './trash-names';
+import { itemTag } from './trash/names';
 
 /** One item of a run. */
 export interface Item {

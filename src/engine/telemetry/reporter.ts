@@ -4,6 +4,7 @@ import { Problem } from '../../model/problem';
 import type { Snapshot } from '../../model/snapshot';
 import { crashOf, TelemetryEvent, type Crash, type ScreenName } from '../../model/telemetry';
 import type { Core } from '../core';
+import { within } from '../ports/clock';
 
 /** The longest that an event can hold up a quit. */
 const PATIENCE_MS = 1000;
@@ -73,12 +74,6 @@ export class Reporter {
     // Parsing drops whatever is not on the event's list of fields.
     const event = v.safeParse(TelemetryEvent, { ...fields, type, platform: device.platform });
     if (!event.success) return;
-    await new Promise<void>((resolve) => {
-      const cancel = clock.after(PATIENCE_MS, resolve);
-      telemetry
-        .send(event.output)
-        .finally(cancel)
-        .then(resolve, () => resolve());
-    });
+    await within(clock, PATIENCE_MS, telemetry.send(event.output)).catch(() => undefined);
   }
 }

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { cp, open, readdir, realpath, rename, rm, stat, statfs } from 'node:fs/promises';
 import path from 'node:path';
-import { dataTrashFolder } from '../../../engine/removal/trash-names';
+import { dataTrashFolder } from '../../../engine/removal/trash/names';
 import { MB } from '../../../model/basics';
 import { pathText, rawPath } from '../../../model/path';
 import { DATABASE_FILE } from '../database';

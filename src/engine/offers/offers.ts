@@ -1,11 +1,11 @@
 import { sum } from '../../model/basics';
 import type { Finding } from '../../model/finding';
 import type { Refusal } from '../../model/refusal';
+import { riskOf, type Verdict } from '../classify/risk';
 import type { Core } from '../core';
 import type { Inventory } from '../inventory/inventory';
 import { pacer } from '../pace';
-import { refusalsOf, type RefusalTest } from './refusals';
-import { riskOf, type Verdict } from './risk';
+import { refusalsOf, type RefusalTest } from '../refusals/refusals';
 
 const MINUTE_MS = 60_000;
 

@@ -1,7 +1,7 @@
 import { foldPath, joinPath, pathText, type RawPath } from '../../model/path';
+import { Lookups } from '../classify/lookups';
+import { readPropertyList } from '../classify/property-list';
 import type { Ports } from '../ports';
-import { Lookups } from './lookups';
-import { readPropertyList } from './property-list';
 
 /** An app's own executable. Its helpers and extensions lie deeper, and often run while it is closed. */
 const APP_EXECUTABLE = /^(.*?\/([^/]+)\.app\/Contents)\/MacOS\/[^/]+$/;

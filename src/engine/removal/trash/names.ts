@@ -1,4 +1,4 @@
-import { baseName, joinPath, type RawPath } from '../../model/path';
+import { baseName, joinPath, type RawPath } from '../../../model/path';
 
 export const TRASH_PREFIX = '.msc-trash-';
 const ITEM_NAME = /^\.msc-trash-(\w+-\d+)-([^]*)$/;

@@ -1,7 +1,7 @@
-import { joinPath, parentPath, type RawPath } from '../../model/path';
-import type { Files } from '../ports/files';
-import { entryAt } from './sites';
-import { numberedName } from './trash-names';
+import { joinPath, parentPath, type RawPath } from '../../../model/path';
+import type { Files } from '../../ports/files';
+import { entryAt } from '../sites';
+import { numberedName } from './names';
 
 /**
  * A free path for something called `name` at the end of `way`. Folders that are gone are made again. Where a

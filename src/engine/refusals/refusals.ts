@@ -4,15 +4,15 @@ import { ancestorsOf, comparable, joinPath, pathText, type RawPath } from '../..
 import type { Refusal } from '../../model/refusal';
 import { toolAt } from '../../model/tool';
 import { STANDARD_FOLDERS } from '../../rules/refused';
+import type { Categories } from '../classify/categories';
+import { expand } from '../classify/glob';
+import { Mark } from '../classify/marks';
 import type { Core } from '../core';
 import type { Inventory } from '../inventory/inventory';
 import { keptInTools, storageOf } from '../tools/storage';
 import { Flag } from '../tree/flags';
 import { TOP } from '../tree/tree';
-import type { Categories } from './categories';
-import { expand } from './glob';
 import { Guarded } from './guarded';
-import { Mark } from './marks';
 import { isRoot, isSystemPath } from './system-paths';
 
 export type RefusalTest = (node: number) => Refusal | undefined;

@@ -1,10 +1,10 @@
 import { isWithin, joinPath, parentPath, type RawPath } from '../../model/path';
 import { PROFILES } from '../../rules/catalog';
+import { variableFolder } from '../classify/anchors';
+import { expand, WILDCARD } from '../classify/glob';
+import { isLack, Lookups } from '../classify/lookups';
 import type { ScanPorts } from '../ports';
-import { variableFolder } from './anchors';
-import { expand, WILDCARD } from './glob';
-import { isLack, Lookups } from './lookups';
-import { isRoot, isSystemPath } from './system-paths';
+import { isRoot, isSystemPath } from '../refusals/system-paths';
 
 export interface UnscannedStore {
   /** The folder to add as a location. */

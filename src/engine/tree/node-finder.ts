@@ -1,6 +1,6 @@
 import { remembered } from '../../model/basics';
 import { baseName, parentPath, type RawPath } from '../../model/path';
-import { TOP, type Tree } from '../tree/tree';
+import { TOP, type Tree } from './tree';
 
 /** `tree.find` for many paths: it reads each folder's names once, however many of the paths lead through it. */
 export function nodeFinder(tree: Tree): (path: RawPath) => number | undefined {

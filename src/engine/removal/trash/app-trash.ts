@@ -1,20 +1,20 @@
-import type { Site } from '../../model/cleanup-run';
-import type { Objection } from '../../model/obstacle';
-import { baseName, joinPath, parentPath, type RawPath } from '../../model/path';
-import { fileProblemOf, Problem } from '../../model/problem';
-import type { RemovalPorts, ScanPorts } from '../ports';
-import type { Files } from '../ports/files';
-import { walk } from '../scan/walk';
-import { Columns } from '../tree/columns';
-import { fingerprint } from '../tree/fingerprint';
-import { TOP } from '../tree/tree';
-import { Turns } from '../turns';
-import { measureFreed } from './freed';
+import type { Site } from '../../../model/cleanup-run';
+import type { Objection } from '../../../model/obstacle';
+import { baseName, joinPath, parentPath, type RawPath } from '../../../model/path';
+import { fileProblemOf, Problem } from '../../../model/problem';
+import type { RemovalPorts, ScanPorts } from '../../ports';
+import type { Files } from '../../ports/files';
+import { walk } from '../../scan/walk';
+import { Columns } from '../../tree/columns';
+import { fingerprint } from '../../tree/fingerprint';
+import { TOP } from '../../tree/tree';
+import { Turns } from '../../turns';
+import { measureFreed } from '../freed';
+import type { Item, Remover } from '../remover';
+import type { Reserve } from '../reserve';
+import { areFolders, entryAt, isAttached, wayTo } from '../sites';
+import { isTrashName, trashName } from './names';
 import { placeFor } from './put-back';
-import type { Item, Remover } from './remover';
-import type { Reserve } from './reserve';
-import { areFolders, entryAt, isAttached, wayTo } from './sites';
-import { isTrashName, trashName } from './trash-names';
 
 /** Files and folders wait for their purge under a hidden name: in the site's trash folder, or where they lie. */
 export class AppTrash implements Remover {

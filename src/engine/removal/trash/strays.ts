@@ -1,16 +1,16 @@
-import { baseName, joinPath, parentPath, type RawPath } from '../../model/path';
-import { Problem } from '../../model/problem';
-import type { Core } from '../core';
-import type { Snapshots } from '../inventory/snapshots';
-import { walk } from '../scan/walk';
-import { TOP } from '../tree/tree';
-import { digest } from './digest';
+import { baseName, joinPath, parentPath, type RawPath } from '../../../model/path';
+import { Problem } from '../../../model/problem';
+import type { Core } from '../../core';
+import { digest } from '../../digest';
+import type { Snapshots } from '../../inventory/snapshots';
+import { walk } from '../../scan/walk';
+import { TOP } from '../../tree/tree';
+import { itemsOf, type Item } from '../remover';
+import type { Runs } from '../runs';
+import { areFolders, wayTo } from '../sites';
+import { dataTrashFolder, isTrashName, parseTrashName, trashName } from './names';
+import { trashNodes } from './nodes';
 import { placeFor } from './put-back';
-import { itemsOf, type Item } from './remover';
-import type { Runs } from './runs';
-import { areFolders, wayTo } from './sites';
-import { dataTrashFolder, isTrashName, parseTrashName, trashName } from './trash-names';
-import { trashNodes } from './trash-nodes';
 
 /** Trash that no run looks after, because its journal was lost or it could not be put back. It is never purged. */
 export class Strays {

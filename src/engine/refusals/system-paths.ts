@@ -1,6 +1,6 @@
 import { ancestorsOf, comparable, isWithin, type RawPath } from '../../model/path';
 import { NOT_SYSTEM, ROOTS, SYSTEM_PATHS } from '../../rules/refused';
-import { expand } from './glob';
+import { expand } from '../classify/glob';
 
 const setOf = (patterns: string[]) => new Set(patterns.flatMap((pattern) => expand(pattern.toLowerCase())));
 const [roots, system, notSystem] = [[ROOTS], SYSTEM_PATHS, NOT_SYSTEM].map(setOf);

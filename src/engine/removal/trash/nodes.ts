@@ -1,6 +1,6 @@
-import type { RawPath } from '../../model/path';
-import type { Inventory } from '../inventory/inventory';
-import { dataTrashFolder, TRASH_PREFIX } from './trash-names';
+import type { RawPath } from '../../../model/path';
+import type { Inventory } from '../../inventory/inventory';
+import { dataTrashFolder, TRASH_PREFIX } from './names';
 
 /** The app trash, as far as a scan came across it. */
 export function trashNodes({ tree }: Inventory, dataFolder: RawPath): number[] {
