@@ -1,58 +1,21 @@
 import * as v from 'valibot';
-import { Bytes, dateTime } from '../../model/basics';
+import { Bytes } from '../../model/basics';
 import { pageOf, PageRequest } from '../../model/page';
 import { pathText } from '../../model/path';
 import { Problem } from '../../model/problem';
 import type { Engine } from '../engine';
-import type { Inventory } from '../inventory/inventory';
-import { ListQuery, outlineOf, removableIn, rowsOf, type Row } from '../offers/listing';
+import { ListQuery, outlineOf, removableIn, rowsOf } from '../offers/listing';
 import { offersOf, totalOf } from '../offers/offers';
 import { reclaimable, suggest } from '../offers/reclaimable';
+import { shownRow } from '../offers/shown-row';
 import { unscannedStores } from '../offers/unscanned-stores';
 import { pathsInUse } from '../removal/in-use';
 import { runningOwners } from '../removal/running-owners';
-import { wholeBytesOf } from '../tools/storage';
-import { Flag } from '../tree/flags';
 import { procedure, router } from './procedure';
-
-/** A row names its largest parts. The plan lists every one. */
-const PARTS_SHOWN = 20;
 
 async function listed(engine: Engine, query: ListQuery) {
   const inventory = engine.snapshots.require();
   return { inventory, ...(await rowsOf(await offersOf(inventory, engine), query, engine.ports.clock)) };
-}
-
-function shownRow(inventory: Inventory, { id, about, risk, sizeBytes, touched, offers }: Row) {
-  const { tree } = inventory;
-  const [{ finding, riskReason, riskDetail, refusal, isRemovable }] = offers;
-  const isCommon = (folder: number) => offers.every((offer) => tree.isWithin(offer.finding.node, folder));
-  const holder = tree.lineage(finding.node).reverse().find(isCommon) ?? finding.node;
-  return {
-    id,
-    label: about.label,
-    /** The item's own path, or the folder that holds all the parts. */
-    path: pathText(tree.path(holder)),
-    sizeBytes,
-    /** For a project's outputs, when its sources last changed. */
-    modifiedAt: dateTime(touched * 1000),
-    isProject: finding.project !== undefined,
-    risk,
-    riskReason,
-    riskDetail,
-    refusal,
-    restoreCommand: about.restoreCommand,
-    /** Set if `sizeBytes` leaves out the objects that its tool lists. */
-    wholeBytes: wholeBytesOf(inventory, finding.node),
-    /** The labels of a tool's objects that have to go with it. */
-    neededBy: (finding.neededBy ?? [])
-      .filter((node) => !tree.has(node, Flag.Removed))
-      .flatMap((node) => inventory.findings.at(node)?.about?.label ?? []),
-    /** What adding the row to the plan adds. It is empty if the row cannot be removed. */
-    nodeIds: isRemovable ? offers.map((offer) => inventory.idOf(offer.finding.node)) : [],
-    partCount: offers.length,
-    parts: offers.slice(0, PARTS_SHOWN).map((offer) => inventory.record(offer.finding.node)),
-  };
 }
 
 async function stores({ ports, locations }: Engine) {

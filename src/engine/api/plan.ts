@@ -1,83 +1,13 @@
 import * as v from 'valibot';
-import { groupBy, Id, sum } from '../../model/basics';
+import { Id } from '../../model/basics';
 import { Category } from '../../model/category';
-import type { Objection } from '../../model/obstacle';
 import { pageOf, PageRequest } from '../../model/page';
-import { pathText } from '../../model/path';
-import { RISKS } from '../../model/risk';
-import { toolAt } from '../../model/tool';
-import { ownerOf } from '../apps/listing';
-import { aboutItem } from '../classify/item';
-import { keepersFor } from '../duplicates/keepers';
-import type { Engine } from '../engine';
-import { highestRisk, type PlanEntry } from '../removal/plan';
-import { stepIdOf, stepsOf, stepWithId } from '../removal/preflight';
-import { TOP } from '../tree/tree';
+import { groupsOf, hasToolObjects, itemOf, keepersIn, stepsIn, totalsOf } from '../removal/plan-listing';
+import { stepIdOf, stepWithId } from '../removal/preflight';
 import { procedure, router } from './procedure';
 
 const NodeIds = v.object({ nodeIds: v.array(Id) });
 const StepId = v.object({ stepId: Id });
-
-const totalsOf = (entries: readonly PlanEntry[]) => ({
-  itemCount: entries.length,
-  totalBytes: sum(entries, ({ sizeBytes }) => sizeBytes),
-  maxRisk: highestRisk(entries),
-  needsReview: entries.some(({ needsReview }) => needsReview),
-});
-
-function keepersIn({ snapshots: { current }, removal, store }: Engine) {
-  const nodes = removal.plan.entries().map(({ node }) => node);
-  return current && keepersFor(current, nodes, store.runs.all());
-}
-
-function itemOf(
-  { snapshots, removal }: Engine,
-  { node, sizeBytes, needsReview, belonging }: PlanEntry,
-  staying: ReturnType<typeof keepersIn>,
-) {
-  const inventory = snapshots.require();
-  const keeper = staying?.keepers.get(node)?.find(({ part }) => part === '');
-  const lastCopy: Objection | undefined = staying?.isSpared(node) ? { error: 'last_copy' } : undefined;
-  return {
-    ...inventory.record(node),
-    /** Less than its size where hard links or clones stay behind. */
-    freesBytes: sizeBytes,
-    needsReview,
-    about: aboutItem(inventory, node),
-    owner: belonging && ownerOf(belonging),
-    /** For a duplicate, the copy that stays. */
-    keeperPath: keeper && pathText(keeper.path),
-    /** Why it will stay, as far as that is known. */
-    objection: removal.checked?.blocked.get(inventory.idOf(node)) ?? lastCopy,
-  };
-}
-
-/** Riskiest first, and then largest. */
-function groupsOf({ snapshots }: Engine, entries: readonly PlanEntry[]) {
-  const groups = [...groupBy(entries, ({ node }) => snapshots.require().categoryOf(node))];
-  return groups
-    .map(([category, group]) => {
-      const about = aboutItem(snapshots.require(), group[0].node);
-      // One sentence may speak for the group only if it is true of every item, known to a profile or not.
-      const isMixed = group.some(({ node, belonging }) => {
-        if (belonging && !belonging.isLeftover) return true;
-        const other = aboutItem(snapshots.require(), node);
-        return other?.consequence !== about?.consequence || other?.name !== about?.name;
-      });
-      return { category, ...totalsOf(group), about, isMixed };
-    })
-    .sort((a, b) => RISKS.indexOf(b.maxRisk) - RISKS.indexOf(a.maxRisk) || b.totalBytes - a.totalBytes);
-}
-
-function hasToolObjects({ snapshots }: Engine, entries: readonly PlanEntry[]) {
-  if (entries.length === 0) return false;
-  const { tree } = snapshots.require();
-  const tools = tree.children(TOP).filter((location) => toolAt(tree.name(location)));
-  return tools.some((tool) => entries.some(({ node }) => tree.isWithin(node, tool)));
-}
-
-const stepsIn = ({ snapshots: { current } }: Engine, entries: readonly PlanEntry[]) =>
-  current ? stepsOf(current, entries) : [];
 
 export const planRouter = router({
   current: procedure.query(({ ctx }) => {

@@ -1,4 +1,5 @@
 import { isWithin, type RawPath } from '../../model/path';
+import { rulesOfKind } from '../../model/path-rule';
 import type { Core } from '../core';
 import type { Root } from './details';
 
@@ -28,7 +29,7 @@ export async function notScannedOn(
   return {
     coversVolume: tops.includes(true),
     blockedCount: blocked.filter(isOnVolume).length,
-    excludedCount: store.pathRules.all().filter((rule) => rule.kind === 'exclude' && isOnVolume(rule)).length,
+    excludedCount: rulesOfKind(store.pathRules, 'exclude').filter(isOnVolume).length,
     purgeableBytes,
     hasSnapshots,
   };

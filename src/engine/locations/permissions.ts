@@ -1,6 +1,6 @@
 import type { BlockedPath } from '../../model/blocked-path';
 import { byPath, isWithin, type RawPath } from '../../model/path';
-import type { PathRule } from '../../model/path-rule';
+import { rulesOfKind, type PathRule } from '../../model/path-rule';
 import { isPhone } from '../../model/platform';
 import { isAbsence, Problem } from '../../model/problem';
 import type { Core } from '../core';
@@ -48,7 +48,7 @@ export class Permissions {
   }
 
   exclusions(): PathRule[] {
-    return this.core.store.pathRules.all().filter(({ kind }) => kind === 'exclude');
+    return rulesOfKind(this.core.store.pathRules, 'exclude');
   }
 
   /** Tries the task's remedy, reads what has opened, and tells whether the path can be read now. */

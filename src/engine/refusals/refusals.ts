@@ -1,6 +1,7 @@
 import { remembered } from '../../model/basics';
 import type { Finding } from '../../model/finding';
 import { ancestorsOf, comparable, joinPath, pathText, type RawPath } from '../../model/path';
+import { rulesOfKind } from '../../model/path-rule';
 import type { Refusal } from '../../model/refusal';
 import { toolAt } from '../../model/tool';
 import { STANDARD_FOLDERS } from '../../rules/refused';
@@ -39,7 +40,7 @@ function judgeBy(inventory: Inventory, { ports, store }: Pick<Core, 'ports' | 's
   const { tree, classification, findings } = inventory;
   const { home, dataFolder } = ports.device;
   const library = home && comparable(joinPath(home, 'Library'));
-  const keptPaths = store.pathRules.all().flatMap(({ kind, path }) => (kind === 'keep' ? [path] : []));
+  const keptPaths = rulesOfKind(store.pathRules, 'keep').map(({ path }) => path);
   const locationPaths = [...inventory.roots, ...store.locations.all()].map(({ path }) => path);
 
   const granted = new Set(store.locations.all().map(({ path }) => path));

@@ -1,5 +1,5 @@
 import { comparable, type RawPath } from '../../model/path';
-import type { PathRule } from '../../model/path-rule';
+import { rulesOfKind, type PathRule } from '../../model/path-rule';
 import type { Core } from '../core';
 import { Guarded } from '../refusals/guarded';
 
@@ -8,7 +8,7 @@ export class KeepList {
   constructor(private readonly core: Core) {}
 
   all(): PathRule[] {
-    return this.core.store.pathRules.all().filter(({ kind }) => kind === 'keep');
+    return rulesOfKind(this.core.store.pathRules, 'keep');
   }
 
   async add(path: RawPath): Promise<void> {

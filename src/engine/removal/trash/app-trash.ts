@@ -1,3 +1,4 @@
+import { remembered } from '../../../model/basics';
 import type { Site } from '../../../model/cleanup-run';
 import type { Objection } from '../../../model/obstacle';
 import { baseName, joinPath, parentPath, type RawPath } from '../../../model/path';
@@ -118,8 +119,6 @@ export class AppTrash implements Remover {
 
   /** Items that ask the same question at the same time get one answer. */
   private shareLook(subject: RawPath | Site, look: () => Promise<boolean>): Promise<boolean> {
-    const answer = this.looks.get(subject) ?? look().finally(() => this.looks.delete(subject));
-    this.looks.set(subject, answer);
-    return answer;
+    return remembered(this.looks, subject, () => look().finally(() => this.looks.delete(subject)));
   }
 }
