@@ -14,10 +14,14 @@ const openOverlays = new Signal<readonly string[]>([]);
 /** The sheet or menu that a component is part of. On a page there is none. */
 const OverlayId = createContext<string | undefined>(undefined);
 
-/** Whether no sheet or menu covers this component. */
-export function useIsUncovered(): boolean {
+/** Gives the test of whether no sheet or menu covers this component. */
+export function useUncoveredTest(): () => boolean {
   const id = use(OverlayId);
-  return useSyncExternalStore(openOverlays.subscribe, () => openOverlays.get().at(-1) === id);
+  return () => openOverlays.get().at(-1) === id;
+}
+
+export function useIsUncovered(): boolean {
+  return useSyncExternalStore(openOverlays.subscribe, useUncoveredTest());
 }
 
 /** False while a modal is coming up. Until then the one beneath it would take the focus back. */

@@ -20,6 +20,7 @@ export interface Browsing {
 /** An older snapshot can only be looked at, so a press on it opens a folder at once. */
 export function useDiskMap(olderSnapshotId: string | undefined) {
   const navigation = useNavigation();
+  const utils = api.useUtils();
   const { params } = useRoute();
   const { folder, item } = usePageParams();
   const [picked, setPicked] = useState<{ id?: string; params: unknown }>();
@@ -32,7 +33,9 @@ export function useDiskMap(olderSnapshotId: string | undefined) {
   const select = (id: string | undefined) => setPicked({ id, params });
 
   // Back must lead to the folder before. That one slips in underneath, so this page and its canvas stay mounted.
-  const open = (folderId: string, itemId?: string) =>
+  const open = (folderId: string, itemId?: string) => {
+    // The engine works while the navigator renders.
+    void utils.explore.map.prefetch({ snapshotId: olderSnapshotId, folderId });
     navigation.dispatch((state) => {
       const current = state.routes[state.index];
       const routes = [
@@ -49,6 +52,7 @@ export function useDiskMap(olderSnapshotId: string | undefined) {
       ];
       return CommonActions.reset({ ...state, index: routes.length - 1, routes });
     });
+  };
 
   useKeys(({ key, typing, command }) => {
     const [above, here] = map.data?.breadcrumbs.slice(-2) ?? [];

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent } from 'react';
-import { useIsUncovered } from '../design/overlay';
+import { useUncoveredTest } from '../design/overlay';
 import { type KeyPress, usePlatform } from '../platform';
 
 /**
@@ -10,9 +10,9 @@ import { type KeyPress, usePlatform } from '../platform';
 export function useKeys(handler: (press: KeyPress) => boolean) {
   const platform = usePlatform();
   const page = use(NavigationContext);
-  const isUncovered = useIsUncovered();
+  const isUncovered = useUncoveredTest();
   const onKey = useEffectEvent(
-    (press: KeyPress) => isUncovered && page?.isFocused() !== false && handler(press),
+    (press: KeyPress) => isUncovered() && page?.isFocused() !== false && handler(press),
   );
   useEffect(() => platform.onKey?.((press) => onKey(press)), [platform]);
 }
