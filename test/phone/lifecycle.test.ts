@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import net from 'node:net';
 import { waitFor } from '@testing-library/react-native';
+import fs from 'node:fs';
 import { readDisk } from '../support/disk';
 import { MB } from '../support/folder';
 import { freePort } from '../support/free-port';
@@ -54,6 +55,15 @@ test('killed in a scan, the app still has the last result, the plan and the purc
   await see(/^9\sMB$/);
   await find(/^Review plan.*2 items/);
   expect(await api.billing.entitlement()).toMatchObject({ tier: 'core' });
+});
+
+test('the app opens on a damaged database, and says so', async () => {
+  const app = await launch();
+  const [{ name }] = phone.databases;
+  await phone.kill();
+  fs.writeFileSync(name, 'no database');
+  await app.killAndRelaunch();
+  await see('This app’s own records were damaged');
 });
 
 test('access that was revoked meanwhile is a task, and picking the folder again ends it', async () => {
