@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { Count, DateTime, Id } from './basics';
+import { Count, Id } from './basics';
 import type { PaidTier } from './entitlement';
 
 /** `amount` is in the currency's smallest unit, such as cents. */
