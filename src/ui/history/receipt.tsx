@@ -68,6 +68,7 @@ export function Receipt({ run }: { run: Run }) {
 function Balance({ receipt }: Pick<Run, 'receipt'>) {
   const { t } = useLingui();
   const { colors } = useTheme();
+  const { isWide } = useLayout();
   const format = useFormat();
   const planned = receipt.planned.bytes;
   // An undone run has no use for the empty parts, and any other run none for "Restored".
@@ -86,7 +87,7 @@ function Balance({ receipt }: Pick<Run, 'receipt'>) {
       style={{ padding: 12, borderRadius: RADIUS.card, backgroundColor: colors.subtle }}
     >
       {labels.map((label, index) => (
-        <Fragment key={label}>
+        <Row key={label} align="flex-start" gap={isWide ? 48 : 8}>
           {index > 0 && <Text color="text3">{index === 1 ? '=' : '+'}</Text>}
           <Column accessible>
             <Text weight={600} tabular>
@@ -96,7 +97,7 @@ function Balance({ receipt }: Pick<Run, 'receipt'>) {
               {label}
             </Text>
           </Column>
-        </Fragment>
+        </Row>
       ))}
     </Row>
   );
