@@ -1,4 +1,9 @@
-import type { RxCollection, RxJsonSchema } from 'rxdb/plugins/core';
+import {
+  getDefaultRevision,
+  getDefaultRxDocumentMeta,
+  type RxCollection,
+  type RxJsonSchema,
+} from 'rxdb/plugins/core';
 
 const CHUNK_BYTES = 1 << 20;
 
@@ -30,12 +35,19 @@ export class Chunks {
   async write(ownerId: string, part: string, bytes: Uint8Array): Promise<void> {
     for (let offset = 0; offset === 0 || offset < bytes.length; offset += CHUNK_BYTES) {
       const piece = bytes.subarray(offset, offset + CHUNK_BYTES);
-      await this.collection.insert({
+      const document = {
         key: `${ownerId}/${part}/${offset}`,
         ownerId,
         partBytes: bytes.length,
         bytes: piece,
-      });
+        _deleted: false,
+        _attachments: {},
+        _meta: getDefaultRxDocumentMeta(),
+        _rev: getDefaultRevision(),
+      };
+      // `insert` would leave the bytes in RxDB's cache, and removing the chunk would then clone them one by one.
+      const { error } = await this.collection.storageInstance.bulkWrite([{ document }], 'chunk');
+      if (error.length > 0) throw new Error(`The chunk ${document.key} was written before.`);
     }
   }
 
