@@ -195,7 +195,7 @@ describe('what can be reclaimed', () => {
     expect((await app.api.findings.suggest({ bytes: 1 })).count).toBe(1);
   });
 
-  it('is suggested until the amount is really freed, although hard links stay behind', async () => {
+  it('counts, and is suggested, by what it really frees when hard links stay behind', async () => {
     const app = await openApp({
       '.cache/uv/wheel': aged(300, 90_000),
       'work/wheel': { hardLink: '.cache/uv/wheel', daysOld: 300 },
@@ -205,6 +205,7 @@ describe('what can be reclaimed', () => {
     const bytes = bytesOnDisk(app.path('.npm'));
     expect(await app.api.findings.suggest({ bytes: 30_000 })).toMatchObject({ bytes, isEnough: true });
     expect(await app.api.findings.suggest({ bytes: 80_000 })).toMatchObject({ bytes, isEnough: false });
+    expect(await app.api.findings.reclaimable()).toMatchObject({ bytes });
   });
 
   it('is added in bulk without the unknown folders among the caches', async () => {

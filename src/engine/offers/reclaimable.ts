@@ -13,6 +13,7 @@ export async function reclaimable(inventory: Inventory, core: Pick<Core, 'ports'
   const found = (await offersOf(inventory, core))
     .filter(({ isRemovable, finding }) => isRemovable && finding.category !== 'media')
     .map(({ finding, risk, sizeBytes }) => ({
+      node: finding.node,
       category: finding.category,
       reason: finding.reason,
       risk,
@@ -28,7 +29,14 @@ export async function reclaimable(inventory: Inventory, core: Pick<Core, 'ports'
       heldBack: totalOf(items.filter(({ risk, reason }) => risk === 'high' && reason === 'rebuildable')),
     };
   }
-  const items = [...found, ...copies];
+  const items = [
+    ...withSizesFreed(
+      inventory,
+      found.filter(({ risk }) => risk !== 'high'),
+    ),
+    ...found.filter(({ risk }) => risk === 'high'),
+    ...copies,
+  ];
   return {
     ...totals(items),
     categories: SOURCES.map((category) => ({

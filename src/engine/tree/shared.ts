@@ -72,6 +72,7 @@ export function comesFirst(tree: Tree, node: number, other: number): boolean {
  */
 export function bytesFreed(tree: Tree, items: readonly number[]): number[] {
   const { storage, namesLeft, size } = tree;
+  if (tree.sharedCount === 0) return items.map((item) => size[item]);
   const namesTaken = new Map<number, number>();
   const tallies = items.map((item) => {
     const counted: number[] = [];

@@ -63,7 +63,7 @@ export function Need({ totals }: { totals: NonNullable<Outputs['findings']['recl
           chevron={!isWide}
           label={t`Suggest a plan`}
           disabled={!suggestion?.count}
-          busy={draft.isPending || isPlaceholderData}
+          busy={draft.isPending || (isValid && isPlaceholderData)}
           onPress={() => suggestion && draft.mutate({ nodeIds: suggestion.ids })}
           style={{ marginStart: 'auto' }}
         />
