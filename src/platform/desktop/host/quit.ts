@@ -16,7 +16,7 @@ export function closeOnQuit(close: () => Promise<void>): void {
     isQuitting = true;
     setTimeout(() => {
       console.log(
-        'Finishing the cleanup. Press Ctrl+C to quit now; the next launch will take it from there.',
+        'Finishing what is under way. Press Ctrl+C to quit now; the next launch will take it from there.',
       );
       process.once('SIGINT', endBy);
     }, INSIST_AFTER_MS);
