@@ -9,11 +9,16 @@ const language = process.env.TOUR_LANGUAGE ?? 'en';
 const width = process.env.TOUR_WIDTH;
 const pictures = process.env.TOUR_PICTURES;
 
+/** What lies under a sheet has had a stop of its own. */
 async function violations(page, runOnly) {
-  const found = await page.evaluate(async (options) => (await window.axe.run(options)).violations, {
-    runOnly,
-    resultTypes: ['violations'],
-  });
+  const found = await page
+    .locator('html, [aria-modal]')
+    .last()
+    .evaluate(async (layer, options) => (await window.axe.run(layer, options)).violations, {
+      runOnly,
+      resultTypes: ['violations'],
+      selectors: false,
+    });
   return found.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
   );
