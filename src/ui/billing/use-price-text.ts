@@ -7,6 +7,6 @@ export function usePriceText() {
     const format = new Intl.NumberFormat(i18n.locales ?? i18n.locale, { style: 'currency', currency });
     const { maximumFractionDigits = 2 } = format.resolvedOptions();
     // In Arabic, the sign that ends “US$” would change sides.
-return format.format(amount / 10 ** maximumFractionDigits).replace(/[A-Z]\$$/, '$&\u200E');
+    return format.format(amount / 10 ** maximumFractionDigits).replace(/[A-Z]\$$/, '$&\u200E');
   };
 }
