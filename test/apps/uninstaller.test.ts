@@ -1,10 +1,10 @@
 import { appendFileSync, chmodSync, existsSync, readdirSync, renameSync, rmSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { Problem } from '../../src/model/problem';
-import { nodeFiles } from '../../src/platform/desktop/files/node-files';
 import { expectProblem, openApp, scratch } from '../support/app';
 import { addToPlan, historyOf, moveToTrash, pass, runPlan, undo } from '../support/cleanup';
 import { bytesOnDisk, writeFiles } from '../support/folder';
+import { realFiles } from '../support/ports';
 import { bundle, cacheOf, CACHES, filesByApp, SUPPORT, supportOf } from './fixtures';
 
 const ID = 'org.example.shop';
@@ -141,7 +141,7 @@ describe('uninstalling', () => {
       ...bundle(XCODE, 'com.apple.dt.Xcode'),
       [`${DERIVED}/Atlas-${'a'.repeat(28)}/Build/a.o`]: 10,
     };
-    const app = await scanned(files, { tier: undefined, files: withoutOwnApps() });
+    const app = await scanned(files, { tier: undefined });
     await addToPlan(app, DERIVED);
     expect((await app.api.plan.current()).neededTier).toBe('developer');
     await uninstall(app, XCODE, DERIVED);
@@ -213,12 +213,11 @@ describe('uninstalling', () => {
   });
 
   it('gives the true cause when the app stays after all, and never moves its data', async () => {
-    const real = nodeFiles();
     const rename = async (from, to) => {
       if (from.endsWith('.app')) throw new Problem('sandbox');
-      return real.rename(from, to);
+      return realFiles.rename(from, to);
     };
-    const app = await scanned(SHOP, { files: { ...real, rename } });
+    const app = await scanned(SHOP, { files: { ...realFiles, rename } });
     await uninstall(app, APP, DATA);
     const runId = await moveToTrash(app);
     expect(staying(app, APP, DATA)).toEqual([APP, DATA]);
@@ -319,12 +318,3 @@ describe('a leftover', () => {
     });
   });
 });
-
-/** The machine that runs the tests may have the real app. */
-function withoutOwnApps() {
-  const real = nodeFiles();
-  return {
-    ...real,
-    list: async (folder) => (/^\/(Applications|Volumes)/.test(folder) ? [] : real.list(folder)),
-  };
-}

@@ -30,6 +30,14 @@ describe('open files', () => {
   test.runIf(lsof)('are found by lsof too, as on a Mac', () =>
     expectToFind({ openPaths: () => openPathsByLsof(lsof, (pid) => pid === process.pid) }),
   );
+
+  test("are found by a Mac's lsof, which leaves a backslash as it is", async () => {
+    const listing = ['p1', 'csleep', String.raw`n/caf\xc3\xa9\n\x41`, String.raw`n/C:\new`].join('\n');
+    const script = join(scratch({ lsof: `#!/bin/sh\ncat <<'END'\n${listing}\nEND\n` }), 'lsof');
+    fs.chmodSync(script, 0o755);
+    const paths = (await openPathsByLsof(script, () => false)).map(({ path }) => path);
+    expect(paths).toEqual(expect.arrayContaining([rawPath('/café\n\\x41'), '/C:\\new']));
+  });
 });
 
 test('running programs are listed by name', async () => {

@@ -14,14 +14,13 @@ function record(
   { error, flags = 0, mountStatus = 0, cloneId, privateSize, ...stats },
 ) {
   const type = { 0o100000: 1, 0o040000: 2, 0o120000: 5 }[Number(stats.mode) & 0o170000] ?? 7;
-  const nanos = ((stats.mtimeNs % 10n ** 9n) + 10n ** 9n) % 10n ** 9n;
   const wanted = new Uint32Array(request.buffer, 4);
   const fields = [
     [COMMON, 0x20000000, error && u32(error)],
     [COMMON, 0x1, u32(0, name.length + 1)],
     [COMMON, 0x2, u32(stats.dev)],
     [COMMON, 0x8, u32(type)],
-    [COMMON, 0x400, u64((stats.mtimeNs - nanos) / 10n ** 9n, nanos)],
+    [COMMON, 0x400, u64(stats.mtimeNs / 10n ** 9n, stats.mtimeNs % 10n ** 9n)],
     [COMMON, 0x800, u64(1, 1)],
     [COMMON, 0x40000, u32(flags)],
     [COMMON, 0x2000000, u64(stats.ino)],
@@ -64,6 +63,8 @@ export function macKernel(traits = {}, { hasClones = true } = {}) {
   return {
     readMany(folder, request, reply, options) {
       check(request, options);
+      // Unlike a plain listing, it needs the right to search the folder.
+      describe(folder, Buffer.from('.'));
       if (!unread.has(folder)) unread.set(folder, readdirSync(Buffer.from(folder.path, 'latin1'), 'buffer'));
       const names = unread.get(folder).splice(0, 4);
       const records = names.map((name) =>

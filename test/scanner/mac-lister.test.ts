@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { constants } from 'node:os';
 import { expect, it } from 'vitest';
 import { bytesFreed } from '../../src/engine/tree/shared';
@@ -6,6 +7,7 @@ import { systemError } from '../../src/platform/desktop/files/errors';
 import { apfsContainer } from '../../src/platform/desktop/files/volumes';
 import { chooseLister } from '../../src/platform/desktop/readers/choose-lister';
 import { macLister } from '../../src/platform/desktop/readers/mac-lister';
+import { purgeEntries } from '../../src/platform/desktop/workers/purge-task';
 import { scratch } from '../support/app';
 import { bytesOnDisk } from '../support/folder';
 import { macKernel } from './mac-kernel';
@@ -51,6 +53,19 @@ it('describes a firmlink by the folder that it leads to', async () => {
   const root = scratch({ 'Users/demo/a': 5000 });
   const { nodes } = await walkMac(root, macKernel({ Users: { inBulk: { flags: 0x800000, ino: 1n } } }));
   expect(nodes).toEqual((await walkFolder(root)).nodes);
+});
+
+it('gives a file from before 1970 the time and the stamp that a later look at it does', async () => {
+  const root = scratch({ old: 1 });
+  fs.utimesSync(`${root}/old`, new Date(-1500), new Date(-1500));
+  expect((await walkMac(root, macKernel())).nodes).toEqual((await walkFolder(root)).nodes);
+});
+
+it('purges a folder that can be read but not searched', () => {
+  const root = scratch({ 'item/dark/a': 1 });
+  fs.chmodSync(`${root}/item/dark`, 0o444);
+  purgeEntries({ base: rawPath(root), inside: [], names: ['item'] }, macLister(macKernel()));
+  expect(fs.readdirSync(root)).toEqual([]);
 });
 
 it('reports an entry that fails by its name, and reads those around it', async () => {

@@ -136,7 +136,7 @@ it('leaves out what vanishes between the listing and the look at it', async () =
     if (name === 'folder' || name === 'swapped') fs.rmSync(`${root}/${name}`, { recursive: true });
     if (name === 'swapped') fs.symlinkSync(elsewhere, `${root}/swapped`);
   };
-  const list = (folder, batch, parent) => fast.list(folder, batch, parent);
+  const { list } = referenceLister();
   const { nodes, problems } = await walkFolder(root, { folderReader: readerOn(() => ({ list, size })) });
   expect([Object.keys(nodes), nodes[''].files, nodes[''].flags, problems]).toEqual([
     ['', 'stays'],

@@ -7,8 +7,14 @@ import { nodeFiles } from '../../src/platform/desktop/files/node-files';
 import { nodeRemovalPorts } from '../../src/platform/desktop/removal';
 import { manualClock } from './clock';
 
-/** One for all tests, so that its purge workers start once. */
-export const realFiles = nodeFiles();
+const disk = nodeFiles();
+const MAC_APP_FOLDER = /^\/(Volumes$|(Applications|Library|opt\/homebrew|usr\/local)(\/|$))/;
+
+/** One for all tests, so that its purge workers start once. The apps of a Mac that runs them are left out. */
+export const realFiles = {
+  ...disk,
+  list: (folder) => (MAC_APP_FOLDER.test(folder) ? Promise.resolve([]) : disk.list(folder)),
+};
 
 /** Files that are spent like a real reserve, and save each start of the engine syncing megabytes. */
 export const emptyReserve = (fileOf = (name) => `journals/${name}`) =>

@@ -19,7 +19,7 @@ export async function realPath(path: RawPath): Promise<RawPath> {
 }
 
 /** A volume is known by its mount point, since device numbers change across restarts. */
-export async function volumeOf(path: RawPath): Promise<Volume> {
+export async function volumeOf(path: RawPath): Promise<Volume & { id: RawPath }> {
   const mounts = knownMounts();
   const folder = await realPath((await statOf(path)).isDirectory() ? path : parentPath(path));
   const [{ dev }, space] = await Promise.all([statOf(folder), statfs(diskPath(folder))]);

@@ -98,7 +98,10 @@ export class MacRecord {
     const type = this.word('type');
     const low = this.word('inode');
     const high = this.word('inode', 1);
-    const seconds = this.long('modified');
+    // Before 1970, a Mac counts the nanoseconds backwards. Stamps go by those that count forwards.
+    const borrowed = Number(this.word('modified', 2) < 0);
+    const seconds = this.long('modified') - borrowed;
+    const nanos = this.word('modified', 2) + borrowed * 1e9;
     let flags = this.word('flags') & FILE_FLAG.dataless ? Flag.CloudOnly : 0;
     if (this.word('flags') & (FILE_FLAG.immutable | FILE_FLAG.appendOnly)) flags |= Flag.Locked;
 
@@ -108,7 +111,7 @@ export class MacRecord {
     }
     if (type !== TYPE.file) flags |= type === TYPE.link ? Flag.Link : Flag.Special;
     const length = this.long('length');
-    const stamp = stampOf(low, high, length, seconds, this.word('modified', 2));
+    const stamp = stampOf(low, high, length, seconds, nanos);
     rows.setFile(row, flags, seconds, stamp, places.size ? this.long('size') : length, length);
 
     const links = this.word('links') || 1;

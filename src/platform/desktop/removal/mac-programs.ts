@@ -7,17 +7,17 @@ const ESCAPES: Record<string, string> = { b: '\b', f: '\f', n: '\n', r: '\r', t:
 /** In the C locale, lsof spells out every byte that is not printable ASCII. */
 function unescaped(field: string): RawPath {
   return field.replace(
-    /\\(x[0-9a-f]{2}|[bfnrt\\])/g,
+    /\\(x7f|x[89a-f][0-9a-f]|[bfnrt\\])/g,
     (_, code: string) => ESCAPES[code] ?? String.fromCharCode(parseInt(code.slice(1), 16)),
   ) as RawPath;
 }
 
-/** It also writes control characters as ^A, which could as well be part of a name. */
+/** It also writes control characters as ^A. That could as well be part of a name, as on a Mac any escape could. */
 function readingsOf(field: string): RawPath[] {
   const withControls = field.replace(/\^([@-_])/g, (_, letter: string) =>
     String.fromCharCode(letter.charCodeAt(0) - 64),
   );
-  return [...new Set([field, withControls])].map(unescaped);
+  return [...new Set([field as RawPath, unescaped(field), unescaped(withControls)])];
 }
 
 /** Each line of `lsof -F` is a letter and a value: p starts a process, c names it, and n is one of its files. */

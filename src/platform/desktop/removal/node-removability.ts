@@ -5,6 +5,7 @@ import type { Obstacle } from '../../../model/obstacle';
 import { baseName, joinPath, parentPath, pathText, type RawPath } from '../../../model/path';
 import { diskPath } from '../files/entry';
 import { problemOfError } from '../files/errors';
+import { volumeOf } from '../files/volumes';
 import { systemOutput } from './system-output';
 
 const STICKY = 0o1000;
@@ -46,9 +47,13 @@ export function nodeRemovability(user = process.geteuid?.()): Removability {
 
   return {
     obstacle: (item, folders) => obstacle(item, folders).catch(problemOfError),
-    hasSnapshots: async (folder) =>
-      process.platform === 'darwin' &&
-      namesSnapshots(await systemOutput('/usr/bin/tmutil', ['listlocalsnapshots', pathText(folder)])),
+    async hasSnapshots(folder) {
+      if (process.platform !== 'darwin') return false;
+      const { id: mountPoint } = await volumeOf(folder);
+      return namesSnapshots(
+        await systemOutput('/usr/bin/tmutil', ['listlocalsnapshots', pathText(mountPoint)]),
+      );
+    },
   };
 }
 

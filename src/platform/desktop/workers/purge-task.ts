@@ -61,6 +61,16 @@ export function purgeEntries({ base, inside, names }: PurgeJob, lister: Lister):
     }
   }
 
+  /** A Mac lists only a folder that can be searched too. */
+  function list(folder: OpenFolder, row: number): void {
+    try {
+      lister.list(folder, rows, row);
+    } catch (error) {
+      if (errnoOf(error) !== EACCES || fchmod(folder.descriptor, OWNER_ONLY) < 0) throw error;
+      lister.list(folder, rows, row);
+    }
+  }
+
   function remove(parent: OpenFolder, row: number): void {
     const refusal = unlink(parent, row, 0);
     if (refusal === 0) return void result.deleted++;
@@ -72,7 +82,7 @@ export function purgeEntries({ base, inside, names }: PurgeJob, lister: Lister):
     const leftBefore = result.left.length;
     thenClose(enter(parent, row), (folder) => {
       const first = rows.count;
-      lister.list(folder, rows, row);
+      list(folder, row);
       way.push(rows.name(row));
       removeAll(folder, first, rows.count);
       way.pop();
