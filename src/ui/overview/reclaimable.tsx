@@ -9,6 +9,7 @@ import {
   Column,
   EmptyState,
   Menu,
+  Pair,
   Pending,
   RiskBadge,
   Row,
@@ -41,8 +42,8 @@ export function Reclaimable({ snapshot }: { snapshot: Snapshot }) {
     // The gaps between the panes are the lines between them, however they wrap.
     <Card flush gap={1} style={{ flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.border }}>
       <Pane>
-        <Row gap={12}>
-          <Column accessible grow gap={isWide ? 2 : 0}>
+        <Pair style={{ rowGap: 8 }}>
+          <Column accessible gap={isWide ? 2 : 0} style={{ flexShrink: 1 }}>
             <Text
               variant={isWide ? 'body' : 'caption'}
               weight={isWide ? 500 : 400}
@@ -51,7 +52,7 @@ export function Reclaimable({ snapshot }: { snapshot: Snapshot }) {
             <Text variant={isWide ? 'figure' : 'title'}>{format.size(totals.bytes)}</Text>
           </Column>
           <Review totals={totals} />
-        </Row>
+        </Pair>
         {isWide && (
           <Row wrap style={{ columnGap: 24, rowGap: 6 }}>
             {(['low', 'medium'] as const).map((risk) => (
