@@ -19,8 +19,6 @@ export default defineConfig({
   globalSetup: './test/acceptance/support/bundle.ts',
   fullyParallel: true,
   forbidOnly: true,
-  // Stop's second and Undo's ten are real time, which a shared machine can take away.
-  retries: process.env.CI ? 1 : 0,
   workers: Math.min(4, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 30_000 },

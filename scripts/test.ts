@@ -20,8 +20,7 @@ interface Counts {
 type Result = Counts & { script: string; seconds: number };
 type Output = 'inherit' | number;
 type Report =
-  | { numPassedTests: number; numFailedTests: number }
-  | { stats: { expected: number; flaky: number; unexpected: number } };
+  { numPassedTests: number; numFailedTests: number } | { stats: { expected: number; unexpected: number } };
 
 const REPORT_FLAGS: Record<string, ((file: string) => string[]) | undefined> = {
   'test:unit': (file) => ['--reporter=default', '--reporter=json', `--outputFile.json=${file}`],
@@ -35,7 +34,7 @@ function countsIn(file: string): Counts | undefined {
   if (!existsSync(file)) return undefined;
   const report = JSON.parse(readFileSync(file, 'utf8')) as Report;
   return 'stats' in report
-    ? { passed: report.stats.expected + report.stats.flaky, failed: report.stats.unexpected }
+    ? { passed: report.stats.expected, failed: report.stats.unexpected }
     : { passed: report.numPassedTests, failed: report.numFailedTests };
 }
 
