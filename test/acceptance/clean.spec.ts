@@ -1,3 +1,5 @@
+import { utimesSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { expect, test } from './support/fixture';
 import { button, goTo, text } from './support/steps';
 
@@ -93,4 +95,13 @@ test('a disk with nothing to clean says so, with the date of the scan @phone', a
   await expect(text(page, /^Last scan: \w+ \d+ at/)).toBeVisible();
   await goTo(page, 'Clean', 'Dev Cleanup');
   await expect(text(page, 'No developer data found')).toBeVisible();
+});
+
+test('an item without a time is not shown as decades old @desktop', async ({ app, page }) => {
+  await app.open({ files: cache('undated', 20 * KB) });
+  const [file] = Object.keys(cache('undated', 0)).map(app.path);
+  for (const path of [file, dirname(file)]) utimesSync(path, 0, 0);
+  await app.scan();
+  await goTo(page, 'Clean', 'Caches');
+  await expect(text(page, /^Unknown$/)).toBeVisible();
 });

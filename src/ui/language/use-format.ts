@@ -16,6 +16,9 @@ const SIZES: Record<SizeUnit, (amount: string) => MessageDescriptor> = {
 /** An ISO timestamp, or milliseconds. */
 type Moment = string | number;
 
+/** A tool or a phone's provider that knows no time gives 0. */
+const isUnknown = (moment: Moment) => new Date(moment).getTime() === 0;
+
 const daysSince = (moment: Moment) =>
   Math.max(0, Math.floor((Date.now() - new Date(moment).getTime()) / DAY_MS));
 
@@ -67,11 +70,13 @@ function formatFor(i18n: I18n, locale: string) {
     },
     /** "34 days". */
     age(this: void, moment: Moment) {
+      if (isUnknown(moment)) return i18n._(msg`Unknown`);
       const days = daysSince(moment);
       return i18n._(days === 0 ? msg`Today` : msg`${plural(days, { one: '# day', other: '# days' })}`);
     },
     /** "18 days ago". */
     ago(this: void, moment: Moment) {
+      if (isUnknown(moment)) return i18n._(msg`Unknown`);
       const days = daysSince(moment);
       return i18n._(
         days === 0 ? msg`Today` : msg`${plural(days, { one: '# day ago', other: '# days ago' })}`,
