@@ -10,7 +10,9 @@ export const SYSTEM_PATHS = [
 
 /** What lies below these is temporary, on removable media, or a person's own, and so no system path. */
 export const NOT_SYSTEM = [
-  '{,/private}/{tmp,var/tmp,var/folders,var/mobile,var/root}',
+  '{,/private}/{tmp,var/tmp,var/mobile,var/root}',
+  // Beside each Mac user's temporary folder lie the system's own caches and databases, in `C`, `0` and `X`.
+  '{,/private}/var/folders/*/*/T',
   '/{run/media,dev/shm,var/mnt,var/home,usr/home}',
 ];
 

@@ -2,8 +2,9 @@ import { ancestorsOf, comparable, isWithin, type RawPath } from '../../model/pat
 import { NOT_SYSTEM, ROOTS, SYSTEM_PATHS } from '../../rules/refused';
 import { expand } from '../classify/glob';
 
-const setOf = (patterns: string[]) => new Set(patterns.flatMap((pattern) => expand(pattern.toLowerCase())));
-const [roots, system, notSystem] = [[ROOTS], SYSTEM_PATHS, NOT_SYSTEM].map(setOf);
+const expanded = (patterns: string[]) => patterns.flatMap((pattern) => expand(pattern.toLowerCase()));
+const [roots, system] = [[ROOTS], SYSTEM_PATHS].map((patterns) => new Set(expanded(patterns)));
+const notSystem = new RegExp(`^(${expanded(NOT_SYSTEM).join('|').replaceAll('*', '[^/]+')})/`);
 
 export function isRoot(path: RawPath): boolean {
   return roots.has(comparable(path));
@@ -11,9 +12,7 @@ export function isRoot(path: RawPath): boolean {
 
 export function isSystemPath(raw: RawPath, home?: RawPath): boolean {
   const path = comparable(raw);
-  const ancestors = ancestorsOf(path);
-  if (!system.has(ancestors.at(-2) ?? path) || ancestors.some((folder) => notSystem.has(folder)))
-    return false;
+  if (!system.has(ancestorsOf(path).at(-2) ?? path) || notSystem.test(path)) return false;
   // A build account's home, such as /var/lib/jenkins, is its own. A daemon's, such as /usr/sbin, is not.
   return !(home && ancestorsOf(home).length >= 3 && isWithin(raw, home));
 }
