@@ -60,6 +60,8 @@ export function filesContract({ it, expect }, open) {
     ];
     const parts = await Promise.all(ranges.map(([offset, length]) => files.read(at('a'), offset, length)));
     expect(parts.map(text)).toEqual(['234', '89', '', '', '']);
+    const encoded = await Promise.all(ranges.map((range) => files.readBase64(at('a'), ...range)));
+    expect(encoded).toEqual(['MjM0', 'ODk=', '', '', '']);
   });
 
   test('hashes a file, and nothing else', { 'box/a': 'abc' }, async ({ files, at }) => {

@@ -10,7 +10,7 @@ export const comparer = bulkComparer(new WorkerPool(2));
 /** The options of `openApp` for each way of comparing. */
 export const COMPARERS = [
   ['side by side, as on a desktop', { comparer }],
-  ['by hashes, as on a phone', { comparer: undefined }],
+  ['through the file port, as on a phone', { comparer: undefined }],
 ];
 
 export const content = (text, length = MB) => Buffer.alloc(length, text);

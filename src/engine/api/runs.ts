@@ -57,6 +57,8 @@ export const runsRouter = router({
       const moved = [...record.outcomes.entries()].filter(([, { isAway }]) => isAway);
       return {
         ...summaryOf(ctx, record),
+        /** Its checks read files to their end, which can take a while. */
+        hasCopies: record.outcomes.some(({ keepers, result }) => keepers && !result),
         movedCount: moved.length,
         movedBytes: sum(moved, ([, { sizeBytes }]) => sizeBytes),
         filesTotal: sum(moved, ([, { fileCount }]) => fileCount),

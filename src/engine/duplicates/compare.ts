@@ -1,11 +1,9 @@
 import { groupBy, sum } from '../../model/basics';
 import { fileProblemOf } from '../../model/problem';
-import type { ScanPorts } from '../ports';
-import type { Reached, Reading, Readings } from '../ports/comparer';
+import type { Comparer, Reached, Reading, Readings } from '../ports/comparer';
 import { untilStopped } from '../scan/walk';
 import type { Tree } from '../tree/tree';
 import type { Comparison } from './comparison';
-import { hashingComparer } from './hashing-comparer';
 
 interface Alike extends Reached {
   nodes: number[];
@@ -24,7 +22,7 @@ export interface CompareOptions {
 export async function compare(
   tree: Tree,
   sets: readonly number[][],
-  { files, comparer = hashingComparer(files) }: ScanPorts,
+  comparer: Comparer,
   { signal, onProgress }: CompareOptions = {},
 ): Promise<Omit<Comparison, 'status'>> {
   const result: Omit<Comparison, 'status'> = { matches: [], leftOut: [] };

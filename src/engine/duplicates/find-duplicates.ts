@@ -7,7 +7,8 @@ import { standardFoldersOf } from '../refusals/refusals';
 import { Flag } from '../tree/flags';
 import { sameLengthSets } from './candidates';
 import { compare, type CompareOptions } from './compare';
-import type { Comparison, Match } from './comparison';
+import { comparerForSets } from './comparers';
+import { withMatches, type Comparison, type Match } from './comparison';
 import { recaller } from './earlier';
 import { matchFolders } from './folders';
 
@@ -23,8 +24,8 @@ export async function findDuplicates(
   ports: ScanPorts,
   { granted = [], earlier, reread, signal, onProgress }: DuplicateSearch,
 ): Promise<Comparison> {
-  const { tree, comparison: carried } = inventory;
-  if (signal?.aborted) return { ...carried, status: 'stopped' };
+  const { tree } = inventory;
+  if (signal?.aborted) return { ...inventory.comparison, status: 'stopped' };
   const pace = pacer(ports.clock);
   const recall = earlier && reread && recaller(inventory, earlier, reread);
   const leftOut = new Map<number, Comparison['leftOut'][number]>();
@@ -42,7 +43,7 @@ export async function findDuplicates(
       else if (readable.length > 1) unknown.push(readable);
       await pace();
     }
-    const read = await compare(tree, unknown, ports, { ...options, signal });
+    const read = await compare(tree, unknown, comparerForSets(ports), { ...options, signal });
     // A file that is missing because a run took it meanwhile can still come back.
     for (const { node, reason } of read.leftOut)
       leftOut.set(node, { node, reason: tree.has(node, Flag.Removed) ? 'changed' : reason });
@@ -53,12 +54,10 @@ export async function findDuplicates(
   const canFold = foldable(inventory, [...granted, ...standardFoldersOf(inventory, ports.device.home)]);
   const folders = await matchFolders({ tree, pace, signal, canFold, compare: matchesIn }, files);
   if (!signal?.aborted) {
-    const status = recall ? earlier.comparison.status : 'completed';
+    const status = recall && earlier.comparison.status !== 'completed' ? 'stopped' : 'completed';
     return { status, matches: [...folders, ...files], leftOut: [...leftOut.values()] };
   }
-  const found = new Set(files.flatMap(({ nodes }) => nodes));
-  const notReached = carried.matches.filter(({ nodes }) => !nodes.some((node) => found.has(node)));
-  return { status: 'stopped', matches: [...notReached, ...files], leftOut: [...leftOut.values()] };
+  return withMatches({ ...inventory.comparison, status: 'stopped', leftOut: [...leftOut.values()] }, files);
 }
 
 /** A folder that can never go whole, or that holds a finding, leaves its duplicates as rows of their own. */

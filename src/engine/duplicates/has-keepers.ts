@@ -6,13 +6,14 @@ import { pathBelow } from '../tree/ancestry';
 import { Flag, NOT_REGULAR_FILE } from '../tree/flags';
 import { nodeFinder } from '../tree/node-finder';
 import { compare } from './compare';
+import { comparerForPairs } from './comparers';
 
 /**
- * Reads every duplicate in an item, and its keeper, from the disk again. Each file must have an identical one
- * at the same place in the keeper, which is not the same file under another path.
+ * Reads every duplicate in an item, and its keeper, from the disk again. Each file must match, byte for byte,
+ * one at the same place in the keeper, which is not the same file under another path.
  */
 export function hasKeepers(ports: ScanPorts): Check {
-  return async (candidates) => {
+  return async (candidates, signal) => {
     const promised = candidates.map(({ at, outcome: { keepers = [] } }) =>
       keepers.map(({ part, path }) => [(at + part) as RawPath, path]),
     );
@@ -38,7 +39,7 @@ export function hasKeepers(ports: ScanPorts): Check {
 
     const pairsByItem = promised.map((copies) => copies.flatMap(pairsOf));
     const hopeful = pairsByItem.filter((pairs) => pairs.every((pair) => pair !== undefined));
-    const { matches } = await compare(tree, hopeful.flat(), ports);
+    const { matches } = await compare(tree, hopeful.flat(), comparerForPairs(ports), { signal });
     const verified = new Set(matches.map(({ nodes: [file] }) => file));
     return pairsByItem.map((pairs) =>
       pairs.every((pair) => pair && verified.has(pair[0])) ? undefined : { error: 'no_keeper' },

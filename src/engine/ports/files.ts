@@ -42,6 +42,8 @@ export interface Files {
   stat(path: RawPath): Promise<Entry>;
   /** Reads a regular file. The result is shorter than `length` only at the end of the file. */
   read(path: RawPath, offset: number, length: number): Promise<Uint8Array>;
+  /** The same bytes in base64, as a phone's native code hands them over. Decoding them there is slow. */
+  readBase64(path: RawPath, offset: number, length: number): Promise<string>;
   /** The SHA-256 of a regular file, in hex. Native code works it out, and cannot be interrupted. */
   hash(path: RawPath): Promise<string>;
   volume(path: RawPath): Promise<Volume>;

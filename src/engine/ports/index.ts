@@ -18,7 +18,7 @@ export interface ScanPorts {
   files: Files;
   /** Where there is none, a walk reads through `files`, on the engine's own thread. */
   folderReader?: FolderReader;
-  /** Where there is none, files are compared by their hashes, through `files`. */
+  /** Where there is none, a scan goes by hashes and a removal by bytes, both through `files`. */
   comparer?: Comparer;
   tools?: Tools;
   clock: Clock;

@@ -45,7 +45,7 @@ export class Run {
   waitsForDisk = false;
   /** How far the purge of each item has come, by its index. */
   readonly filesDeleted = new Map<number, number>();
-  private isUndoAsked = false;
+  private readonly undoing = new AbortController();
   /** It is due after the last move. A restart, sleep or absent disk breaks it, and it starts afresh. */
   private countdown: 'due' | 'over' | 'broken' = 'broken';
   private isClosed = false;
@@ -81,7 +81,7 @@ export class Run {
 
   async undo(): Promise<void> {
     if (!this.canUndo && this.record.state !== 'restoring') throw new Problem('undo_too_late');
-    this.isUndoAsked = true;
+    this.undoing.abort();
     await this.advance();
   }
 
@@ -95,6 +95,10 @@ export class Run {
     this.isClosed = true;
     this.cancelTimer?.();
     return this.idle();
+  }
+
+  private get isUndoAsked(): boolean {
+    return this.undoing.signal.aborted;
   }
 
   private get pending(): Item[] {
@@ -118,7 +122,7 @@ export class Run {
       this.pending.filter(({ outcome }) => Boolean(outcome.belonging?.keptBy) === follows),
     );
     for (const batch of rounds.flatMap(batchesOf)) {
-      const objections = await objectionsTo(batch.map(atHome), this.tools.checks);
+      const objections = await objectionsTo(batch.map(atHome), this.tools.checks, this.undoing.signal);
       await inParallel(batch, async (item) => {
         if (this.isUndoAsked) return;
         const objection = objections.get(item.index);
@@ -157,7 +161,7 @@ export class Run {
 
   /** The last check, and the point of no return. */
   private async commit(staged: Candidate[]): Promise<void> {
-    const objections = await objectionsTo(staged, this.tools.checks);
+    const objections = await objectionsTo(staged, this.tools.checks, this.undoing.signal);
     await this.steps.discountHeldBytes(
       staged.filter(({ index, outcome }) => outcome.isShared && !objections.has(index)),
     );

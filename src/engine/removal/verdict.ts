@@ -16,8 +16,14 @@ export interface Candidate extends Item {
 
 type Objections = (Objection | undefined)[];
 
-/** Looks at several items and changes nothing. The answers are in the order of the candidates. */
-export type Check = (candidates: readonly Candidate[]) => Objections | Promise<Objections>;
+/**
+ * Looks at several items and changes nothing. The answers are in the order of the candidates. A long check
+ * ends early once `signal` is aborted, and objects to what it has not verified.
+ */
+export type Check = (
+  candidates: readonly Candidate[],
+  signal?: AbortSignal,
+) => Objections | Promise<Objections>;
 
 /**
  * The one verdict that Dry Run, Preview Removal, the move and the purge all go by: the first objection to
@@ -26,13 +32,16 @@ export type Check = (candidates: readonly Candidate[]) => Objections | Promise<O
 export async function objectionsTo(
   candidates: readonly Candidate[],
   checks: readonly Check[],
+  signal?: AbortSignal,
 ): Promise<Map<number, Objection>> {
   const objections = new Map<number, Objection>();
   for (const check of checks) {
     const passing = candidates.filter(({ index }) => !objections.has(index));
     if (passing.length === 0) break;
     try {
-      (await check(passing)).forEach((found, at) => found && objections.set(passing[at].index, found));
+      (await check(passing, signal)).forEach(
+        (found, at) => found && objections.set(passing[at].index, found),
+      );
     } catch (error) {
       for (const { index } of passing) objections.set(index, { error: fileProblemOf(error) });
     }

@@ -7,9 +7,9 @@ const isOfTool = ({ path }: Site) => toolAt(path) !== undefined;
 
 /** A check that looks at the items of one sort, and passes the others. */
 export function only(sort: 'files' | 'objects', check: Check): Check {
-  return async (candidates) => {
+  return async (candidates, signal) => {
     const own = candidates.filter(({ site }) => isOfTool(site) === (sort === 'objects'));
-    const objections = own.length > 0 ? await check(own) : [];
+    const objections = own.length > 0 ? await check(own, signal) : [];
     const byItem = new Map(own.map((item, index) => [item, objections[index]]));
     return candidates.map((item) => byItem.get(item));
   };

@@ -68,24 +68,22 @@ function Countdown({ run }: { run: ActiveRun }) {
   });
 
   const isMoving = run.state === 'moving';
+  const isComparing = run.hasCopies && (isMoving || left === 0);
   const { headline } = useRunWords(run);
   const waiting = run.hasToolObjects
     ? t`${plural(count, { one: '# item will be removed', other: '# items will be removed' })}`
     : t`${plural(count, { one: '# item moved to app trash', other: '# items moved to app trash' })}`;
+  const countdown = dotted(
+    format.size(run.movedBytes),
+    t`${plural(seconds, { one: '# second left to undo', other: '# seconds left to undo' })}`,
+  );
   return (
     <Toast
       title={isMoving ? headline : waiting}
-      detail={
-        isMoving
-          ? undefined
-          : dotted(
-              format.size(run.movedBytes),
-              t`${plural(seconds, { one: '# second left to undo', other: '# seconds left to undo' })}`,
-            )
-      }
+      detail={isComparing ? t`Comparing each copy with the one that stays` : isMoving ? undefined : countdown}
       action={undo}
     >
-      {isMoving ? (
+      {isMoving || isComparing ? (
         <Spinner size={36} color="toastLink" />
       ) : (
         <Ring fraction={left / UNDO_MS} label={format.count(seconds)} />

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { basename, dirname, join, parse } from 'node:path';
 import { documentAt, treeUriOf, uriOf } from './document-providers';
-import { mapOffThread, nativeError, nativeMethod, nativeMethods, phone, PLACES } from './phone';
+import { mapOffThread, nativeError, nativeMethod, nativeMethods, phone, PLACES, readRange } from './phone';
 
 const isContent = (address) => address.startsWith('content://');
 const itemAt = (address) => (isContent(address) ? documentAt(address) : { path: address });
@@ -28,10 +28,10 @@ function statFile({ tree, path }, realPath = phone.real(path)) {
   };
 }
 
-function contents(address) {
+function contents(address, ...range) {
   const { path } = itemAt(address);
   try {
-    const bytes = fs.readFileSync(phone.real(path));
+    const bytes = readRange(phone.real(path), ...range);
     phone.opened.push(path);
     return bytes;
   } catch ({ code, syscall }) {
@@ -70,9 +70,7 @@ export const FileAccess = {
     },
     readFileChunk(address, offset, length) {
       const padded = Buffer.alloc(length);
-      contents(address)
-        .subarray(offset, offset + length)
-        .copy(padded);
+      contents(address, offset, length).copy(padded);
       return padded.toString('base64');
     },
     hash: (address, algorithm) => createHash(algorithm).update(contents(address)).digest('hex'),

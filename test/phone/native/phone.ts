@@ -46,6 +46,8 @@ export const phone = {
       opened: [],
       /** How many of Android's next listings fail, and so look empty. */
       failingQueries: 0,
+      /** There is no room for a new database, however small. */
+      isFull: false,
       notBackedUp: undefined,
       /** Runs before each native call, and may hold it up or fail it. */
       beforeCall: undefined,
@@ -93,6 +95,17 @@ export const phone = {
     phone.process = {};
   },
 };
+
+/** Reads no more than was asked for, as native code does. Without a length it reads to the end. */
+export function readRange(realPath, offset = 0, length = fs.statSync(realPath).size) {
+  const file = fs.openSync(realPath);
+  try {
+    const bytes = Buffer.alloc(length);
+    return bytes.subarray(0, fs.readSync(file, bytes, 0, length, offset));
+  } finally {
+    fs.closeSync(file);
+  }
+}
 
 export const nativeError = (code, message = code) => Object.assign(new Error(message), { code });
 

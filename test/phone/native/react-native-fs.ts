@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { isAtOrBelow } from '../../support/disk';
-import { mapOffThread, nativeError, nativeMethods, phone, PLACES } from './phone';
+import { mapOffThread, nativeError, nativeMethods, phone, PLACES, readRange } from './phone';
 
 const READ_ERRORS = { ENOENT: 260, EACCES: 257, EPERM: 257, ENAMETOOLONG: 258 };
 const WRITE_ERRORS = { ENOENT: 4, EACCES: 513, EPERM: 513, ENAMETOOLONG: 514, EEXIST: 516, ENOSPC: 640 };
@@ -53,10 +53,10 @@ function resolveBookmark(bookmark) {
   return folder;
 }
 
-function contents(path) {
+function contents(path, ...range) {
   if (!fs.existsSync(real(path))) throw nativeError('ENOENT');
   phone.opened.push(path);
-  return fs.readFileSync(real(path));
+  return readRange(real(path), ...range);
 }
 
 const sandbox = PLACES.ios.app.replace('/private', '');
@@ -85,11 +85,13 @@ export const ReactNativeFs = {
       return items.filter(Boolean);
     }),
     stat: reading((path) => attributes(fs.lstatSync(real(path)))),
-    read: reading((path, length, position) =>
-      contents(path)
-        .subarray(position, length > 0 ? position + length : undefined)
-        .toString('base64'),
-    ),
+    read(path, length, position) {
+      try {
+        return contents(path, position, length || undefined).toString('base64');
+      } catch (error) {
+        throw error.syscall ? nativeError('EISDIR', 'EISDIR: Could not open file for reading') : error;
+      }
+    },
     hash: reading((path, algorithm) => createHash(algorithm).update(contents(path)).digest('hex')),
     mkdir: writing((path, { NSURLIsExcludedFromBackupKey }) => {
       fs.mkdirSync(real(path), { recursive: true });

@@ -25,6 +25,8 @@ export function nodeFiles(): Files {
     list: (folder) => attempt(folder, () => list(folder)),
     stat: (path) => attempt(path, () => entryAt(path)),
     read: (path, offset, length) => attempt(path, () => read(path, offset, length)),
+    readBase64: (path, offset, length) =>
+      attempt(path, async () => Buffer.from(await read(path, offset, length)).toString('base64')),
     hash: (path) => attempt(path, () => inFile(path, sha256)),
     volume: (path) => attempt(path, () => volumeOf(path)),
     makeFolder: (path) => attempt(path, () => mkdir(diskPath(path), 0o700)),

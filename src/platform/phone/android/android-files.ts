@@ -74,12 +74,13 @@ export function androidFiles(documents: Documents, deviceName: string): Files {
 
     stat: async (path) => entryOf(baseName(path), await statOf(path), isOnDevice(path)),
 
-    async read(path, offset, length) {
+    read: (path, offset, length) => files.readBase64(path, offset, length).then(bytesOfBase64),
+
+    async readBase64(path, offset, length) {
       // The library fills whatever lies past the end with zeros.
       const available = Math.min(length, (await localFile(files, path)).lengthBytes - offset);
-      if (available <= 0) return new Uint8Array();
-      const chunk = FileSystem.readFileChunk(addressOf(path), offset, available, 'base64');
-      return bytesOfBase64(await chunk.catch(failAt(path)));
+      if (available <= 0) return '';
+      return FileSystem.readFileChunk(addressOf(path), offset, available, 'base64').catch(failAt(path));
     },
 
     async hash(path) {

@@ -5,6 +5,8 @@ import { problemAt } from '../entries';
 /** react-native-fs rejects with Foundation's domain and number, or with a name of its own. */
 const PROBLEMS: Record<string, FileProblem | undefined> = {
   ENOENT: 'missing',
+  // A read gives this for any file that is there and will not open.
+  EISDIR: 'permission',
   'NSCocoaErrorDomain:4': 'missing',
   'NSCocoaErrorDomain:255': 'busy',
   'NSCocoaErrorDomain:257': 'permission',

@@ -52,11 +52,13 @@ export function iosFiles(deviceName: string): Files {
       return entryOf(baseName(path), item, storageOf(path).isLocal);
     },
 
-    async read(path, offset, length) {
+    read: (path, offset, length) => files.readBase64(path, offset, length).then(bytesOfBase64),
+
+    async readBase64(path, offset, length) {
       await localFile(files, path);
       // To the library a length of 0 means all the rest.
-      if (length === 0) return new Uint8Array();
-      return bytesOfBase64(await fs.read(nativePath(path), length, offset, 'base64').catch(failAt(path)));
+      if (length === 0) return '';
+      return fs.read(nativePath(path), length, offset, 'base64').catch(failAt(path));
     },
 
     async hash(path) {
