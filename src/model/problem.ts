@@ -42,6 +42,7 @@ export type ProblemCode =
   | 'bad_token'
   | 'no_purchase_server'
   | 'newer_data'
+  | 'no_room_to_start'
   | 'path_not_absolute'
   | 'no_locations'
   | 'scan_running'

@@ -47,6 +47,7 @@ function WithSettings() {
 
 function Window() {
   const { page } = useTheme();
+  const { holdsEngine } = usePlatform();
   const settings = api.settings.get.useQuery();
 
   return (
@@ -55,7 +56,7 @@ function Window() {
       <UncoveredNotices />
       <ScanAnnouncer />
       <PlanAnnouncer />
-      <Connection />
+      {(settings.data || !holdsEngine) && <Connection />}
     </Directed>
   );
 }

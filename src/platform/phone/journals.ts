@@ -7,6 +7,8 @@ import { openDatabase } from './database';
 import { problemAt } from './entries';
 
 const SUFFIX = '.journal.sqlite';
+/** With no room even for an empty file, expo-sqlite and SQLite say only that they could not open it. */
+const FULL = /disk is full|(Could not|unable to) open database/;
 
 /** No file library of a phone can sync a write to the disk. SQLite can, so each journal is a small database. */
 export function sqliteJournals(files: Files, folder: RawPath, folderUrl: string): Journals {
@@ -24,7 +26,7 @@ export function sqliteJournals(files: Files, folder: RawPath, folderUrl: string)
       }
     });
     return result.catch((error: Error) => {
-      throw problemAt(folder, error.message.includes('disk is full') ? 'no_space' : 'io_error', error);
+      throw problemAt(folder, FULL.test(error.message) ? 'no_space' : 'io_error', error);
     });
   }
 

@@ -8,6 +8,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { AppState } from 'react-native';
 import { apiRouter } from '../../engine/api/router';
 import { openEngine } from '../../engine/engine';
+import type { Problem } from '../../model/problem';
 import { App } from '../../ui/app';
 import type { Platform } from '../../ui/platform';
 import { phonePorts, thisSystem, type ServicesFor } from './phone-ports';
@@ -17,19 +18,29 @@ import { shareExport } from './share-export';
 /** The engine opens once, outside React: Android mounts the root anew whenever it remakes the activity. */
 export function phoneApp(servicesFor: ServicesFor) {
   const system = thisSystem();
-  const engine = phonePorts(system, servicesFor).then(async (ports) => {
-    const opened = await openEngine(ports);
+  async function open() {
+    const opened = await openEngine(await phonePorts(system, servicesFor));
     keepInformed(opened.reporter);
     return opened;
-  });
+  }
+  let opening = open();
+  // A start that failed on a full phone is tried again with the next request.
+  const engine = () =>
+    (opening = opening.catch((error: Problem) =>
+      error.code === 'no_room_to_start' ? open() : Promise.reject(error),
+    ));
   AppState.addEventListener('change', (state) => {
     // While the app was away, the user may have freed space, revoked a folder or taken a card out.
     focusManager.setFocused(state === 'active');
-    if (state === 'active') void engine.then(({ locations }) => locations.regain());
+    if (state === 'active')
+      void opening.then(
+        ({ locations }) => locations.regain(),
+        () => undefined,
+      );
   });
   const platform: Platform = {
     ...system.screens,
-    link: localLink({ router: apiRouter, createContext: () => engine }),
+    link: localLink({ router: apiRouter, createContext: engine }),
     holdsEngine: true,
     languages: () => getLocales().map((locale) => locale.languageTag),
     applyTheme(scheme, background) {

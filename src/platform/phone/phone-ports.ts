@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import TcpSocket from 'react-native-tcp-socket';
 import type { Ports, Services } from '../../engine/ports';
 import type { Secrets } from '../../engine/ports/secrets';
+import { Problem } from '../../model/problem';
 import { androidSystem } from './android/android-system';
 import { openDatabase } from './database';
 import { foregroundClock } from './foreground-clock';
@@ -19,14 +20,19 @@ export function thisSystem(): PhoneSystem {
   return iosSystem(Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone');
 }
 
+/** Neither Android's library nor SQLite says why it could not make a file in the app's own folder. */
+function cannotStart(cause: unknown): never {
+  throw new Problem('no_room_to_start', {}, { cause });
+}
+
 export async function phonePorts(system: PhoneSystem, servicesFor: ServicesFor): Promise<Ports> {
   const { files, device } = system;
-  const dataUrl = await system.prepareDataFolder();
+  const dataUrl = await system.prepareDataFolder().catch(cannotStart);
   return {
     ...(await servicesFor(secureStore)),
     files,
     clock: foregroundClock(),
-    database: await openDatabase(dataUrl, 'cleaner.sqlite'),
+    database: await openDatabase(dataUrl, 'cleaner.sqlite').catch(cannotStart),
     journals: sqliteJournals(files, device.dataFolder, dataUrl),
     secrets: secureStore,
     tcp: TcpSocket,

@@ -23,6 +23,7 @@ export const PROBLEMS: Record<ProblemCode, Sentence> = {
   io_error: msg`The disk did not answer, or reported an error.`,
 
   newer_data: msg`This was saved by a newer version of the app. Update the app to open it.`,
+  no_room_to_start: msg`This app could not make its own files, most likely because the storage is full. Delete a file or an app of a few megabytes for good, then try again.`,
   path_not_absolute: msg`Type the whole path, starting with / or ~.`,
   no_locations: msg`There is nothing to scan. Add a location, or switch one on.`,
   scan_running: msg`A scan is running. Wait for it to end, or stop it.`,
@@ -33,7 +34,10 @@ export const PROBLEMS: Record<ProblemCode, Sentence> = {
   plan_empty: msg`The plan is empty.`,
   scan_unconfirmed: msg`The scan did not finish. Confirm that you want to remove from it, or scan again.`,
   preflight_required: msg`Confirm the medium and high risk items in Guided Preflight first.`,
-  journal_failed: msg`The record that makes Undo possible could not be saved, so nothing was removed. Free a few megabytes and try again.`,
+  journal_failed: ({ cause }) =>
+    cause === 'no_space'
+      ? msg`There is no room for the record that makes Undo possible, so nothing was removed. Outside this app, delete a file or an app of a few megabytes for good, then run the plan again.`
+      : msg`The record that makes Undo possible could not be saved, so nothing was removed. Free a few megabytes and try again.`,
   keep_unsaved: msg`It is kept for now, but the mark could not be saved. Check that it is still there after the next start.`,
   undo_too_late: msg`The time to undo has passed.`,
   app_immovable: msg`This app cannot be removed from here. Reveal it and move it to the Trash, then come back for its files.`,

@@ -13,6 +13,7 @@ export function realPathOf(address) {
 // The connection of a killed app stores nothing, but still answers, so that RxDB can be closed.
 class NativeDatabase {
   constructor(address) {
+    if (phone.isFull && !fs.existsSync(realPathOf(address))) throw new Error('Could not open database');
     this.connection = new Sqlite(realPathOf(address), { timeout: 0 });
     try {
       // SQLite's own default, which better-sqlite3 raises.

@@ -71,11 +71,12 @@ export async function giveSize(label, layout = { x: 0, y: 0, width: 358, height:
 export const pass = (milliseconds) => jest.advanceTimersByTime(milliseconds);
 
 /** Starts the app as its dev entry does. `files` go on the phone's storage, as for `writeFiles`. */
-export async function launch({ files = {}, tier } = {}) {
+export async function launch({ files = {}, tier, whileOpening } = {}) {
   put(files);
   const { Root, engine: opening } = phoneApp((secrets) => localServices(secrets, tier));
   const { unmount } = render(<Root />);
-  const engine = await opening;
+  await whileOpening?.();
+  const engine = await opening();
   kill = async () => {
     kill = undefined;
     unmount();
