@@ -14,6 +14,8 @@ const PlanItem = v.object({
   isCopy: v.optional(v.boolean()),
   /** It was chosen as an app's, and so stays for as long as that app does, whatever a later scan makes of it. */
   belonging: v.optional(Belonging),
+  /** The folder whose place it took, together with others, because a copy in that folder must stay. */
+  restOf: v.optional(RawPath),
 });
 export type PlanItem = v.InferOutput<typeof PlanItem>;
 

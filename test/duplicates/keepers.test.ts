@@ -2,10 +2,31 @@ import fc from 'fast-check';
 import fs from 'node:fs';
 import { relative } from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { openApp } from '../support/app';
-import { addToPlan, clean, historyOf, moveToTrash, pass } from '../support/cleanup';
+import { expectProblem, openApp } from '../support/app';
+import {
+  addToPlan,
+  clean,
+  confirmAll,
+  historyOf,
+  moveToTrash,
+  pass,
+  runPlan,
+  undo,
+} from '../support/cleanup';
 import { readDisk } from '../support/disk';
-import { aged, album, COMPARERS, groupsOf, rewriteUnseen, roundTimes, scanned } from './fixtures';
+import { MB } from '../support/folder';
+import {
+  aged,
+  album,
+  comparer,
+  COMPARERS,
+  comparerWith,
+  content,
+  groupsOf,
+  rewriteUnseen,
+  roundTimes,
+  scanned,
+} from './fixtures';
 
 const PAIR = { 'old/a': aged(90), 'new/a': aged(30) };
 
@@ -96,6 +117,96 @@ it('keeps a folder with all the copies, until only one is left in it', async () 
   expect(fatesOf(app, await clean(app, 'box'))).toEqual(['box last_copy']);
   await clean(app, 'box/b');
   expect(fatesOf(app, await clean(app, 'box'))).toEqual(['box removed']);
+});
+
+it('names the last copies in a folder, and puts the rest of it in its place as one step', async () => {
+  const app = await scanned({
+    ...album('box/trip', 90),
+    ...album('box/import', 30),
+    'box/songs/old': aged(90),
+    'box/songs/new': aged(30),
+    'box/songs/list.txt': 'two songs',
+    'box/notes/todo.txt': 'tidy up',
+    'box/film': aged(90, 'film'),
+    film: aged(30, 'film'),
+  });
+  await addToPlan(app, 'box');
+  expect((await app.api.plan.items({})).items).toMatchObject([
+    {
+      objection: { error: 'last_copy' },
+      lastCopies: { count: 2, names: expect.arrayContaining(['trip', 'old']), hasRest: true },
+    },
+  ]);
+  await expectProblem(app.api.plan.leaveLastCopies({ nodeId: app.id('box/songs') }), 'plan_changed');
+  await app.api.plan.leaveLastCopies({ nodeId: app.id('box') });
+  await app.restart();
+  expect(await app.api.plan.current()).toMatchObject({ stepCount: 1, stepsToReview: 1 });
+  const rest = ['film', 'import', 'notes', 'songs/list.txt', 'songs/new'];
+  expect(fatesOf(app, await clean(app))).toEqual(rest.map((name) => `box/${name} removed`));
+  expect(fatesOf(app, await clean(app, 'box'))).toEqual(['box removed']);
+});
+
+describe('a plan that does not wait for the comparison', () => {
+  const CACHE = 'Library/Caches/org.example.viewer';
+
+  /** The scan reads one set at a time, and is held up at the films before it has come to `PAIR`. */
+  async function whileComparing() {
+    let reach, release;
+    const reached = new Promise((resolve) => (reach = resolve));
+    const released = new Promise((resolve) => (release = resolve));
+    const reads = [];
+    const hold = ({ length, offset }) => (length > MB ? (reach(), released) : void reads.push(offset));
+    const film = content('film', 3 * MB);
+    const app = await openApp(
+      { ...PAIR, 'films/a': film, 'films/b': film, [`${CACHE}/tile`]: MB },
+      { comparer: { ...comparerWith(hold), jobsAtOnce: 1 } },
+    );
+    const scanning = app.scan();
+    await reached;
+    return { app, reads, finish: () => (release(), scanning) };
+  }
+
+  async function runNow(app, ...names) {
+    await addToPlan(app, ...names);
+    await confirmAll(app);
+    const runId = await runPlan(app);
+    await app.engine.removal.runs.idle();
+    return runId;
+  }
+
+  it('leaves one copy while it runs', async () => {
+    const { app, finish } = await whileComparing();
+    const runId = await runNow(app, 'old', 'new/a');
+    await finish();
+    await pass(app);
+    expect(fatesOf(app, await historyOf(app, runId))).toEqual(['new/a removed', 'old last_copy']);
+  });
+
+  it('leaves one copy after it was stopped, as Dry Run says', async () => {
+    const { app } = await whileComparing();
+    await app.api.scan.stop();
+    await app.restart({ comparer });
+    await app.api.plan.confirmScan({ snapshotId: app.inventory().snapshot.id });
+    await addToPlan(app, 'old/a', 'new/a');
+    expect((await app.api.plan.dryRun()).removableCount).toBe(1);
+    expect(await groupsOf(app)).toEqual([['old/a', 'new/a']]);
+    expect(fatesOf(app, await clean(app))).toEqual(['new/a removed', 'old/a last_copy']);
+  });
+
+  it('leaves one copy of a file that came back by Undo after the comparison had missed it', async () => {
+    const { app, finish } = await whileComparing();
+    const runId = await runNow(app, 'new/a');
+    await finish();
+    await undo(app, runId);
+    expect(fatesOf(app, await clean(app, 'old/a', 'new/a'))).toEqual(['new/a removed', 'old/a last_copy']);
+  });
+
+  it('reads nothing for a cache', async () => {
+    const { app, reads, finish } = await whileComparing();
+    await runNow(app, CACHE);
+    expect([reads, fs.existsSync(app.path(CACHE))]).toEqual([[], false]);
+    await finish();
+  });
 });
 
 it('verifies against a third copy when the keeper is planned too', async () => {

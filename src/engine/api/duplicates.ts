@@ -34,14 +34,15 @@ function choose({ removal, snapshots }: Engine, choiceFor: (inventory: Inventory
 }
 
 export const duplicatesRouter = router({
-  list: onSnapshot.input(PageRequest).query(({ ctx: { inventory }, input }) => {
+  list: onSnapshot.input(PageRequest).query(({ ctx: { inventory, scans }, input }) => {
     const { duplicates, comparison, keeperChoice } = inventory;
     const groups = [...duplicates.groups.values()];
     return {
       ...pageOf(groups, input, (group) => groupRow(inventory, group)),
       extraCount: duplicates.extraCopies.size,
       wastedBytes: sum(groups, (group) => group.wastedBytes),
-      status: comparison.status,
+      // A scan that fails never ends its comparison.
+      status: comparison.status === 'running' && !scans.progress ? 'stopped' : comparison.status,
       rule: { age: keeperChoice.age, folder: keeperChoice.folder && pathText(keeperChoice.folder) },
     };
   }),

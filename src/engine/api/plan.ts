@@ -2,7 +2,16 @@ import * as v from 'valibot';
 import { Id } from '../../model/basics';
 import { Category } from '../../model/category';
 import { pageOf, PageRequest } from '../../model/page';
-import { groupsOf, hasToolObjects, itemOf, keepersIn, stepsIn, totalsOf } from '../removal/plan-listing';
+import { Problem } from '../../model/problem';
+import {
+  groupsOf,
+  hasToolObjects,
+  heldBackBy,
+  itemOf,
+  keepersIn,
+  stepsIn,
+  totalsOf,
+} from '../removal/plan-listing';
 import { stepIdOf, stepWithId } from '../removal/preflight';
 import { procedure, router } from './procedure';
 
@@ -64,6 +73,16 @@ export const planRouter = router({
   remove: procedure
     .input(NodeIds)
     .mutation(({ ctx, input }) => ctx.removal.edit((plan) => plan.remove(input.nodeIds))),
+
+  /** Puts the rest of a folder in its place, where the last copy of a duplicate holds it back. */
+  leaveLastCopies: procedure.input(v.object({ nodeId: Id })).mutation(({ ctx, input }) =>
+    ctx.removal.edit((plan) => {
+      const folder = ctx.snapshots.require().nodeOf(input.nodeId);
+      const copies = plan.has(folder) ? heldBackBy(folder, keepersIn(ctx)) : [];
+      if (copies.length === 0) throw new Problem('plan_changed');
+      return plan.narrow(folder, copies);
+    }),
+  ),
 
   clear: procedure.mutation(({ ctx }) => ctx.removal.edit((plan) => plan.clear())),
 

@@ -45,7 +45,8 @@ export function keepersFor(inventory: Inventory, items: readonly number[], runs:
     .map((taken) => ({ taken, copies: copiesOf(taken[0]) }))
     .filter(({ copies }) => copies.length > 0);
 
-  for (const node of new Set(reliedOn(runs).map(find))) if (node !== undefined) spare(node);
+  const relied = [...new Set(reliedOn(runs))].flatMap((path) => find(path) ?? []);
+  relied.forEach(spare);
   for (const { copies } of sets) if (!copies.some(stays)) spare(copies[0]);
 
   const keepers = new Map<number, Keeper[]>();
@@ -56,7 +57,17 @@ export function keepersFor(inventory: Inventory, items: readonly number[], runs:
       remembered(keepers, item, () => []).push(keeper);
     }
   }
-  return { keepers, isSpared: (item: number) => !going.has(item) };
+
+  /** What a spared item is spared for: the copies in it, of which no other would stay. */
+  function lastCopiesIn(item: number): number[] {
+    const isInside = (node: number) => tree.isWithin(node, item);
+    const staying = sets.flatMap(({ copies }) => (copies.some(isInside) ? [copies.filter(stays)] : []));
+    const last = staying.flatMap((copies) => (copies.every(isInside) ? copies[0] : []));
+    const needed = relied.flatMap((node) => (isInside(node) ? node : tree.isWithin(item, node) ? item : []));
+    return [...new Set([...last, ...needed])];
+  }
+
+  return { keepers, isSpared: (item: number) => !going.has(item), lastCopiesIn };
 }
 
 /** The outermost duplicates in each item, or the item itself if it is part of a duplicate folder. */

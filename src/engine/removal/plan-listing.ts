@@ -11,6 +11,8 @@ import { TOP } from '../tree/tree';
 import { highestRisk, type PlanEntry } from './plan';
 import { stepsOf } from './preflight';
 
+const MOST_NAMED = 3;
+
 export const totalsOf = (entries: readonly PlanEntry[]) => ({
   itemCount: entries.length,
   totalBytes: sum(entries, ({ sizeBytes }) => sizeBytes),
@@ -23,6 +25,12 @@ export function keepersIn({ snapshots: { current }, removal, store }: Engine) {
   return current && keepersFor(current, nodes, store.runs.all());
 }
 
+/** The last copies inside a planned folder, which keep it from going whole. */
+export function heldBackBy(node: number, staying: ReturnType<typeof keepersIn>): number[] {
+  const copies = staying?.isSpared(node) ? staying.lastCopiesIn(node) : [];
+  return copies.includes(node) ? [] : copies;
+}
+
 export function itemOf(
   { snapshots, removal }: Engine,
   { node, sizeBytes, needsReview, belonging }: PlanEntry,
@@ -31,6 +39,7 @@ export function itemOf(
   const inventory = snapshots.require();
   const keeper = staying?.keepers.get(node)?.find(({ part }) => part === '');
   const lastCopy: Objection | undefined = staying?.isSpared(node) ? { error: 'last_copy' } : undefined;
+  const held = inventory.tree.isFolder(node) ? heldBackBy(node, staying) : [];
   return {
     ...inventory.record(node),
     /** Less than its size where hard links or clones stay behind. */
@@ -42,6 +51,12 @@ export function itemOf(
     keeperPath: keeper && pathText(keeper.path),
     /** Why it will stay, as far as that is known. */
     objection: removal.checked?.blocked.get(inventory.idOf(node)) ?? lastCopy,
+    lastCopies: {
+      count: held.length,
+      names: held.slice(0, MOST_NAMED).map((copy) => pathText(inventory.tree.name(copy))),
+      /** The folder holds other files too. */
+      hasRest: sum(held, (copy) => inventory.tree.fileCount[copy]) < inventory.tree.fileCount[node],
+    },
   };
 }
 

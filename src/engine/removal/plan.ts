@@ -26,6 +26,7 @@ export interface PlanEntry {
   /** It is in the plan as an extra copy. */
   isCopy?: boolean;
   belonging?: Belonging;
+  restOf?: RawPath;
 }
 
 const OPEN_STATES: RemovalPlan['state'][] = ['draft', 'dry_run', 'previewed', 'preflighted'];
@@ -62,7 +63,7 @@ export class Plan {
 
   /** Risk is asked anew each time, since it can rise while the plan stands. */
   entries(): PlanEntry[] {
-    return [...this.items].map(([node, { confirmation, isCopy, belonging }], index) => {
+    return [...this.items].map(([node, { confirmation, isCopy, belonging, restOf }], index) => {
       const { risk } = riskOf(this.snapshots.require(), node);
       const accepted = confirmation?.risk ?? 'low';
       return {
@@ -72,6 +73,7 @@ export class Plan {
         needsReview: higherRisk(accepted, risk) !== accepted,
         isCopy,
         belonging,
+        restOf,
       };
     });
   }
@@ -126,6 +128,23 @@ export class Plan {
     if (items.size < this.items.size) await this.replace(items);
   }
 
+  /** Replaces a planned folder by all that it holds, except `staying` and the folders on the way to them. */
+  async narrow(folder: number, staying: readonly number[]): Promise<void> {
+    const inventory = this.snapshots.require();
+    const { tree } = inventory;
+    const refusalOf = refusalsOf(inventory, this.core);
+    const [kept, onTheWay] = [new Set(staying), new Set(staying.flatMap((node) => tree.lineage(node)))];
+    const restOf = tree.path(folder);
+    const items = new Map(this.items);
+    items.delete(folder);
+    tree.visit(folder, (node) => {
+      if (onTheWay.has(node)) return !kept.has(node);
+      if (!refusalOf(node)) items.set(node, { path: tree.path(node), restOf });
+      return false;
+    });
+    await this.replace(items);
+  }
+
   async clear(): Promise<void> {
     if (this.snapshots.current) await this.replace(new Map());
   }
@@ -151,11 +170,11 @@ export class Plan {
     const find = nodeFinder(inventory.tree);
     const refusalOf = refusalsOf(inventory, this.core);
     const items = new Map<number, PlanItem>();
-    for (const { path, confirmation, isCopy, belonging } of this.record.items) {
-      const node = find(path);
+    for (const { confirmation, isCopy, ...item } of this.record.items) {
+      const node = find(item.path);
       if (node === undefined || refusalOf(node) || (isCopy && !isExtraCopy(inventory, node))) continue;
       const isAsSeen = confirmation && confirmation.print === fingerprint(inventory.tree, node);
-      items.set(node, isAsSeen ? { path, belonging, confirmation } : { path, belonging });
+      items.set(node, isAsSeen ? { ...item, confirmation } : item);
     }
     const isRescan = inventory.snapshot.id !== this.record.snapshotId;
     const dropped = this.record.items.length - items.size;
@@ -178,8 +197,8 @@ export class Plan {
     const { tree, snapshot } = inventory;
     const nodes = [...items.keys()];
     for (const [node, item] of items) {
-      const { path, confirmation, belonging = inventory.findings.at(node)?.belonging } = item;
-      items.set(node, { path, confirmation, belonging, isCopy: isExtraCopy(inventory, node) || item.isCopy });
+      const { belonging = inventory.findings.at(node)?.belonging } = item;
+      items.set(node, { ...item, belonging, isCopy: isExtraCopy(inventory, node) || item.isCopy });
       if (!this.prints.has(node)) this.prints.set(node, fingerprint(tree, node));
     }
     this.items = items;

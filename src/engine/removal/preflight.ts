@@ -12,7 +12,7 @@ export function stepsOf(inventory: Inventory, entries: readonly PlanEntry[]): Pl
   return [
     ...groupBy(
       risky,
-      ({ node, belonging }) => belonging?.appId ?? stepKeyOf(inventory, node) ?? node,
+      ({ node, belonging, restOf }) => belonging?.appId ?? restOf ?? stepKeyOf(inventory, node) ?? node,
     ).values(),
   ];
 }

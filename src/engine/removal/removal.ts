@@ -6,6 +6,7 @@ import { hasLostItsApp } from '../apps/has-lost-its-app';
 import type { Billing } from '../billing/billing';
 import { tierOf } from '../classify/item';
 import type { Core } from '../core';
+import { comparePlanned } from '../duplicates/compare-planned';
 import { hasKeepers } from '../duplicates/has-keepers';
 import type { Snapshots } from '../inventory/snapshots';
 import type { Scans } from '../scan/scans';
@@ -106,6 +107,7 @@ export class Removal {
     const inventory = this.snapshots.require();
     const { id, version } = this.plan.record;
     const entries = this.plan.entries();
+    await this.learnOfDuplicates();
     const run = await prepareRun(this.core, inventory, id, entries);
     const result = await dryRun(run, entries, inventory, this.checks, this.core.ports);
     if (version !== this.plan.record.version) throw new Problem('plan_changed');
@@ -117,6 +119,7 @@ export class Removal {
   run(version: string): Promise<CleanupRun> {
     return this.edit(async (plan) => {
       this.billing.requireTier(this.neededTier);
+      await this.learnOfDuplicates();
       if (version !== plan.record.version) throw new Problem('plan_changed');
       const entries = plan.entries();
       if (entries.length === 0) throw new Problem('plan_empty');
@@ -127,6 +130,11 @@ export class Removal {
       await plan.handOver();
       return run;
     });
+  }
+
+  private async learnOfDuplicates(): Promise<void> {
+    const items = this.plan.entries().map(({ node }) => node);
+    if (items.length > 0) await comparePlanned(this.snapshots, items, this.core.ports);
   }
 
   async alwaysKeep(path: RawPath): Promise<void> {

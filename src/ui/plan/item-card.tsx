@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Node } from '../../model/node';
 import { Button, Card, Column, NameText, PathText, RiskBadge, Row, SizeText, useOpenSheet } from '../design';
 import { KeeperLine } from '../duplicates/keeper-line';
+import { LastCopyNote } from '../duplicates/last-copy-note';
 import { ContentsSheet } from '../explore/contents-sheet';
 import { CategoryName, Fact } from '../explore/fact';
 import { NodeIcon } from '../explore/node-icon';
@@ -27,6 +28,7 @@ export function ItemCard({ item }: { item: Node & Partial<PlanItem> }) {
         </Row>
         <PathText path={item.path} variant="caption" muted wraps />
         {!item.objection && <KeeperLine path={item.keeperPath} />}
+        <LastCopyNote item={item} />
       </Column>
       <Fact label={t`Category`}>
         <CategoryName category={item.category} />

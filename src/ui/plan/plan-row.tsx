@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { api, type Inputs } from '../api/client';
 import { Column, IconButton, PathText, RiskBadge, Row, SizeText, Text, useLayout } from '../design';
 import { KeeperLine } from '../duplicates/keeper-line';
+import { LastCopyNote } from '../duplicates/last-copy-note';
 import { Thumbnail } from '../explore/node-icon';
 import { lossText } from '../words/losses';
 import { displayName } from '../words/names';
@@ -73,6 +74,7 @@ export function PlanRow({ filter, group, place, isLast }: PlanRowProps) {
         )}
         {!objection && <KeeperLine path={item.keeperPath} />}
         {!isWide && status}
+        <LastCopyNote item={item} />
       </Column>
       {isWide && status}
       <SizeText bytes={item.freesBytes} width={60} color="text2" />

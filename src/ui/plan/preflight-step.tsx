@@ -10,9 +10,11 @@ import { obstacleText } from '../words/obstacles';
 import { riskReasonText } from '../words/risk-reasons';
 import { RISK_NAMES } from '../words/risks';
 import { ItemCard } from './item-card';
+import { ItemsCard } from './items-card';
 
 export type Step = NonNullable<Outputs['plan']['nextStep']['step']>;
 
+const MOST_CARDS = 2;
 const WHY = { low: msg`Why low risk`, medium: msg`Why medium risk`, high: msg`Why high risk` };
 
 /** One decision: an item, or a few that belong together, with the reason for its risk and what removing it costs. */
@@ -40,6 +42,8 @@ export function PreflightStep({ step }: { step: Step }) {
     >
       {app ? (
         <AppStepCard app={app} step={step} />
+      ) : items.length > MOST_CARDS ? (
+        <ItemsCard step={step} />
       ) : (
         items.map((item) => <ItemCard key={item.id} item={item} />)
       )}

@@ -32,7 +32,7 @@ const REASONS: Record<Obstacle, MessageDescriptor> = {
   interrupted: msg`The cleanup was interrupted`,
   needed: msg`Needed by another item that stays`,
   tool_silent: msg`The tool is not running, or did not answer`,
-  last_copy: msg`One copy of each duplicate stays: remove the others first`,
+  last_copy: msg`One copy of each duplicate always stays`,
   no_keeper: msg`No identical copy could be verified`,
 };
 

@@ -1,0 +1,47 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
+import { Button, Card, Column, Divider, PathText, RiskBadge, Row, SizeText, Text } from '../design';
+import { KeeperLine } from '../duplicates/keeper-line';
+import { LastCopyNote } from '../duplicates/last-copy-note';
+import { NodeIcon } from '../explore/node-icon';
+import { itemsText } from '../words/counts';
+import type { Step } from './preflight-step';
+
+const PAGE_ROWS = 25;
+
+/** A step of Guided Preflight with too many items for a card each, largest first. */
+export function ItemsCard({ step }: { step: Step }) {
+  const { t } = useLingui();
+  const [shownCount, setShownCount] = useState(PAGE_ROWS);
+  const shown = [...step.items].sort((a, b) => b.sizeBytes - a.sizeBytes).slice(0, shownCount);
+  return (
+    <Card style={{ paddingBottom: 4 }}>
+      <Row wrap justify="space-between" gap={12} style={{ marginBottom: 14 }}>
+        <Text variant="title" level={3}>
+          {t(itemsText(step.itemCount))}
+        </Text>
+        <Column gap={4} align="flex-end">
+          <RiskBadge risk={step.maxRisk} />
+          <SizeText bytes={step.totalBytes} variant="title" />
+        </Column>
+      </Row>
+      {shown.map((item) => (
+        <Column key={item.id}>
+          <Divider />
+          <Row gap={12} style={{ paddingVertical: 8 }}>
+            <NodeIcon node={item} size={32} />
+            <Column grow>
+              <PathText path={item.path} wraps />
+              {!item.objection && <KeeperLine path={item.keeperPath} />}
+              <LastCopyNote item={item} />
+            </Column>
+            <SizeText bytes={item.sizeBytes} />
+          </Row>
+        </Column>
+      ))}
+      {shownCount < step.itemCount && (
+        <Button kind="link" label={t`Show more`} onPress={() => setShownCount(shownCount + PAGE_ROWS)} />
+      )}
+    </Card>
+  );
+}
