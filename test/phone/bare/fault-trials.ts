@@ -1,10 +1,14 @@
-// Tries every so many fault points on a phone: VICTIM STRIDE. It prints the result as JSON.
+// Tries every so many points of each kind of fault on a phone: VICTIM STRIDE. It prints the result as JSON.
+import { groupBy } from '../../../src/model/basics';
 import { allPoints, tryPoint } from '../../faults/trial';
 import { PhoneWorld } from './phone-world';
 
 async function main([victim, stride]) {
   const result = { reached: {}, failures: [] };
-  for (const point of (await allPoints(PhoneWorld)).filter((_, index) => index % stride === 0)) {
+  const sample = [...groupBy(await allPoints(PhoneWorld), ({ kind }) => kind).values()].flatMap((points) =>
+    points.filter((_, index) => index % stride === Math.floor(Math.min(stride, points.length) / 2)),
+  );
+  for (const point of sample) {
     const wasReached = await tryPoint(point, victim, PhoneWorld).catch(
       ({ message }) => void result.failures.push(message),
     );
