@@ -19,8 +19,14 @@ const SETTLE_MS = 100;
 /** Long enough for a screen reader to pick it up, and too short to be said again in the next sheet. */
 const SPOKEN_MS = 1000;
 
+interface Announcement {
+  id: number;
+  message: string;
+}
+
 const shown = new Signal<{ message: string } | undefined>(undefined);
-const spoken = new Signal<readonly string[]>([]);
+const spoken = new Signal<readonly Announcement[]>([]);
+let announced = 0;
 
 /** Shows a short message over everything else, and reads it out. */
 export function notify(message: string) {
@@ -32,7 +38,7 @@ export const dismissNotice = () => shown.set(undefined);
 
 /** Tells a screen reader what sighted people can see happen. */
 export function announce(message: string) {
-  spoken.set([...new Set([...spoken.get(), message])]);
+  spoken.set([...spoken.get().filter((other) => other.message !== message), { id: announced++, message }]);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -49,7 +55,7 @@ export function Notices() {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const notice = useSyncExternalStore(shown.subscribe, shown.get);
-  const messages = useSyncExternalStore(spoken.subscribe, spoken.get);
+  const announcements = useSyncExternalStore(spoken.subscribe, spoken.get);
   const isSettled = useIsLate(SETTLE_MS);
 
   useEffect(() => {
@@ -57,11 +63,6 @@ export function Notices() {
     const timer = setTimeout(dismissNotice, SHORTEST_MS + notice.message.length * MS_PER_CHARACTER);
     return () => clearTimeout(timer);
   }, [notice]);
-  useEffect(() => {
-    if (!isSettled || messages.length === 0) return undefined;
-    const timer = setTimeout(() => spoken.set(spoken.get().slice(messages.length)), SPOKEN_MS);
-    return () => clearTimeout(timer);
-  }, [isSettled, messages]);
 
   return (
     <View role="status" aria-atomic={false} style={[styles.region, { top: top + 12 }]}>
@@ -73,13 +74,20 @@ export function Notices() {
           <IconButton icon={X} color="onAccent" label={t`Dismiss`} onPress={dismissNotice} />
         </Row>
       )}
-      {isSettled &&
-        messages.map((message) => (
-          <Text key={message} style={styles.unseen}>
-            {message}
-          </Text>
-        ))}
+      {isSettled && announcements.map((announcement) => <Spoken key={announcement.id} {...announcement} />)}
     </View>
+  );
+}
+
+function Spoken({ id, message }: Announcement) {
+  useEffect(() => {
+    const timer = setTimeout(() => spoken.set(spoken.get().filter((other) => other.id !== id)), SPOKEN_MS);
+    return () => clearTimeout(timer);
+  }, [id]);
+  return (
+    <Text testID="spoken" style={styles.unseen}>
+      {message}
+    </Text>
   );
 }
 

@@ -4,8 +4,9 @@ const isPhone = (page) => page.viewportSize().width < 800;
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 export const dialog = (page, name) => page.getByRole('dialog', { name });
-/** Text that the user can see. Sections that were visited stay in the page, hidden. */
-export const text = (scope, content) => scope.getByText(content).filter({ visible: true }).first();
+/** Text that the user can see: not that of a section left behind, and not what a screen reader was told. */
+export const text = (scope, content) =>
+  scope.getByText(content).locator(':scope:not([data-testid=spoken]):visible').first();
 
 /** Goes to a section, and to a page of it: by the tabs on a phone, and by the sidebar in a wide window. */
 export async function goTo(page, section, name = section, landmark = 'Sections') {
