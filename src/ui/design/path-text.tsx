@@ -16,9 +16,13 @@ export function useDisplayPath() {
 }
 
 /** A folder of up to this many characters is never shortened. */
-const SHORT_FOLDER = 7;
-/** A longer one keeps room for its ellipsis, without which the path would read as another. */
-const ELLIPSIS_ROOM = 28;
+const SHORT_FOLDER = 8;
+/** A longer one keeps room for its start and its ellipsis, without which the path would read as another. */
+const ELLIPSIS_ROOM = 36;
+/** A name of more characters than this mostly ends in a hash, and says less than its folder does. */
+const LONG_NAME = 32;
+
+const ONE_LINE = { numberOfLines: 1, ellipsizeMode: 'middle' } as const;
 
 interface PathTextProps extends Pick<TextProps, 'variant' | 'grow'> {
   path: string;
@@ -28,41 +32,54 @@ interface PathTextProps extends Pick<TextProps, 'variant' | 'grow'> {
   wraps?: boolean;
 }
 
-/** A path reads left to right in every language, and gives up its middle first when it is too long. */
+/**
+ * A path reads left to right in every language. When it is too long it gives up its middle, and keeps the
+ * folders nearest to the name, since those tell it from its neighbours in a list.
+ */
 export function PathText({ path, variant, grow, muted, wraps }: PathTextProps) {
   const shown = useDisplayPath()(path);
   const reserve = ELLIPSIS_ROOM * useLayout().textScale;
-  const cut = shown.lastIndexOf('/');
-  const folder = shown.slice(0, Math.max(cut, 0));
-  const isLong = folder.length > SHORT_FOLDER;
+  const cut = shown.lastIndexOf('/') + 1;
+  const folder = shown.slice(0, cut);
   const text = { variant, color: 'text3', dir: 'ltr' } as const;
   const name = (
-    <>
-      {cut >= 0 && '/'}
-      <Text color={muted ? 'text3' : 'text'}>{shown.slice(cut + 1)}</Text>
-    </>
+    <Text dir={wraps ? undefined : 'ltr'} color={muted ? 'text3' : 'text'} style={styles.exact}>
+      {shown.slice(cut)}
+    </Text>
   );
-  return (
-    <Row grow={grow} style={{ flexShrink: 1 }}>
-      {wraps ? (
-        <Text {...text} selectable style={{ minWidth: 0 }}>
+  if (wraps || folder.length <= SHORT_FOLDER) {
+    return (
+      <Row grow={grow} style={styles.line}>
+        <Text
+          {...text}
+          {...(wraps ? { selectable: true } : ONE_LINE)}
+          style={[styles.exact, styles.yielding]}
+        >
           {folder}
           {name}
         </Text>
-      ) : (
-        <Directed accessible direction="ltr" style={[styles.line, isLong && { paddingStart: reserve }]}>
-          <Text
-            {...text}
-            numberOfLines={1}
-            style={isLong ? [styles.intoReserve, { marginStart: -reserve }] : styles.whole}
-          >
-            {folder}
+      </Row>
+    );
+  }
+
+  const start = /^~\u200E?\//.exec(folder)?.[0] ?? '';
+  const nameYields = muted && shown.length - cut > LONG_NAME;
+  return (
+    <Row grow={grow} style={styles.line}>
+      <Directed accessible direction="ltr" style={[styles.line, { paddingStart: reserve }]}>
+        <Text {...text} style={[styles.whole, { marginStart: -reserve }]}>
+          {start}
+        </Text>
+        {/* A browser shortens a line only at its end, which is on the left in a right-to-left one. */}
+        <Text {...text} dir="rtl" numberOfLines={1} ellipsizeMode="head" style={styles.intoReserve}>
+          <Text dir="ltr" style={styles.exact}>
+            {folder.slice(start.length)}
           </Text>
-          <Text {...text} numberOfLines={1} ellipsizeMode="middle" style={isLong && styles.whole}>
-            {name}
-          </Text>
-        </Directed>
-      )}
+        </Text>
+        <Text {...text} {...ONE_LINE} style={!nameYields && styles.whole}>
+          {name}
+        </Text>
+      </Directed>
     </Row>
   );
 }
@@ -70,15 +87,19 @@ export function PathText({ path, variant, grow, muted, wraps }: PathTextProps) {
 /** A file's name without its folder, on one line unless told otherwise. */
 export function NameText({ name, ...props }: Omit<TextProps, 'children'> & { name: string }) {
   return (
-    <Text numberOfLines={1} ellipsizeMode="middle" {...props} style={[{ minWidth: 0 }, props.style]}>
-      <Text dir="ltr">{displayName(name)}</Text>
+    <Text {...ONE_LINE} {...props} style={[styles.yielding, props.style]}>
+      <Text dir="ltr" style={styles.exact}>
+        {displayName(name)}
+      </Text>
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexShrink: 1 },
-
+  // Some typefaces would draw the x in "k3x9" as a multiplication sign.
+  exact: { fontVariant: ['no-contextual'] },
+  yielding: { minWidth: 0 },
   // In a browser one line of text is otherwise at most as wide as its row, less the reserve.
   intoReserve: { maxWidth: '200%' },
   whole: { flexShrink: 0, maxWidth: '100%' },
