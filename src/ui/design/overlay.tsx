@@ -37,7 +37,7 @@ interface OverlayProps {
 /** The layer under a sheet or menu. `Modal` traps the focus, and handles Escape and Back. */
 export function Overlay({ label, dims, onClose, children }: OverlayProps) {
   const { colors } = useTheme();
-  const { reducesMotion, isTouch } = useLayout();
+  const { reducesMotion, isTouch, isWide } = useLayout();
   const platform = usePlatform();
   const { hasOneModal } = platform;
   // `Modal` looks too late: by then a field inside may have taken the focus.
@@ -56,10 +56,12 @@ export function Overlay({ label, dims, onClose, children }: OverlayProps) {
     return () => openOverlays.set(openOverlays.get().filter((other) => other !== id));
   }, [id]);
 
+  // Dialogs of different widths would pile up, each with its own Close button and its own shade.
+  const stepsAside = isWide && isCovered && Boolean(above);
   const layer = (
     <>
       <OverlayId value={id}>
-        <Directed style={{ flex: 1 }} onAccessibilityEscape={onClose}>
+        <Directed style={{ flex: 1, opacity: stepsAside ? 0 : 1 }} onAccessibilityEscape={onClose}>
           {/* Not a Pressable, which would take the first focus. */}
           <View
             onStartShouldSetResponder={() => true}
