@@ -12,9 +12,10 @@ test('a typed path is completed by keyboard, explained when wrong, and scanned o
   const field = setup.getByRole('textbox', { name: 'Folder path' });
 
   await button(setup, 'Start').click();
-  await expect(text(setup, 'There is nothing to scan')).toBeVisible();
+  await expect(setup.getByRole('alert')).toContainText('There is nothing to scan');
 
   await field.fill('~/notes.txt');
+  await expect(setup).not.toContainText('There is nothing to scan');
   await button(setup, 'Start').click();
   await expect(setup.getByRole('alert')).toHaveText('~/notes.txt: This is a file, not a folder.');
 

@@ -35,6 +35,7 @@ test('Stop halts a scan within a second, and the snapshot is stopped', async ({ 
   await app.open({ files: { 'box/a.bin': MB }, variables: { NODE_OPTIONS: `--import=${frozenWorkers}` } });
   await startFirstScan(page, app.path('box'));
   await expect(page.getByRole('progressbar', { name: 'Scan progress' })).toBeVisible();
+  await expect(page.getByRole('main')).not.toContainText('0 files');
 
   await page.evaluate(() => addEventListener('pointerup', () => (window.tappedAt = Date.now()), true));
   await button(page, 'Stop').click();

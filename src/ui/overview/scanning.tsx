@@ -52,11 +52,13 @@ function ProgressCard({ progress }: { progress: ScanProgress }) {
         <Text variant="display" tabular>
           {format.percent(percentOf(progress) / 100)}
         </Text>
-        <Text variant="caption" color="text2" tabular>
-          {progress.isEstimate
-            ? t`${plural(total, { one: `${sized} of about # file`, other: `${sized} of about # files` })}`
-            : t`${plural(total, { one: `${sized} of # file`, other: `${sized} of # files` })}`}
-        </Text>
+        {total > 0 && (
+          <Text variant="caption" color="text2" tabular>
+            {progress.isEstimate
+              ? t`${plural(total, { one: `${sized} of about # file`, other: `${sized} of about # files` })}`
+              : t`${plural(total, { one: `${sized} of # file`, other: `${sized} of # files` })}`}
+          </Text>
+        )}
       </Row>
       <ProgressBar label={t`Scan progress`} percent={percentOf(progress)} />
       <Column aria-hidden style={{ minHeight: type.caption.lineHeight }}>

@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactNode } from 'react';
-import { api } from '../api/client';
+import { type ReactNode, useEffect } from 'react';
+import { api, SHOWS_OWN_ERROR } from '../api/client';
 import { useDevice } from '../api/use-device';
+import { Failure } from '../billing/request';
 import { Button, Note, Sheet, useLayout } from '../design';
 import { useGo } from '../navigation/use-go';
 import { FullDiskAccess } from '../permissions/full-disk-access';
@@ -25,12 +26,19 @@ export function ScanSetupSheet({ suggestions, onClose }: ScanSetupSheetProps) {
   const go = useGo();
   const typed = useTypedPath();
   const pick = api.locations.pick.useMutation();
+  const utils = api.useUtils();
   const start = api.scan.start.useMutation({
-    onSuccess: () => {
+    ...SHOWS_OWN_ERROR,
+    onSuccess: async () => {
+      // Overview would otherwise say for a moment that nothing has been scanned.
+      await utils.scan.progress.invalidate();
       onClose();
       go('overview');
     },
   });
+  const { reset: forgetFailure } = start;
+  const locations = api.locations.list.useQuery().data;
+  useEffect(forgetFailure, [forgetFailure, locations, typed.text]);
 
   return (
     <Sheet
@@ -40,6 +48,7 @@ export function ScanSetupSheet({ suggestions, onClose }: ScanSetupSheetProps) {
       onClose={onClose}
       footer={
         <>
+          <Failure error={start.error} />
           {device.canPickFolder && (
             <Button
               icon={FolderPlus}

@@ -14,10 +14,13 @@ export function StageList({ progress }: { progress: ScanProgress }) {
   const format = useFormat();
   const found = progress.isEstimate ? progress.filesSized : progress.filesTotal;
   const size = format.size(progress.bytesSized);
-  const results: Partial<Record<ScanStage, string>> = {
-    enumerate: t`${plural(found, { one: '# file found', other: '# files found' })}`,
-    size: t`${size} measured`,
-  };
+  const results: Partial<Record<ScanStage, string>> =
+    found === 0
+      ? {}
+      : {
+          enumerate: t`${plural(found, { one: '# file found', other: '# files found' })}`,
+          size: t`${size} measured`,
+        };
   const done = t({ message: 'Done', context: 'scan stage' });
   const reached = SCAN_STAGES.indexOf(progress.stage);
 
