@@ -49,7 +49,8 @@ async function start(
   unlock: () => void,
 ): Promise<Launched> {
   const { ports, screens, token = newToken() } = options;
-  if (moveToDisk) console.log('The disk is full, so the app keeps its own data in memory until you quit.');
+  if (moveToDisk)
+    console.log('The disk is full, so the app keeps its own data in memory, and saves it when you quit.');
   const engine = await openEngine(await options.enginePorts(dataFolder)).catch((error: unknown) => {
     const isNewer = error instanceof Problem && error.code === 'newer_data';
     const cause = isNewer ? 'a newer version of the app wrote it' : (error as Error).message;
