@@ -11,6 +11,9 @@ export function toolAt(path: string): ToolName | undefined {
   return TOOLS.find((tool) => isWithin(path, tool));
 }
 
+/** The last name in an object's path is its label and then its id. */
+export const objectIdIn = (name: string) => name.slice(name.lastIndexOf(' ') + 1);
+
 /** Each is a folder in its tool's location. */
 const ObjectKind = v.picklist([
   'containers',

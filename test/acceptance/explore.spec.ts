@@ -23,7 +23,7 @@ test('keys, Find, Back and Forward lead through the map', { tag: '@desktop' }, a
   await page.keyboard.press('Enter');
   await expect(mapOf(page, 'Trips')).toBeFocused();
   await page.goBack();
-  await expect(mapOf(page, 'home')).toBeVisible();
+  await expect(mapOf(page, 'Home')).toBeVisible();
   await page.goForward();
   await expect(mapOf(page, 'Trips')).toBeVisible();
   await page.keyboard.press('Backspace');
@@ -37,12 +37,38 @@ test('keys, Find, Back and Forward lead through the map', { tag: '@desktop' }, a
   await expect(inspector(page).getByRole('heading')).toHaveText('Café de Flore.mov');
 });
 
+test('the inspector gives a reason beside the consequence only if it adds something @desktop', async ({
+  app,
+  page,
+}) => {
+  await app.open({ files: { '.npm/_cacache/a': 2 * MB, '.gradle/caches/a': { content: MB, daysOld: 1 } } });
+  await app.scan();
+  await goTo(page, 'Explore', 'Disk Map');
+  await button(page, /^_cacache, /).click();
+  await expect(text(inspector(page), /^npm downloads packages again when it needs them.$/)).toBeVisible();
+  await button(page, /^caches, /).click();
+  await expect(text(inspector(page), /^It changed in the last 7 days. Gradle downloads/)).toBeVisible();
+});
+
+test('a long path keeps its start and the folder next to its name @phone', async ({ app, page }) => {
+  await app.open({ files: { 'Work/clients/a very long name of a client/2024/final/cut.mov': 101 * MB } });
+  await app.scan();
+  await goTo(page, 'Explore', 'Large Files');
+  const folders = text(page, /^Work\/clients/);
+  await expect(folders).toBeVisible();
+  const [whole, shown] = [await folders.boundingBox(), await folders.locator('..').boundingBox()];
+  expect(whole.x).toBeLessThan(shown.x);
+  expect(whole.x + whole.width).toBeCloseTo(shown.x + shown.width, 0);
+  for (const part of [/^~\/$/, /^cut.mov$/])
+    await expect(text(folders.locator('../..'), part)).toBeInViewport({ ratio: 0.9 });
+});
+
 test('the list stands in for the map without WebGL', { tag: '@phone' }, async ({ app, page }) => {
   await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
   await app.open({ files });
   await app.scan();
   await goTo(page, 'Explore', 'Disk Map');
-  await button(page.getByRole('group', { name: 'Contents of home' }), /^Work, 24/).click();
+  await button(page.getByRole('group', { name: 'Contents of Home' }), /^Work, 24/).click();
   await button(inspector(page), 'Open').click();
   await button(page, /^site.zip, 13/).click();
   await button(inspector(page), 'More for site.zip').click();

@@ -55,6 +55,7 @@ test(
       await expect(text(page, /^Whole size at the scan: 40\sMB/)).toBeVisible();
       await expect(page.getByRole('checkbox', { name: /^postgres:16/ })).toBeDisabled();
       await expect(text(page, 'It can only go together with what uses it: migrate')).toBeVisible();
+      await expect(page.getByRole('main')).not.toContainText('Docker/images');
       await page.getByRole('checkbox', { name: /^shop\/web/ }).click();
       await page.getByRole('checkbox', { name: /^Docker build cache/ }).click();
       const plan = await reviewPlan(page);

@@ -77,6 +77,13 @@ describe('Dev Cleanup and Caches', () => {
     expect(namesOf(app, items[0].nodeIds)).toEqual(['node_modules', '.next']);
   });
 
+  it('show the largest part of a scattered row, never the home that holds them all', async () => {
+    const app = await scanned({ '.cache/google-chrome/a': 8000, 'Library/Caches/Google/Chrome/a': 50_000 });
+    expect((await app.api.findings.rows({ category: 'cache' })).items).toMatchObject([
+      { label: 'Chrome', path: app.path('Library/Caches/Google/Chrome'), partCount: 2, isScattered: true },
+    ]);
+  });
+
   it('sort, page, and say what the age filter hides', async () => {
     const app = await scanned();
     const labels = async (query) =>

@@ -29,6 +29,8 @@ export function tileOf(inventory: Inventory, node: number) {
   return {
     id: inventory.idOf(node),
     name: pathText(baseName(tree.name(node))),
+    /** Only a location has one, by which it is named as in Scan Setup. */
+    path: node !== TOP && tree.parent[node] === TOP ? pathText(tree.name(node)) : undefined,
     isDir: tree.isFolder(node),
     sizeBytes: tree.bytes(node),
     itemCount: tree.fileCount[node],

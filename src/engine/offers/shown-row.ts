@@ -13,11 +13,16 @@ export function shownRow(inventory: Inventory, { id, about, risk, sizeBytes, tou
   const [{ finding, riskReason, riskDetail, refusal, isRemovable }] = offers;
   const isCommon = (folder: number) => offers.every((offer) => tree.isWithin(offer.finding.node, folder));
   const holder = tree.lineage(finding.node).reverse().find(isCommon) ?? finding.node;
+  // The folder that holds parts from several places can be the home itself, which would read as about to go.
+  const isScattered =
+    !finding.project &&
+    offers.some(({ finding: { node } }) => node !== holder && tree.parent[node] !== holder);
   return {
     id,
     label: about.label,
-    /** The item's own path, or the folder that holds all the parts. */
-    path: pathText(tree.path(holder)),
+    /** The folder that holds all the parts, or the largest one if they are scattered. */
+    path: pathText(tree.path(isScattered ? finding.node : holder)),
+    isScattered,
     sizeBytes,
     /** For a project's outputs, when its sources last changed. */
     modifiedAt: dateTime(touched * 1000),

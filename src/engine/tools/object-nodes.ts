@@ -1,6 +1,6 @@
 import { groupBy } from '../../model/basics';
 import { joinPath, pathBytes, rawPath, type RawPath } from '../../model/path';
-import type { ToolObject } from '../../model/tool';
+import { objectIdIn, type ToolObject } from '../../model/tool';
 import { Flag } from '../tree/flags';
 import { mix } from '../tree/stamp';
 import type { Tree } from '../tree/tree';
@@ -21,7 +21,7 @@ export const pathOf = (root: RawPath, object: ToolObject) =>
 /** The `objectKey` of the object at a path. */
 export function keyAt(path: RawPath): string {
   const [, kind, name = ''] = path.split('/');
-  return `${kind}/${name.slice(name.lastIndexOf(' ') + 1)}`;
+  return `${kind}/${objectIdIn(name)}`;
 }
 
 export function stampOfObject({ version }: ToolObject): number {

@@ -1,6 +1,8 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo } from 'react';
+import { objectIdIn, toolAt } from '../../model/tool';
 import { IconButton, type Press } from '../design';
 import { ItemMenu } from '../explore/item-menu';
 import { Thumbnail } from '../explore/node-icon';
@@ -42,7 +44,8 @@ export const FindingLine = memo(function FindingLine({
 
   return (
     <CheckRow
-      row={row}
+      // A tool's object lies at no path. Its id is what the tool itself shows.
+      row={toolAt(row.path) ? { ...row, path: objectIdIn(part.name) } : row}
       notes={notes}
       isLast={isLast}
       disabled={row.nodeIds.length === 0}
@@ -74,9 +77,13 @@ function useNotes({ row, isReportOnly, program }: Noted): string[] {
   const size = row.wholeBytes !== undefined && format.size(row.wholeBytes);
   const when = format.ago(row.modifiedAt);
   const app = program && displayName(program);
+  const others = row.partCount - 1;
+  // The path of a row with several parts is one of them or a folder that stays, so the row has to say what goes.
+  const whatGoes = row.isScattered
+    ? t`${plural(others, { one: 'And # more path', other: 'And # more paths' })}`
+    : t`Only ${parts}`;
   return [
-    // The path of a row with several parts is a folder that stays, so the row has to say what goes.
-    dotted(row.partCount > 1 && t`Only ${parts}`, row.isProject && t`Sources last changed: ${when}`),
+    dotted(others > 0 && whatGoes, row.isProject && t`Sources last changed: ${when}`),
     app && t`In use by ${app}. Quit it before you run the plan.`,
     row.refusal && !isReportOnly && refusalText(row.refusal),
     !row.refusal && row.risk === 'high' && t(riskReasonText(row)),

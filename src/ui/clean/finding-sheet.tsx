@@ -8,11 +8,10 @@ import { ItemMenu } from '../explore/item-menu';
 import { Thumbnail } from '../explore/node-icon';
 import { useFormat } from '../language/use-format';
 import { usePlan } from '../plan/use-plan';
-import { consequenceText } from '../words/consequences';
 import { dotted } from '../words/counts';
 import { displayName } from '../words/names';
 import { profileTitle } from '../words/profile-titles';
-import { riskReasonText } from '../words/risk-reasons';
+import { riskSentences } from '../words/risk-reasons';
 import { useRefusalText } from '../words/use-refusal-text';
 import { Command } from './command';
 import type { Filter, FindingRow, ProfileCard } from './use-findings';
@@ -61,8 +60,11 @@ export function FindingSheet({ category, card, opened, onClose }: FindingSheetPr
           <RiskBadge risk={row.risk} />
         </Row>
         <Column gap={2}>
-          <Text color="text2">{t(riskReasonText(row))}</Text>
-          <Text color="text2">{t(consequenceText(card))}</Text>
+          {riskSentences(row, card).map((sentence) => (
+            <Text key={sentence.id} color="text2">
+              {t(sentence)}
+            </Text>
+          ))}
           {row.refusal && <Text weight={500}>{refusalText(row.refusal)}</Text>}
         </Column>
       </Column>

@@ -8,8 +8,7 @@ import type { ButtonProps } from '../design/button';
 import { useFormat } from '../language/use-format';
 import { useKeys } from '../navigation/use-keys';
 import { usePlan } from '../plan/use-plan';
-import { consequenceText } from '../words/consequences';
-import { riskReasonText } from '../words/risk-reasons';
+import { riskSentences } from '../words/risk-reasons';
 import { useItemActions } from './use-item-actions';
 import { useSizeWords } from './use-size-words';
 
@@ -40,12 +39,13 @@ export function useInspector(node: Inspected) {
     return Boolean(action);
   });
 
-  const reason = t(riskReasonText(node));
   return {
     ...actions,
     ...useSizeWords(node),
     toggle,
     items: node.gap && node.itemCount === 0 ? t`Unknown` : format.count(node.itemCount),
-    reason: node.about ? `${reason} ${t(consequenceText(node.about))}` : reason,
+    reason: riskSentences(node, node.about)
+      .map((sentence) => t(sentence))
+      .join(' '),
   };
 }

@@ -98,7 +98,7 @@ function CategoryRow({ category, bytes, ofLargest, ofAll }: CategoryRowProps) {
       <Swatch category={category} />
       <Text
         weight={isWide ? 500 : 400}
-        style={hasLargeText ? { flex: 1 } : { width: isWide ? '30%' : '37%' }}
+        style={hasLargeText ? { flex: 1 } : { width: isWide ? '30%' : '37%', maxWidth: 160 }}
       >
         {name}
       </Text>

@@ -140,7 +140,9 @@ function Headline({ total, categories }: Comparison) {
   const format = useFormat();
   const size = format.size(Math.abs(total.changeBytes));
   const grownBytes = sum(categories, ({ changeBytes }) => Math.max(0, changeBytes));
-  const [grown, shrunk] = [format.size(grownBytes), format.size(grownBytes - total.changeBytes)];
+  const shrunkBytes = grownBytes - total.changeBytes;
+  const [grown, shrunk] = [format.size(grownBytes), format.size(shrunkBytes)];
+  const oneWay = grownBytes === 0 ? t`No category grew.` : t`No category shrank.`;
   return (
     <>
       <Text variant="figure" level={2}>
@@ -150,7 +152,9 @@ function Headline({ total, categories }: Comparison) {
             ? t`${size} more in use`
             : t`${size} less in use`}
       </Text>
-      <Text color="text2">{t`Categories grew by ${grown} and shrank by ${shrunk}.`}</Text>
+      <Text color="text2">
+        {grownBytes > 0 && shrunkBytes > 0 ? t`Categories grew by ${grown} and shrank by ${shrunk}.` : oneWay}
+      </Text>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import { Column, Icon, Menu, Pressable, RADIUS, Text, useTheme } from '../design';
+import { Column, Icon, Menu, Pressable, RADIUS, Text, useLayout, useTheme } from '../design';
 import { useFormat } from '../language/use-format';
 import { dotted } from '../words/counts';
 import type { SavedReport } from './use-reports';
@@ -15,6 +15,7 @@ interface ReportPickerProps {
 export function ReportPicker({ label, value, options, onChange }: ReportPickerProps) {
   const { t } = useLingui();
   const { colors } = useTheme();
+  const { isWide } = useLayout();
   const format = useFormat();
   const scanned = format.size(value.totalBytes);
   const items = options.map(({ id, createdAt, totalBytes }) => ({
@@ -33,7 +34,7 @@ export function ReportPicker({ label, value, options, onChange }: ReportPickerPr
             flexDirection: 'row',
             alignItems: 'center',
             gap: 4,
-            paddingHorizontal: 12,
+            paddingHorizontal: isWide ? 16 : 12,
             paddingVertical: 10,
             borderWidth: 1,
             borderColor: colors.border,
@@ -45,7 +46,9 @@ export function ReportPicker({ label, value, options, onChange }: ReportPickerPr
             <Text variant="caption" color="text3">
               {label}
             </Text>
-            <Text weight={600}>{format.dateTime(value.createdAt)}</Text>
+            <Text variant={isWide ? 'body' : 'caption'} weight={600}>
+              {format.dateTime(value.createdAt)}
+            </Text>
             <Text variant="caption" color="text2">{t`${scanned} scanned`}</Text>
           </Column>
           <Icon icon={ChevronsUpDown} color="text3" />

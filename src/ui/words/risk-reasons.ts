@@ -1,7 +1,10 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
+import { CONSEQUENCE_REASONS } from '../../model/cleanup-profile';
+import type { About } from '../../model/finding';
 import type { Node } from '../../model/node';
 import type { RiskReason } from '../../model/risk';
+import { consequenceText } from './consequences';
 import { displayName } from './names';
 
 const SENTENCES: Record<RiskReason, (file: string) => MessageDescriptor> = {
@@ -23,6 +26,19 @@ const SENTENCES: Record<RiskReason, (file: string) => MessageDescriptor> = {
   synced: () => msg`It is synced: removing it here removes it from your other devices too.`,
 };
 
-export function riskReasonText(item: Pick<Node, 'riskReason' | 'riskDetail'>): MessageDescriptor {
+type Judged = Pick<Node, 'riskReason' | 'riskDetail'>;
+
+export function riskReasonText(item: Judged): MessageDescriptor {
   return SENTENCES[item.riskReason](displayName(item.riskDetail ?? ''));
+}
+
+/** Why an item has its risk, and what removing it costs. A reason that only sums up the consequence is left out. */
+export function riskSentences(
+  item: Judged,
+  about?: Pick<About, 'consequence' | 'name'>,
+): MessageDescriptor[] {
+  if (!about) return [riskReasonText(item)];
+  return item.riskReason === CONSEQUENCE_REASONS[about.consequence]
+    ? [consequenceText(about)]
+    : [riskReasonText(item), consequenceText(about)];
 }
