@@ -22,3 +22,18 @@ test(
     await expect(button(page, /^Permissions/)).toBeVisible();
   },
 );
+
+test(
+  'a reload drops the token from the address, and nothing else',
+  { tag: '@desktop' },
+  async ({ app, page }) => {
+    await app.start({ files: { 'Work/a.bin': 5000 } });
+    await app.scan();
+    const [{ id }] = await app.api.reports.list.query();
+    const { origin, search } = new URL(app.link);
+    await page.goto(`${origin}/reports/report${search}&id=${id}`);
+    await expect(page).toHaveURL(`${origin}/reports/report?id=${id}`);
+    await page.reload();
+    await expect(text(page, 'Top folders')).toBeVisible();
+  },
+);

@@ -1,6 +1,6 @@
 import { createWSClient, wsLink, type TRPCLink } from '@trpc/client';
 import type { Api } from '../../../engine/api/router';
-import { API_ROUTE, askAdmission, tokenOf, withToken } from '../protocol';
+import { API_ROUTE, askAdmission, TOKEN_PARAMETER, tokenOf, withToken } from '../protocol';
 
 /** Storage belongs to one port. A cookie would also be sent to every other server on this machine. */
 const TOKEN_KEY = 'token';
@@ -10,7 +10,9 @@ const RETRY_MS = 500;
 export async function connect(): Promise<TRPCLink<Api> | undefined> {
   const token = await admittedToken();
   // The token leaves the address bar, and the window's history with it.
-  history.replaceState(history.state, '', location.pathname + location.hash);
+  const address = new URL(location.href);
+  address.searchParams.delete(TOKEN_PARAMETER);
+  history.replaceState(history.state, '', address);
   if (token === undefined) {
     // The window that a new launch opens lets the old ones in as well.
     addEventListener('storage', () => location.reload());
