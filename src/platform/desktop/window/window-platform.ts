@@ -31,11 +31,12 @@ export function windowPlatform(): Omit<Platform, 'link'> {
     },
     onKey(handler) {
       function listener(event: KeyboardEvent) {
+        const command = navigator.userAgent.includes('Mac') ? event.metaKey : event.ctrlKey;
         const isUsed =
           !event.isComposing &&
           handler({
-            key: event.key,
-            command: navigator.userAgent.includes('Mac') ? event.metaKey : event.ctrlKey,
+            key: command ? shortcutKey(event) : event.key,
+            command,
             shift: event.shiftKey,
             alt: event.altKey,
             repeat: event.repeat,
@@ -48,6 +49,13 @@ export function windowPlatform(): Omit<Platform, 'link'> {
       return () => removeEventListener('keydown', listener, { capture: true });
     },
   };
+}
+
+/** Caps Lock does not change a shortcut. A key with another script's letter, or a digit's, goes by its place. */
+function shortcutKey({ key, code }: KeyboardEvent): string {
+  const isLatin = /^[ -~]$/.test(key);
+  const place = (isLatin ? /^Digit(.)$/ : /^(?:Digit|Key)(.)$/).exec(code)?.[1];
+  return place?.toLowerCase() ?? (isLatin ? key.toLowerCase() : key);
 }
 
 /** Skia is several times the size of the screens, so it is loaded only when a map is to be drawn. */
