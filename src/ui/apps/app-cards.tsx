@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { Column, Icon, itemsOf, PagedList, RISK_ICONS, Row, Text, useLayout } from '../design';
+import { UnreadLink } from '../explore/unread-link';
 import { AppCard, type CardExtras } from './app-card';
 import type { AppFile, AppGroup } from './groups';
 
@@ -36,6 +37,7 @@ export function AppCards({ query, extrasOf, onCheck, children }: AppCardsProps) 
       )}
       style={{ flex: 1 }}
       contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: gap, paddingTop: isWide ? gap : 2 }}
+      ListFooterComponent={UnreadLink}
       ListHeaderComponent={children ? <Column style={{ paddingBottom: gap }}>{children}</Column> : undefined}
     />
   );

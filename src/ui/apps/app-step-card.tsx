@@ -6,10 +6,10 @@ import {
   Column,
   Divider,
   NameText,
+  Pair,
   PathText,
   Pressable,
   RiskBadge,
-  Row,
   SizeText,
   Text,
   useOpenSheet,
@@ -28,16 +28,16 @@ export function AppStepCard({ app, step }: { app: Owner; step: Step }) {
   const openSheet = useOpenSheet();
   return (
     <Card style={{ paddingBottom: 0 }}>
-      <Row gap={12} style={{ marginBottom: 14 }}>
-        <Column grow>
+      <Pair style={{ marginBottom: 14 }}>
+        <Column style={{ flexShrink: 1 }}>
           {app.isLeftover && <Text variant="caption" color="text3">{t`Suspected app`}</Text>}
           <NameText name={app.appName} variant="title" level={3} numberOfLines={2} />
         </Column>
-        <Column gap={4} align="flex-end">
+        <Column gap={4} align="flex-end" style={{ marginStart: 'auto' }}>
           <RiskBadge risk={step.maxRisk} />
           <SizeText bytes={step.totalBytes} variant="title" />
         </Column>
-      </Row>
+      </Pair>
       {step.items.map(({ owner = app, ...item }) => {
         const kind = t(APP_FILE_KINDS[owner.kind].name);
         return (

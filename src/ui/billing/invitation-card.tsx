@@ -1,13 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import Copy from 'lucide-react-native/icons/copy';
 import type { Invitation } from '../../model/family';
-import { Button, Card, notify, Row, Text, useAnnouncement } from '../design';
+import { Button, Card, Row, Text, useAnnouncement } from '../design';
+import { useCopy } from '../explore/use-item-actions';
 import { useFormat } from '../language/use-format';
-import { usePlatform } from '../platform';
 
 export function InvitationCard({ invitation: { code, expiresAt } }: { invitation: Invitation }) {
   const { t } = useLingui();
-  const platform = usePlatform();
+  const copy = useCopy();
   const date = useFormat().date(expiresAt);
   useAnnouncement(t`The invitation code is ready.`);
   return (
@@ -17,11 +17,7 @@ export function InvitationCard({ invitation: { code, expiresAt } }: { invitation
         <Text variant="title" dir="ltr" tabular selectable>
           {code}
         </Text>
-        <Button
-          icon={Copy}
-          label={t`Copy`}
-          onPress={() => void platform.copy(code).then(() => notify(t`Copied`))}
-        />
+        <Button icon={Copy} label={t`Copy`} onPress={() => copy(code)} />
       </Row>
       <Text variant="caption" color="text3">
         {t`On the other device, open Family in Settings and enter it. It works once, until ${date}.`}

@@ -50,6 +50,7 @@ export function CheckRow({ row, notes, picture, menu, onOpen, ...box }: CheckRow
     format.size(row.sizeBytes),
     t(RISK_NAMES[row.risk]),
     inlinePath(row.path),
+    format.ago(row.modifiedAt),
     ...notes,
   ].join(', ');
 
@@ -66,7 +67,9 @@ export function CheckRow({ row, notes, picture, menu, onOpen, ...box }: CheckRow
           gap: 10,
           minHeight: isTouch ? 44 : 39,
           paddingVertical: isTouch ? 10 : 6,
-          paddingHorizontal: isWide ? 4 : 0,
+          // The focus ring needs room beside the text.
+          paddingHorizontal: 4,
+          marginHorizontal: isWide ? 0 : -4,
           borderRadius: RADIUS.tile,
         }}
       >

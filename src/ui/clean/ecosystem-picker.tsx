@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { Column, Icon, Pressable, RADIUS, Row, Scroll, Text, useLayout, useTheme } from '../design';
 import { useArrowKeys } from '../design/use-arrow-keys';
 import { useFormat } from '../language/use-format';
+import { usePlatform } from '../platform';
 import { dotted, itemsText, plannedText } from '../words/counts';
 import { ECOSYSTEM_NAMES } from '../words/ecosystems';
 import { ECOSYSTEM_ICONS } from './ecosystem-icons';
@@ -22,6 +23,7 @@ export function EcosystemPane(findings: Findings) {
     <Column style={{ width: isTouch ? 264 : 232, borderEndWidth: 1, borderColor: colors.border }}>
       <Scroll contentContainerStyle={{ padding: 12 }}>
         <Text
+          aria-hidden
           variant="caption"
           weight={500}
           color="text3"
@@ -44,8 +46,13 @@ export function EcosystemPane(findings: Findings) {
 export function EcosystemChips(findings: Findings) {
   const { t } = useLingui();
   const { isWide, margin } = useLayout();
+  const { hasPointer } = usePlatform();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={isWide} style={{ flexGrow: 0, flexShrink: 0 }}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={isWide || hasPointer}
+      style={{ flexGrow: 0, flexShrink: 0 }}
+    >
       <Row
         role="tablist"
         aria-label={t(TITLES[findings.filter.category])}

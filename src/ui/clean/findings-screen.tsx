@@ -26,7 +26,7 @@ export function CachesScreen() {
 
 function FindingsScreen({ category }: Pick<Filter, 'category'>) {
   const { t } = useLingui();
-  const { isRoomy } = useLayout();
+  const { isRoomy, isLow } = useLayout();
   const format = useFormat();
   const totalText = useTotalText();
   const findings = useFindings(category);
@@ -64,13 +64,14 @@ function FindingsScreen({ category }: Pick<Filter, 'category'>) {
     );
   }
   return (
-    <Screen scroll={false} {...header}>
-      {!isRoomy && <EcosystemChips {...findings} />}
+    <Screen scroll={false} {...header} toolbar={!isRoomy && <EcosystemChips {...findings} />}>
       <Row grow align="stretch">
         {isRoomy && <EcosystemPane {...findings} />}
-        <FindingList key={group.ecosystem} group={group} filter={filter}>
+        {/* In a low window the chips are in the list, and a new list would take the focus from them. */}
+        <FindingList key={isLow ? undefined : group.ecosystem} group={group} filter={filter}>
           {!isRoomy && <FilterNote {...findings} />}
           {notListed}
+          <UnreadLink />
         </FindingList>
       </Row>
     </Screen>

@@ -16,6 +16,8 @@ export type Line = { key: string } & (
 export function useLines(group: Group, filter: Filter) {
   const cards = group.risks.flatMap((risk) => risk.cards);
   const [pageCounts, setPageCounts] = useState<Partial<Record<string, number>>>({ [cards[0].id]: 1 });
+  // Another ecosystem starts with its first card open too.
+  if (!cards.some(({ id }) => id in pageCounts)) setPageCounts({ [cards[0].id]: 1 });
   const requests = cards.flatMap(({ id }) =>
     Array.from({ length: pageCounts[id] ?? 0 }, (_, page) => ({
       ...filter,

@@ -35,4 +35,5 @@ export {
   Switch,
   SwitchMark,
 } from './toggles';
-export { FIXED_TEXT_GROWTH, RADIUS, SHADOW, SIZE } from './tokens';
+export { BAR_TEXT_GROWTH, FIXED_TEXT_GROWTH, LOW_WINDOW, RADIUS, SHADOW, SIZE } from './tokens';
+export { useDescription } from './use-description';

@@ -6,6 +6,7 @@ import { Column, Row } from './stack';
 import { Text } from './text';
 import { SwitchMark } from './toggles';
 import { SIZE } from './tokens';
+import { useDescription } from './use-description';
 
 interface RowContentProps {
   title: string;
@@ -34,11 +35,17 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps) {
-  const content = <RowContent {...{ title, icon, detail, value, action }}>{children}</RowContent>;
+  const { id, described } = useDetail(detail);
+  const content = (
+    <RowContent {...{ title, icon, detail, value, action }} detailId={id}>
+      {children}
+    </RowContent>
+  );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Pressable
       {...props}
+      {...described}
       label={label ?? [title, value, action].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
@@ -55,22 +62,35 @@ interface SwitchRowProps extends Pick<RowContentProps, 'title' | 'icon' | 'detai
 }
 
 export function SwitchRow({ checked, onChange, ...content }: SwitchRowProps) {
+  const { id, described } = useDetail(content.detail);
   return (
     <Pressable
       role="switch"
       aria-checked={checked}
       label={content.title}
-      accessibilityHint={typeof content.detail === 'string' ? content.detail : undefined}
+      {...described}
       onPress={() => onChange(!checked)}
       style={styles.row}
     >
-      <RowContent {...content} />
+      <RowContent {...content} detailId={id} />
       <SwitchMark checked={checked} />
     </Pressable>
   );
 }
 
-function RowContent({ title, icon, detail, value, action, children }: RowContentProps) {
+function useDetail(detail: ReactNode) {
+  return useDescription(typeof detail === 'string' ? detail : undefined);
+}
+
+function RowContent({
+  title,
+  icon,
+  detail,
+  detailId,
+  value,
+  action,
+  children,
+}: RowContentProps & { detailId: string }) {
   return (
     <>
       {icon && (
@@ -89,7 +109,7 @@ function RowContent({ title, icon, detail, value, action, children }: RowContent
           )}
         </Row>
         {typeof detail === 'string' ? (
-          <Text variant="caption" color="text3">
+          <Text id={detailId} variant="caption" color="text3">
             {detail}
           </Text>
         ) : (

@@ -1,5 +1,8 @@
-import { memo, type ReactNode } from 'react';
+import { createContext, memo, type ReactElement, type ReactNode, use } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
+
+/** A page's header, where it has to scroll away with the page's list. */
+export const AboveList = createContext<ReactElement | undefined>(undefined);
 
 interface Place<Item> {
   item: Item;
@@ -7,6 +10,7 @@ interface Place<Item> {
 }
 
 interface LongListProps<Item> extends Omit<FlatListProps<Item>, 'renderItem'> {
+  ListHeaderComponent?: ReactElement | null;
   renderItem: (place: Place<Item>) => ReactNode;
 }
 
@@ -21,7 +25,8 @@ const StillRow = memo(ListedRow) as typeof ListedRow;
  * A list that renders only the rows near the screen. It does not recycle them, so their order for the Tab key
  * and for screen readers stays the one that is seen.
  */
-export function LongList<Item>({ renderItem, ...props }: LongListProps<Item>) {
+export function LongList<Item>({ renderItem, ListHeaderComponent: header, ...props }: LongListProps<Item>) {
+  const above = use(AboveList);
   return (
     <FlatList
       initialNumToRender={16}
@@ -29,6 +34,16 @@ export function LongList<Item>({ renderItem, ...props }: LongListProps<Item>) {
       maxToRenderPerBatch={4}
       keyboardShouldPersistTaps="handled"
       renderItem={({ item, index }) => <StillRow item={item} index={index} render={renderItem} />}
+      ListHeaderComponent={
+        above ? (
+          <>
+            {above}
+            {header}
+          </>
+        ) : (
+          header
+        )
+      }
       {...props}
     />
   );

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-native';
 import type { Platform } from '../platform';
 import { type Direction, type Look, LookContext, type Scheme, themeOf } from './theme';
-import { BREAKPOINT } from './tokens';
+import { BREAKPOINT, LOW_WINDOW } from './tokens';
 
 interface LookProviderProps {
   theme: Scheme | 'system';
@@ -15,12 +15,13 @@ export function LookProvider({ theme, direction, platform, children }: LookProvi
   const { hasPointer, fontFamily, textZoom = 1 } = platform;
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const textScale = fontScale * textZoom;
   // Large text needs the room of a wider window.
   const room = width / Math.max(1, textScale);
   const isWide = room >= BREAKPOINT.sidebar;
   const isRoomy = room >= BREAKPOINT.inspector;
+  const isLow = !isRoomy && height / Math.max(1, textScale) < LOW_WINDOW;
   const reducesMotion = useReducedMotion();
   const look = useMemo<Look>(
     () => ({
@@ -28,13 +29,14 @@ export function LookProvider({ theme, direction, platform, children }: LookProvi
       direction,
       isWide,
       isRoomy,
+      isLow,
       isTouch: !isWide || !hasPointer,
       reducesMotion,
       fontFamily,
       textZoom,
       textScale,
     }),
-    [scheme, direction, isWide, isRoomy, hasPointer, reducesMotion, fontFamily, textZoom, textScale],
+    [scheme, direction, isWide, isRoomy, isLow, hasPointer, reducesMotion, fontFamily, textZoom, textScale],
   );
   const { page } = themeOf(look);
   useEffect(() => void platform.applyTheme?.(scheme, page), [platform, scheme, page]);

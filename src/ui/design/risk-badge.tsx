@@ -29,6 +29,7 @@ export function RiskBadge({ risk, short, onSelected }: RiskBadgeProps) {
   return (
     <Badge
       label={t((short ? SHORT_RISK_NAMES : RISK_NAMES)[risk])}
+      spokenLabel={short ? t(RISK_NAMES[risk]) : undefined}
       icon={RISK_ICONS[risk]}
       color={risk}
       fill={onSelected ? 'surface' : `${risk}Bg`}
@@ -38,15 +39,18 @@ export function RiskBadge({ risk, short, onSelected }: RiskBadgeProps) {
 
 interface BadgeProps {
   label: string;
+  /** For screen readers, where the label is too short to stand alone. */
+  spokenLabel?: string;
   icon?: Glyph;
   color?: Color;
   fill?: Color;
 }
 
-export function Badge({ label, icon, color = 'text2', fill = 'fill' }: BadgeProps) {
+export function Badge({ label, spokenLabel, icon, color = 'text2', fill = 'fill' }: BadgeProps) {
   const { colors } = useTheme();
   return (
     <Row
+      {...(spokenLabel && { accessible: true, role: 'img', 'aria-label': spokenLabel })}
       gap={4}
       style={{
         paddingVertical: 3,

@@ -3,6 +3,7 @@ import { createContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { AboveList } from './long-list';
 import { useProvided } from './provided';
 import { Scroll } from './scroll';
 import { Column, Row } from './stack';
@@ -29,8 +30,12 @@ interface HeaderProps {
 }
 
 interface ScreenProps extends HeaderProps {
-  /** Turn it off for content that lays itself out: it then gets all the room, with no margin. */
+  /** Turn it off for content with a `LongList`. That gets all the room, and has to keep the page's margin. */
   scroll?: boolean;
+  /** For content that fills the page without a list, so that the header has nothing to scroll away with. */
+  keepsHeader?: boolean;
+  /** Controls under the header, which stay or scroll as it does. */
+  toolbar?: ReactNode;
   /** Keeps lines short on a wide window. */
   narrow?: boolean;
   /** Stays in view under the content. */
@@ -38,24 +43,46 @@ interface ScreenProps extends HeaderProps {
   children: ReactNode;
 }
 
-export function Screen({ scroll = true, narrow, footer, children, ...header }: ScreenProps) {
+export function Screen({
+  scroll = true,
+  keepsHeader,
+  toolbar,
+  narrow,
+  footer,
+  children,
+  ...props
+}: ScreenProps) {
   const { page } = useTheme();
-  const { isWide, margin, gap } = useLayout();
+  const { isWide, isLow, margin, gap } = useLayout();
   const { top } = useSafeAreaInsets();
+  const headerScrolls = isLow && !keepsHeader;
+  const header = (
+    <>
+      {isWide ? <WideHeader {...props} /> : <PhoneHeader {...props} />}
+      {toolbar}
+    </>
+  );
   return (
     <View role="main" style={{ flex: 1, paddingTop: top, backgroundColor: page }}>
-      {isWide ? <WideHeader {...header} /> : <PhoneHeader {...header} />}
+      {!headerScrolls && header}
       {scroll ? (
-        <Scroll
-          contentContainerStyle={[
-            { gap, padding: margin, paddingTop: isWide ? margin : 2 },
-            narrow && { width: '100%', maxWidth: 720, alignSelf: 'center' },
-          ]}
-        >
-          {children}
+        <Scroll>
+          {headerScrolls && header}
+          <View
+            style={[
+              { flexGrow: 1, gap, padding: margin, paddingTop: isWide ? margin : 2 },
+              narrow && { width: '100%', maxWidth: 720, alignSelf: 'center' },
+            ]}
+          >
+            {children}
+          </View>
         </Scroll>
       ) : (
-        <Column grow>{children}</Column>
+        <AboveList
+          value={headerScrolls ? <View style={{ marginHorizontal: -margin }}>{header}</View> : undefined}
+        >
+          <Column grow>{children}</Column>
+        </AboveList>
       )}
       {footer ? (
         <Column gap={12} style={{ paddingHorizontal: margin, paddingTop: 8, paddingBottom: 16 }}>
@@ -104,7 +131,7 @@ function PhoneHeader({ title, subtitle, actions }: HeaderProps) {
   const { margin } = useLayout();
   const frame = useProvided(PageFrameContext);
   const caption = subtitle !== undefined && (
-    <Text variant="caption" color="text3" style={{ flexGrow: 1, marginHorizontal: 4 }}>
+    <Text variant="caption" color="text3" style={{ marginHorizontal: 4 }}>
       {subtitle}
     </Text>
   );
@@ -132,7 +159,11 @@ function PhoneHeader({ title, subtitle, actions }: HeaderProps) {
       )}
       {frame.switcher && actions ? (
         <Row wrap gap={8}>
-          {caption}
+          {caption && (
+            <Column grow style={{ minWidth: '50%' }}>
+              {caption}
+            </Column>
+          )}
           {actions}
         </Row>
       ) : (

@@ -61,9 +61,11 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   const { t } = useLingui();
   const problemText = useProblemText();
   return (
-    <EmptyState icon={CircleAlert} title={t`This could not be shown`} message={problemText(error)}>
-      <Button label={t`Try again`} onPress={onRetry} />
-    </EmptyState>
+    <Column role="alert" aria-live="assertive" style={{ flexGrow: 1 }}>
+      <EmptyState icon={CircleAlert} title={t`This could not be shown`} message={problemText(error)}>
+        <Button label={t`Try again`} onPress={onRetry} />
+      </EmptyState>
+    </Column>
   );
 }
 

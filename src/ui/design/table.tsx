@@ -32,7 +32,7 @@ export function Table({ title, titleWidth, head, children }: TableProps) {
           {head}
         </Row>
       </Row>
-      {children}
+      <Column role="list">{children}</Column>
     </Card>
   );
 }
@@ -40,12 +40,12 @@ export function Table({ title, titleWidth, head, children }: TableProps) {
 export function Line({ children }: { children: ReactNode }) {
   const { isTouch } = useLayout();
   return (
-    <>
+    <Column role="listitem">
       <Divider />
       <Row accessible gap={10} style={{ minHeight: isTouch ? 44 : 32, paddingVertical: 4 }}>
         {children}
       </Row>
-    </>
+    </Column>
   );
 }
 
@@ -78,7 +78,7 @@ export function SideBySide({ children }: { children: ReactNode[] }) {
 /** A line that leads somewhere. */
 export function LinkLine(props: PressableProps) {
   return (
-    <>
+    <Column role="listitem">
       <Divider />
       <Pressable
         {...props}
@@ -92,6 +92,6 @@ export function LinkLine(props: PressableProps) {
           borderRadius: RADIUS.button,
         }}
       />
-    </>
+    </Column>
   );
 }

@@ -19,7 +19,7 @@ export function TaskCard({ children, ...text }: TaskText & { children?: ReactNod
   return (
     <Card subtle flush>
       <Row wrap gap={12} justify="flex-end" style={{ paddingHorizontal: padding, paddingVertical: 14 }}>
-        <Summary {...text} />
+        <Summary {...text} level={2} />
         {children ? (
           <Row wrap gap={8} justify="flex-end" style={{ flexShrink: 1 }}>
             {children}
@@ -55,12 +55,18 @@ export function TaskLink({ onPress, ...text }: TaskText & { title: string; onPre
   );
 }
 
-function Summary({ icon, title, message }: TaskText) {
+function Summary({ icon, title, message, level }: TaskText & { level?: 2 }) {
   return (
     <Row gap={12} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 260 }}>
       <IconTile icon={icon} />
       <Column grow>
-        {typeof title === 'string' ? <Text weight={600}>{title}</Text> : title}
+        {typeof title === 'string' ? (
+          <Text weight={600} level={level}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
         {message !== undefined && (
           <Text variant="caption" color="text2">
             {message}

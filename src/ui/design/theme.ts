@@ -12,6 +12,8 @@ export interface Look {
   isWide: boolean;
   /** There is room for an inspector beside the page. */
   isRoomy: boolean;
+  /** Few lines of text fit, so a page's header scrolls with the rest. */
+  isLow: boolean;
   /** Controls are sized for a finger. */
   isTouch: boolean;
   reducesMotion: boolean;

@@ -114,8 +114,10 @@ export const TYPE = {
   },
 };
 
-/** How far text may grow in a bar or a chart. A sheet or a list has the same words at full size. */
+/** How far text may grow in a chart. A list has the same words at full size. */
 export const FIXED_TEXT_GROWTH = 1.3;
+/** The bars under a page follow the text size as far as WCAG asks, and leave the rest of the room to the page. */
+export const BAR_TEXT_GROWTH = 2;
 
 export const RADIUS = { tile: 4, badge: 6, button: 8, card: 12, sheet: 16, bottomSheet: 20 };
 
@@ -123,6 +125,8 @@ export const SIZE = { sidebar: 216, inspector: 288, header: 56, pointerTarget: 3
 
 /** Window widths from which the sidebar, and the docked inspector, are shown. */
 export const BREAKPOINT = { sidebar: 800, inspector: 1100 };
+/** Under this height, what stays in view would leave little room for what scrolls. */
+export const LOW_WINDOW = 500;
 
 export const SHADOW = {
   button: '0 1px 2px rgba(0, 0, 0, 0.06)',

@@ -8,6 +8,7 @@ import {
   NameText,
   Pair,
   PathText,
+  Pending,
   RiskBadge,
   Row,
   Scroll,
@@ -30,12 +31,20 @@ const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
 export function BottomInspector({ nodeId, browsing }: { nodeId: string; browsing: Browsing }) {
   const { t } = useLingui();
   const { hasLargeText } = useLayout();
-  const node = useInspected(nodeId).data;
-  if (!node) return null;
+  const query = useInspected(nodeId);
+  const node = query.data;
+  // While it loads it takes no room, or the map would be laid out twice.
+  if (!node && !query.error) return null;
   return (
     <Column role="region" aria-label={t`Inspector`} style={{ maxHeight: hasLargeText ? '70%' : '55%' }}>
       <SafeAreaInsetsContext value={NO_INSETS}>
-        <Panel node={node} browsing={browsing} />
+        {node ? (
+          <Panel node={node} browsing={browsing} />
+        ) : (
+          <Scroll>
+            <Pending query={query} />
+          </Scroll>
+        )}
       </SafeAreaInsetsContext>
     </Column>
   );
@@ -43,20 +52,22 @@ export function BottomInspector({ nodeId, browsing }: { nodeId: string; browsing
 
 function Panel({ node, browsing }: { node: Inspected; browsing: Browsing }) {
   const { t } = useLingui();
-  const { margin } = useLayout();
+  const { margin, isLow } = useLayout();
   const format = useFormat();
   const { size, length, items, reason, toggle } = useInspector(node);
   const close = () => browsing.select(undefined);
 
+  const sizeText = <Text variant="title">{size}</Text>;
+  const path = <PathText path={node.path} variant="caption" muted wraps />;
   const title = (
     <Row gap={10} style={{ paddingStart: margin, paddingEnd: margin - 12 }}>
       <Thumbnail node={node} size={56} />
       <Column grow>
         <Pair>
           <NameText name={node.name} variant="heading" level={2} />
-          <Text variant="title">{size}</Text>
+          {!isLow && sizeText}
         </Pair>
-        <PathText path={node.path} variant="caption" muted wraps />
+        {!isLow && path}
       </Column>
       <IconButton
         icon={X}
@@ -70,6 +81,12 @@ function Panel({ node, browsing }: { node: Inspected; browsing: Browsing }) {
   return (
     <BottomPanel handle={title} onClose={close}>
       <Scroll contentContainerStyle={{ gap: 12, paddingHorizontal: margin, paddingTop: 12 }}>
+        {isLow && (
+          <Column>
+            {sizeText}
+            {path}
+          </Column>
+        )}
         <Row wrap gap={8} align="flex-start">
           <Fact stacked label={t`Items`}>
             {items}

@@ -5,7 +5,7 @@ import List from 'lucide-react-native/icons/list';
 import { useSyncExternalStore } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Snapshot } from '../../model/snapshot';
-import { Button, Column, Pending, Row, Screen, Segmented, SIZE, useLayout } from '../design';
+import { Button, Column, LOW_WINDOW, Pending, Row, Screen, Segmented, SIZE, useLayout } from '../design';
 import { Signal } from '../design/signal';
 import { useScanTime } from '../scan/use-scan-time';
 import { dotted } from '../words/counts';
@@ -19,10 +19,9 @@ import { Legend } from './legend';
 import { Scanned } from '../scan/scanned';
 import { OlderSnapshotNote, useOlderReport } from './older-snapshot';
 import { Treemap } from './treemap';
+import { UnreadRemedy } from './unread-remedy';
 import { useCanDraw } from './use-can-draw';
 import { useDiskMap } from './use-disk-map';
-
-const LOW_WINDOW = 500;
 
 /** Lasts while the app is open, for every visit to the page. */
 const chosenView = new Signal<'map' | 'list'>('map');
@@ -74,7 +73,7 @@ function DiskMap({ snapshot: current }: { snapshot: Snapshot }) {
   const subtitle = dotted(scanTime, snapshot.status !== 'completed' && t(SNAPSHOT_STATUSES[snapshot.status]));
 
   return (
-    <Screen scroll={false} {...(isWide && { subtitle, actions })}>
+    <Screen scroll={false} keepsHeader {...(isWide && { subtitle, actions })}>
       {map.data ? (
         <Row grow align="stretch">
           <Column grow>
@@ -91,7 +90,11 @@ function DiskMap({ snapshot: current }: { snapshot: Snapshot }) {
                   onList={() => chosenView.set('list')}
                 />
               ) : (
-                <FolderList folder={map.data.folder} browsing={browsing} />
+                <FolderList
+                  folder={map.data.folder}
+                  browsing={browsing}
+                  remedy={!older && <UnreadRemedy />}
+                />
               )}
               {hasLegend && <Legend sums={map.data.categorySums} />}
             </Column>

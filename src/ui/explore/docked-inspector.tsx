@@ -14,6 +14,7 @@ import {
   Scroll,
   SIZE,
   Text,
+  useLayout,
   useTheme,
 } from '../design';
 import { useFormat } from '../language/use-format';
@@ -58,6 +59,7 @@ export function DockedInspector(props: DockedInspectorProps) {
 function Details({ node, folder, browsing }: DockedInspectorProps & { node: Inspected }) {
   const { t } = useLingui();
   const format = useFormat();
+  const { isLow } = useLayout();
   const nameOf = useTileName();
   const { size, length, items, reason, toggle, reveal, copyPath, keep } = useInspector(node);
   const isOpenFolder = node.id === folder.id;
@@ -72,6 +74,24 @@ function Details({ node, folder, browsing }: DockedInspectorProps & { node: Insp
     );
   }
   const shares = dotted(length, shareOf(node.parent), node.parent.id !== folder.id && shareOf(folder));
+
+  const actions = (
+    <Column gap={8} style={isLow ? { marginBottom: 16 } : { padding: 20, paddingTop: 8 }}>
+      {isOffered ? (
+        <>
+          <Button {...toggle} />
+          <Row gap={4}>
+            <Button {...(reveal ?? keep)} style={{ flex: 1 }} />
+            <ItemMenu node={node} />
+          </Row>
+        </>
+      ) : (
+        <Note
+          icon={MousePointerClick}
+        >{t`Choose an item to inspect it, and choose it again to open it.`}</Note>
+      )}
+    </Column>
+  );
 
   return (
     <>
@@ -101,6 +121,7 @@ function Details({ node, folder, browsing }: DockedInspectorProps & { node: Insp
             </Text>
           )}
         </Column>
+        {isLow && actions}
         {isOnDisk && (
           <Fact label={t`Path`}>
             <Row style={{ flexShrink: 1, paddingVertical: 9 }}>
@@ -125,21 +146,7 @@ function Details({ node, folder, browsing }: DockedInspectorProps & { node: Insp
         </Column>
         {node.isDir && <LargestInside node={node} isOpen={isOpenFolder} browsing={browsing} />}
       </Scroll>
-      <Column gap={8} style={{ padding: 20, paddingTop: 8 }}>
-        {isOffered ? (
-          <>
-            <Button {...toggle} />
-            <Row gap={4}>
-              <Button {...(reveal ?? keep)} style={{ flex: 1 }} />
-              <ItemMenu node={node} />
-            </Row>
-          </>
-        ) : (
-          <Note
-            icon={MousePointerClick}
-          >{t`Choose an item to inspect it, and choose it again to open it.`}</Note>
-        )}
-      </Column>
+      {!isLow && actions}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
+import type { ReactNode } from 'react';
 import type { WebKeyEvent } from 'react-native';
 import { api, PAGED } from '../api/client';
 import { Card, Divider, EmptyState, FocusArea, itemsOf, PagedList, Pending } from '../design';
@@ -12,10 +13,12 @@ import { useTileName } from './use-tile-name';
 interface FolderListProps {
   folder: Tile & Partial<Pick<DiskMap['folder'], 'gap'>>;
   browsing: Pick<Browsing, 'selectedId' | 'select'> & { press: (node: Tile) => void };
+  /** What to do about a folder that could not be read. */
+  remedy?: ReactNode;
 }
 
 /** Everything in a folder, largest first: the map's items, and those too small for a tile. */
-export function FolderList({ folder, browsing }: FolderListProps) {
+export function FolderList({ folder, browsing, remedy }: FolderListProps) {
   const { t } = useLingui();
   const name = useTileName()(folder);
   const children = api.explore.children.useInfiniteQuery({ folderId: folder.id }, PAGED);
@@ -32,7 +35,9 @@ export function FolderList({ folder, browsing }: FolderListProps) {
   const { inPlaceOfSize, sentence } = (folder.gap && GAPS[folder.gap]) ?? {};
   const empty =
     inPlaceOfSize && sentence ? (
-      <EmptyState icon={FolderLock} title={t(inPlaceOfSize)} message={t(sentence)} />
+      <EmptyState icon={FolderLock} title={t(inPlaceOfSize)} message={t(sentence)}>
+        {folder.gap === 'unread' && remedy}
+      </EmptyState>
     ) : (
       <EmptyState icon={Folder} title={t`This folder is empty`} message={t`Go back to a folder above it.`} />
     );

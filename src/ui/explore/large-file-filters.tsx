@@ -2,7 +2,6 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Clock from 'lucide-react-native/icons/clock';
-import { ScrollView } from 'react-native';
 import { FILE_KINDS, type FileKind } from '../../model/file-kind';
 import { Select, useLayout } from '../design';
 import { useThresholdChoice } from '../settings/use-threshold-choice';
@@ -26,9 +25,9 @@ export function LargeFileFilters({
   onChange: (filter: LargeFilter) => void;
 }) {
   const { t } = useLingui();
-  const { isWide, margin } = useLayout();
+  const { isWide } = useLayout();
   const threshold = useThresholdChoice();
-  const filters = (
+  return (
     <>
       <Select
         {...threshold}
@@ -57,16 +56,5 @@ export function LargeFileFilters({
         onChange={(minAgeDays) => onChange({ ...filter, minAgeDays })}
       />
     </>
-  );
-  if (isWide) return filters;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={{ marginHorizontal: -margin }}
-      contentContainerStyle={{ gap: 8, paddingHorizontal: margin, paddingVertical: 4 }}
-    >
-      {filters}
-    </ScrollView>
   );
 }

@@ -20,6 +20,7 @@ import { dotted } from '../words/counts';
 import { displayName } from '../words/names';
 import { RISK_NAMES } from '../words/risks';
 import { useInlinePath } from '../words/use-inline-path';
+import { useRefusalText } from '../words/use-refusal-text';
 import { Caveats } from './caveats';
 import { ItemMenu } from './item-menu';
 import { NodeIcon, Thumbnail } from './node-icon';
@@ -50,6 +51,7 @@ export const LargeFileRow = memo(function LargeFileRow({
   const { isWide } = useLayout();
   const format = useFormat();
   const inlinePath = useInlinePath();
+  const refusalText = useRefusalText();
   const isChecked = isPlanned || isInPlannedFolder;
   const disabled = isInPlannedFolder || file.refusal !== undefined;
 
@@ -64,7 +66,12 @@ export const LargeFileRow = memo(function LargeFileRow({
           format.size(file.sizeBytes),
           t(RISK_NAMES[file.risk]),
           inlinePath(file.path),
-        ].join(', ')}
+          format.ago(file.modifiedAt),
+          isInPlannedFolder && t`Its folder is in the plan`,
+          file.refusal && refusalText(file.refusal),
+        ]
+          .filter(Boolean)
+          .join(', ')}
         onPress={(press) => onCheck(file, !isChecked, press)}
         style={{
           flex: 1,

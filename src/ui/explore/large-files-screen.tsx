@@ -1,27 +1,28 @@
 import { useLingui } from '@lingui/react/macro';
 import FileSearch from 'lucide-react-native/icons/file-search';
+import { CardSlice } from '../clean/card-slice';
 import {
   Button,
   Card,
-  Checkbox,
   Column,
   Divider,
   EmptyState,
+  itemsOf,
   PagedList,
   Pending,
   Row,
   Screen,
   Text,
   useLayout,
-  useTheme,
 } from '../design';
 import { useFormat } from '../language/use-format';
 import { dotted, filesText } from '../words/counts';
 import { LargeFileFilters } from './large-file-filters';
-import { COLUMNS, LargeFileRow } from './large-file-row';
+import { LargeFileHeadings } from './large-file-headings';
+import { LargeFileRow } from './large-file-row';
 import { Scanned } from '../scan/scanned';
 import { UnreadLink } from './unread-link';
-import { useLargeFiles } from './use-large-files';
+import { type LargeFile, useLargeFiles } from './use-large-files';
 
 export function LargeFilesScreen() {
   return <Scanned>{() => <LargeFiles />}</Scanned>;
@@ -29,8 +30,7 @@ export function LargeFilesScreen() {
 
 function LargeFiles() {
   const { t } = useLingui();
-  const { colors } = useTheme();
-  const { isWide, margin, target } = useLayout();
+  const { isWide, isLow, margin } = useLayout();
   const format = useFormat();
   const { files, filter, setFilter, check, allChecked, checkAll, canCheckAll, isPlanned } = useLargeFiles();
   const actions = <LargeFileFilters filter={filter} onChange={setFilter} />;
@@ -46,90 +46,71 @@ function LargeFiles() {
   const listed = dotted(t(filesText(first.total)), format.size(first.totalBytes));
   const hidden =
     first.hidden.count > 0 && dotted(t(filesText(first.hidden.count)), format.size(first.hidden.sizeBytes));
-  const headings = isWide
-    ? ([
-        [t`Modified`, COLUMNS.age],
-        [t`Risk`, COLUMNS.risk],
-        [t`Size`, COLUMNS.size],
-      ] as const)
-    : ([[listed, undefined]] as const);
+  const headings = first.total > 0 && (
+    <LargeFileHeadings listed={listed} checked={allChecked} disabled={!canCheckAll} onChange={checkAll} />
+  );
+  const rowOf = (file: LargeFile) => (
+    <LargeFileRow
+      file={file}
+      isPlanned={isPlanned(file.id)}
+      isInPlannedFolder={file.folderIds.some(isPlanned)}
+      onCheck={check}
+    />
+  );
+  const empty = (
+    <EmptyState
+      icon={FileSearch}
+      title={hidden ? t`No large files match the filter` : t`No files of ${threshold} or more`}
+      message={
+        hidden ? t`Choose another kind or age.` : t`Choose a smaller size above, or scan more locations.`
+      }
+    />
+  );
+  const footer = (
+    <Row wrap style={{ columnGap: 12, marginHorizontal: 4 }}>
+      {hidden && <Text variant="caption" color="text3">{t`Hidden by the filter: ${hidden}`}</Text>}
+      {hidden && <Button kind="link" label={t`Show all`} onPress={() => setFilter({})} />}
+      <Row grow />
+      <UnreadLink />
+    </Row>
+  );
+  const frame = { paddingHorizontal: margin, paddingBottom: 8 };
+  const top = isWide ? margin : 2;
+  const last = itemsOf(files).at(-1);
 
   return (
     <Screen scroll={false} subtitle={isWide ? listed : undefined} actions={actions}>
-      <Column
-        grow
-        gap={4}
-        style={{ paddingHorizontal: margin, paddingTop: isWide ? margin : 2, paddingBottom: 8 }}
-      >
-        {first.total > 0 ? (
-          <Card flush style={{ flexShrink: 1 }}>
-            <Row
-              wrap
-              justify="flex-end"
-              style={{
-                columnGap: 12,
-                alignContent: 'center',
-                minHeight: 36,
-                paddingStart: isWide ? 8 : 2,
-                paddingEnd: isWide ? target + 12 : 16,
-                backgroundColor: colors.subtle,
-              }}
-            >
-              <Row style={{ flexGrow: 1 }}>
-                <Checkbox
-                  label={t`Select all`}
-                  checked={allChecked}
-                  disabled={!canCheckAll}
-                  onChange={checkAll}
-                >
-                  <Text
-                    variant="caption"
-                    weight={500}
-                    color="text2"
-                    style={{ marginStart: 4 }}
-                  >{t`Select all`}</Text>
-                </Checkbox>
-              </Row>
-              {headings.map(([heading, style]) => (
-                <Row key={heading} style={style}>
-                  <Text variant="caption" weight={500} color="text2">
-                    {heading}
-                  </Text>
-                </Row>
-              ))}
-            </Row>
-            <Divider />
-            <PagedList
-              query={files}
-              ItemSeparatorComponent={Divider}
-              renderItem={({ item }) => (
-                <LargeFileRow
-                  file={item}
-                  isPlanned={isPlanned(item.id)}
-                  isInPlannedFolder={item.folderIds.some(isPlanned)}
-                  onCheck={check}
-                />
-              )}
-            />
-          </Card>
-        ) : (
-          <EmptyState
-            icon={FileSearch}
-            title={hidden ? t`No large files match the filter` : t`No files of ${threshold} or more`}
-            message={
-              hidden
-                ? t`Choose another kind or age.`
-                : t`Choose a smaller size above, or scan more locations.`
-            }
-          />
-        )}
-        <Row wrap style={{ columnGap: 12, marginHorizontal: 4 }}>
-          {hidden && <Text variant="caption" color="text3">{t`Hidden by the filter: ${hidden}`}</Text>}
-          {hidden && <Button kind="link" label={t`Show all`} onPress={() => setFilter({})} />}
-          <Row grow />
-          <UnreadLink />
-        </Row>
-      </Column>
+      {isLow ? (
+        <PagedList
+          query={files}
+          contentContainerStyle={frame}
+          ListHeaderComponent={
+            <Column style={{ paddingTop: top }}>
+              {headings && <CardSlice isFirst>{headings}</CardSlice>}
+            </Column>
+          }
+          ListEmptyComponent={empty}
+          ListFooterComponent={footer}
+          renderItem={({ item }) => <CardSlice isLast={item === last}>{rowOf(item)}</CardSlice>}
+        />
+      ) : (
+        <Column grow gap={4} style={[frame, { paddingTop: top }]}>
+          {headings ? (
+            <Card flush style={{ flexShrink: 1 }}>
+              {headings}
+              <Divider />
+              <PagedList
+                query={files}
+                ItemSeparatorComponent={Divider}
+                renderItem={({ item }) => rowOf(item)}
+              />
+            </Card>
+          ) : (
+            empty
+          )}
+          {footer}
+        </Column>
+      )}
     </Screen>
   );
 }

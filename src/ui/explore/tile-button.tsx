@@ -42,6 +42,7 @@ export const TileButton = memo(function TileButton({
   const name = node
     ? displayName(node.name)
     : t`${plural(count, { one: '# smaller item', other: '# smaller items' })}`;
+  const folder = cell.groupName && displayName(cell.groupName);
   const size = format.size(cell.sizeBytes);
   const color = !node ? colors.text2 : isGroup ? colors.text : categories[node.category].label;
   const isSmall = !isGroup && width < 72;
@@ -64,7 +65,14 @@ export const TileButton = memo(function TileButton({
       onHoverIn={() => hovered.set(cell)}
       onHoverOut={() => hovered.set(undefined)}
       ref={ref}
-      label={[name, size, node && t(CATEGORY_NAMES[node.category]), isPlanned && t`In the plan`]
+      label={[
+        name,
+        size,
+        node && t(CATEGORY_NAMES[node.category]),
+        node?.isDir && t`Folder`,
+        folder && t`Inside ${folder}`,
+        isPlanned && t`In the plan`,
+      ]
         .filter(Boolean)
         .join(', ')}
       aria-current={isSelected}

@@ -29,6 +29,8 @@ interface Part {
 export interface Cell extends Box, Part {
   /** It has a header, and other cells lie on it. */
   isGroup?: boolean;
+  /** The name of the group that it lies on. */
+  groupName?: string;
 }
 
 function partsOf(folderId: string, nodes: readonly Tile[], rest: DiskMap['rest']): Part[] {
@@ -78,7 +80,10 @@ export function layOut(map: DiskMap, width: number, height: number, usualHeight:
     };
     return [
       { ...cell, isGroup: true },
-      ...squarify(partsOf(group.id, group.tiles, group.rest), inside, TILE_GAP, stretch),
+      ...squarify(partsOf(group.id, group.tiles, group.rest), inside, TILE_GAP, stretch).map((tile) => ({
+        ...tile,
+        groupName: group.name,
+      })),
     ];
   });
 }

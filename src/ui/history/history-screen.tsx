@@ -23,7 +23,7 @@ export function HistoryScreen() {
 
   return (
     <Screen
-      scroll={false}
+      scroll={!first}
       subtitle={
         count > 0
           ? dotted(
@@ -44,7 +44,7 @@ export function HistoryScreen() {
             padding: margin,
             paddingTop: isWide ? margin : 2,
           }}
-          ListHeaderComponent={StrayTasks}
+          ListHeaderComponent={<StrayTasks />}
           ListEmptyComponent={
             <EmptyState
               icon={ReceiptText}

@@ -1,7 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
-import { Fragment } from 'react';
 import { api, PAGED } from '../api/client';
 import {
   Button,
@@ -45,13 +44,15 @@ export function Receipt({ run }: { run: Run }) {
         )}
       </Column>
       {!outcomes.data && <Pending query={outcomes} />}
-      {itemsOf(outcomes).map((outcome, index) => (
-        <Fragment key={outcome.nodeId}>
-          {index > 0 && <Divider />}
-          <OutcomeRow outcome={outcome} plannedBytes={run.receipt.planned.bytes} />
-          {outcome === lastToStay && <NextSteps run={run} />}
-        </Fragment>
-      ))}
+      <Column role="list">
+        {itemsOf(outcomes).map((outcome, index) => (
+          <Column key={outcome.nodeId} role="listitem">
+            {index > 0 && <Divider />}
+            <OutcomeRow outcome={outcome} plannedBytes={run.receipt.planned.bytes} />
+            {outcome === lastToStay && <NextSteps run={run} />}
+          </Column>
+        ))}
+      </Column>
       {outcomes.hasNextPage && (
         <Button
           kind="quiet"

@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashBoundary } from '../crash-boundary';
-import { Segmented, useLayout } from '../design';
+import { Screen, Segmented, useLayout } from '../design';
 import { PageFrameContext } from '../design/screen';
 import { usePlatform } from '../platform';
 import { AsleepOutOfSight } from './asleep-out-of-sight';
@@ -57,7 +57,7 @@ export function SectionStack({ title, pages, listed }: (typeof OUTLINE)[number])
           return (
             <PageFrameContext value={{ title: t(page.title), switcher, back }}>
               <Visit title={t(page.title)}>
-                <CrashBoundary>
+                <CrashBoundary frame={Screen}>
                   <AsleepOutOfSight isSectionShown={isFocused}>{children}</AsleepOutOfSight>
                 </CrashBoundary>
               </Visit>

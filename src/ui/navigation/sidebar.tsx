@@ -48,7 +48,7 @@ export const Sidebar = memo(function Sidebar({ current }: { current: PageName | 
           const subpages = listed.filter((page) => PAGES[page].title.id !== title.id);
           const isHere = current !== undefined && PAGES[current].section === section;
           return (
-            <View key={section}>
+            <View key={section} {...(subpages.length > 0 && { role: 'group', 'aria-label': t(title) })}>
               <Entry
                 label={t(title)}
                 icon={icon}

@@ -10,6 +10,7 @@ import { useGo } from '../navigation/use-go';
 import { PlanSheet } from '../plan/plan-sheet';
 import { useScanConfirmation } from '../plan/use-plan';
 import { dotted, itemsText } from '../words/counts';
+import { useProblemText } from '../words/use-problem-text';
 import { AmountField } from './amount-field';
 import { firstAmount } from './amounts';
 import { CATEGORY_PAGES } from './category-pages';
@@ -22,13 +23,14 @@ export function Need({ totals }: { totals: NonNullable<Outputs['findings']['recl
   const { isWide } = useLayout();
   const format = useFormat();
   const go = useGo();
+  const problemText = useProblemText();
   const openSheet = useOpenSheet();
   const askOrTell = useScanConfirmation();
   const [typed, setTyped] = useState<string>();
   const text = typed ?? format.decimal(firstAmount(totals.low.bytes || totals.bytes));
   const amount = typedGigabytes(text);
   const isValid = amount > 0 && amount <= MOST_GB;
-  const { data, isPlaceholderData } = api.findings.suggest.useQuery(
+  const { data, error, isPlaceholderData } = api.findings.suggest.useQuery(
     isValid ? { bytes: Math.ceil(amount * GB) } : skipToken,
     { placeholderData: keepPreviousData },
   );
@@ -42,7 +44,7 @@ export function Need({ totals }: { totals: NonNullable<Outputs['findings']['recl
   const what = suggestion && dotted(t(itemsText(suggestion.count)), format.size(suggestion.bytes));
   const outlook = () => {
     if (!isValid) return t`Enter a number of gigabytes, up to ${most}.`;
-    if (!suggestion) return '';
+    if (!suggestion) return error ? problemText(error) : '';
     if (suggestion.count === 0) return t`Nothing can be suggested without a closer look.`;
     if (!suggestion.isEnough) return t`Suggestions reach only part of it: ${what}. Look for the rest in:`;
     return suggestion.maxRisk === 'low'

@@ -48,6 +48,7 @@ export function Reclaimable({ snapshot }: { snapshot: Snapshot }) {
               variant={isWide ? 'body' : 'caption'}
               weight={isWide ? 500 : 400}
               color="text2"
+              level={2}
             >{t`Reclaimable after review`}</Text>
             <Text variant={isWide ? 'figure' : 'title'}>{format.size(totals.bytes)}</Text>
           </Column>

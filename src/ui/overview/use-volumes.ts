@@ -5,10 +5,12 @@ import { displayName } from '../words/names';
 
 export type Volume = Outputs['overview']['volumes'][number];
 
+export const useVolumesQuery = () => api.overview.volumes.useQuery(undefined, FROM_OUTSIDE);
+
 /** The scanned volumes, each under the name to show. */
 export function useVolumes(): Volume[] {
   const { t } = useLingui();
-  const volumes = api.overview.volumes.useQuery(undefined, FROM_OUTSIDE).data ?? [];
+  const volumes = useVolumesQuery().data ?? [];
   return volumes.map((volume) => ({
     ...volume,
     name: volume.name === '/' ? t`Startup disk` : displayName(volume.name),

@@ -5,6 +5,7 @@ import {
   Card,
   Column,
   Icon,
+  Pending,
   Pressable,
   RADIUS,
   Row,
@@ -18,12 +19,14 @@ import {
 import { useFormat } from '../language/use-format';
 import { CATEGORY_NAMES } from '../words/categories';
 import { NotScannedSheet } from './not-scanned-sheet';
-import { ranked, useVolumes, type Volume } from './use-volumes';
+import { ranked, useVolumes, useVolumesQuery, type Volume } from './use-volumes';
 
 /** A used/free bar for each volume. */
 export function Volumes() {
   const { isWide } = useLayout();
+  const query = useVolumesQuery();
   const volumes = useVolumes();
+  if (!query.data) return <Pending query={query} />;
   return volumes.map((volume) => {
     const Summary = volume.totalBytes === 0 ? UnmeasuredVolume : isWide ? WideVolume : PhoneVolume;
     return <Summary key={volume.id} volume={volume} isOnlyOne={volumes.length === 1} />;
@@ -159,7 +162,8 @@ function UsageBar({ volume, height }: { volume: Volume; height: number }) {
 function Key({ usage, label, bytes }: { usage?: Usage; label: string; bytes?: number }) {
   const format = useFormat();
   return (
-    <Row accessible gap={6}>
+    // Without a figure it only explains a colour.
+    <Row accessible aria-hidden={bytes === undefined} gap={6}>
       {usage && <Swatch category={usage} />}
       <Text variant="caption" color="text2">
         {label}

@@ -16,7 +16,7 @@ import { type Task, useTasks } from './use-tasks';
 export function PermissionsScreen() {
   const { t } = useLingui();
   const { query, tasks, total } = useTasks();
-  const exclusions = api.permissions.exclusions.useQuery().data ?? [];
+  const exclusions = api.permissions.exclusions.useQuery();
   const excludeAll = api.permissions.exclude.useMutation();
   const include = api.permissions.include.useMutation();
   return (
@@ -47,11 +47,12 @@ export function PermissionsScreen() {
           onPress={() => void query.fetchNextPage()}
         />
       )}
+      {exclusions.isLoadingError && <Pending query={exclusions} />}
       <PathRuleList
         title={t`Excluded from target`}
         caption={t`Scans leave these out, and they count as Not scanned.`}
         icon={FolderMinus}
-        rules={exclusions}
+        rules={exclusions.data ?? []}
         undoLabel={t`Include again`}
         onUndo={(id) => include.mutate({ id })}
       />

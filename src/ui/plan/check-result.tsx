@@ -52,7 +52,9 @@ export function CheckResult({ check }: { check: NonNullable<Plan['check']> }) {
     >
       <Icon icon={stayCount ? CircleAlert : CircleCheck} size={20} color={stayCount ? 'medium' : 'low'} />
       <Column grow gap={2}>
-        <Text weight={600}>{title}</Text>
+        <Text weight={600} level={3}>
+          {title}
+        </Text>
         {lines.map((line) => (
           <Text key={line} variant="caption" color="text2">
             {line}
@@ -60,13 +62,14 @@ export function CheckResult({ check }: { check: NonNullable<Plan['check']> }) {
         ))}
       </Column>
       {isWide && freeBytesNow !== undefined && !isHeldBySnapshots && (
-        <Column gap={2} align="flex-end">
+        // The caption is read before the figures that stand over it.
+        <Column gap={2} align="flex-end" style={{ flexDirection: 'column-reverse' }}>
+          <Text variant="caption" color="text3">{t`Free space, now and after`}</Text>
           <Row gap={6}>
             <Text color="text2">{format.size(freeBytesNow)}</Text>
             <Icon icon={ArrowRight} size={13} color="text3" mirrors />
             <Text weight={600}>{format.size(freeBytesNow + freedBytes)}</Text>
           </Row>
-          <Text variant="caption" color="text3">{t`Free space, now and after`}</Text>
         </Column>
       )}
     </Row>

@@ -3,8 +3,9 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { api } from '../api/client';
 import {
+  announce,
   Button,
-  FIXED_TEXT_GROWTH,
+  BAR_TEXT_GROWTH,
   Icon,
   Pressable,
   Row,
@@ -19,10 +20,13 @@ import { useSummary } from './use-summary';
 export function PlanBar() {
   const { t } = useLingui();
   const { colors } = useTheme();
-  const { isWide, isRoomy, margin } = useLayout();
+  const { isWide, isRoomy, hasLargeText, margin } = useLayout();
   const openSheet = useOpenSheet();
-  const summary = useSummary(api.plan.current.useQuery().data);
-  const clear = api.plan.clear.useMutation();
+  const plan = api.plan.current.useQuery().data;
+  const summary = useSummary(plan);
+  // In large text the risks would take a quarter of the screen. The plan's sheet opens on them.
+  const shown = useSummary(plan && hasLargeText ? { ...plan, mediumCount: 0, highCount: 0 } : plan);
+  const clear = api.plan.clear.useMutation({ onSuccess: () => announce(t`The plan is empty`) });
   if (!summary) return null;
 
   const review = () => openSheet(PlanSheet, {});
@@ -35,8 +39,8 @@ export function PlanBar() {
   const line = (
     <>
       <Icon icon={ListChecks} size={18} color="link" />
-      <Text weight={600} grow={!isRoomy} maxFontSizeMultiplier={FIXED_TEXT_GROWTH}>
-        {summary}
+      <Text weight={600} grow={!isRoomy} maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
+        {shown}
       </Text>
     </>
   );

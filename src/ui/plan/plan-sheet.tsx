@@ -17,6 +17,7 @@ import {
   Sheet,
   Text,
   useAnnouncement,
+  useDescription,
   useLayout,
 } from '../design';
 import { afterDot } from '../words/counts';
@@ -115,6 +116,7 @@ function Actions({
   const clear = api.plan.clear.useMutation();
   const style = !isWide && { flexGrow: 1 };
   const toReview = t`${plural(stepsToReview, { one: '# to review', other: '# to review' })}`;
+  const { id, described } = useDescription(stepsToReview > 0 && !hasLargeText ? toReview : undefined);
   return (
     <>
       <Row wrap gap={8} grow={isWide}>
@@ -122,8 +124,12 @@ function Actions({
           <Button {...dryRun} icon={FlaskConical} label={t`Dry Run`} style={style} />
         )}
         {!isPreview && <Button {...preview} icon={Eye} label={t`Preview Removal`} style={style} />}
-        <Button {...preflight} icon={ListChecks} label={t`Guided Preflight`} style={style}>
-          {stepsToReview > 0 && !hasLargeText && <Text color="text3">{afterDot(toReview)}</Text>}
+        <Button {...preflight} {...described} icon={ListChecks} label={t`Guided Preflight`} style={style}>
+          {stepsToReview > 0 && !hasLargeText && (
+            <Text id={id} color="text3">
+              {afterDot(toReview)}
+            </Text>
+          )}
         </Button>
       </Row>
       <Row gap={8}>

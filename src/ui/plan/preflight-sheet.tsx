@@ -4,7 +4,18 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useState } from 'react';
 import { toolAt } from '../../model/tool';
 import { api } from '../api/client';
-import { Button, Column, EmptyState, Pending, ProgressBar, Row, Sheet, Text, useLayout } from '../design';
+import {
+  Button,
+  Column,
+  EmptyState,
+  Pending,
+  ProgressBar,
+  Row,
+  Sheet,
+  Text,
+  useAnnouncement,
+  useLayout,
+} from '../design';
 import { useIsLate } from '../design/use-is-late';
 import { useFormat } from '../language/use-format';
 import { useKeys } from '../navigation/use-keys';
@@ -56,6 +67,7 @@ function Progress({
   const [place, count] = [confirmedCount + keptCount + 1, stepCount + keptCount];
   const [number, total] = [format.count(place), format.count(count)];
   const label = t`Item ${number} of ${total}`;
+  useAnnouncement(label);
   return (
     <Column gap={8}>
       <ProgressBar label={label} percent={(100 * place) / count} height={4} />

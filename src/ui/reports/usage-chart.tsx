@@ -81,7 +81,7 @@ export function UsageChart({ reports }: { reports: SavedReport[] }) {
           </Pressable>
         ))}
       </Row>
-      <Row wrap style={{ columnGap: 20, rowGap: 6 }}>
+      <Row aria-hidden wrap style={{ columnGap: 20, rowGap: 6 }}>
         {categories.map((category) => (
           <Row key={category} gap={6}>
             <Swatch category={category} />
