@@ -42,10 +42,11 @@ test('the whole job works by keyboard alone, and is announced', async ({ app, pa
   await use(page.getByLabel('Large Files', { exact: true }));
   await expect(page.getByRole('group', { name: 'Large Files' })).toBeFocused();
   await use(page.getByRole('checkbox', { name: /^old.zip/ }), 'Space');
-  await hear(/Remove 1 item · 11.MB/);
+  await hear(/Removal Plan · Remove 1 item · 11.MB/);
 
   const plan = dialog(page, 'Removal Plan');
   await use(button(page, /^Review plan/));
+  await expect(button(plan, 'Guided Preflight')).toHaveAccessibleDescription(/1 to review/);
   await use(button(plan, 'Dry Run'));
   await hear(/Dry Run passed: this plan would free 11.MB/);
   await keyboard.press('Escape');
@@ -54,10 +55,11 @@ test('the whole job works by keyboard alone, and is announced', async ({ app, pa
   await keyboard.press('Enter');
   await use(button(plan, 'Run'));
   await expect(page.getByRole('group', { name: /^old.zip, 11.MB, Medium risk/ })).toBeFocused();
+  await hear(/Item 1 of 1/);
   await use(button(page, 'Confirm removal'));
   await expect(button(plan, 'Run')).toBeFocused();
   await keyboard.press('Enter');
-  await hear(/1 item moved to app trash/);
+  await hear(/1 item moved to app trash · 11.MB · \d+ seconds? left to undo/);
   expect(app.has('Work/old.zip')).toBe(false);
 
   await use(button(page, 'Undo'));

@@ -1,74 +1,22 @@
-import { chmodSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { build } from 'plist';
 import { expect, it } from 'vitest';
 import { rawPath } from '../../src/model/path';
 import { simulators } from '../../src/platform/desktop/tools/simulators';
 import { openApp, scratch } from '../support/app';
 import { addToPlan } from '../support/cleanup';
 import { bytesOnDisk, MB } from '../support/folder';
+import { BOOTED, DEVICES, IOS_17, OLD, SIMULATOR_FILES, standInXcode } from '../support/xcode';
 import { addTool, devRows, expectTotal, finish, startRemoving } from './tool-app';
 
-const [OLD, BOOTED, IOS_17, IOS_18] = [1, 2, 3, 4].map(
-  (last) => `0A1B2C3D-0000-4000-8000-00000000000${last}`,
-);
-const DEVICES = 'Library/Developer/CoreSimulator/Devices';
 const [PHONE, TABLET, RUNTIME] = ['iPhone 15 · iOS 17.5', 'iPad Air · iOS 18.0', 'iOS 17.5 (21F79)'];
 
-/** It notes each call, and prints the file that is named after it. */
-const XCRUN = `#!/bin/sh
-cd "$(dirname "$0")"
-echo "$*" >> calls
-case "$*" in *delete*) ;; *) cat "$*" ;; esac
-`;
-
-async function openWithXcode({
-  selected = 'echo /Applications/Xcode.app/Contents/Developer',
-  isOld = false,
-} = {}) {
-  const folder = scratch({ xcrun: XCRUN, 'xcode-select': `#!/bin/sh\n${selected}\n`, calls: '' });
-  for (const program of ['xcrun', 'xcode-select']) chmodSync(join(folder, program), 0o755);
+async function openWithXcode(options) {
+  const folder = scratch();
   const home = join(folder, 'home');
-  const reply = (words, json) => writeFileSync(join(folder, `simctl ${words} -j`), JSON.stringify(json));
-  const runtimeOf = (version) => `com.apple.CoreSimulator.SimRuntime.iOS-${version}`;
-  const lastUsed = '2024-06-01T09:00:00Z';
-  const device = (udid, name, state) => ({
-    udid,
-    name,
-    state,
-    ...(!isOld && { dataPath: join(home, DEVICES, udid, 'data'), dataPathSize: MB, lastBootedAt: lastUsed }),
-  });
-  const runtime = (identifier, version, build) => ({
-    identifier,
-    runtimeIdentifier: runtimeOf(version),
-    build,
-    deletable: true,
-    sizeBytes: 7 * MB,
-    lastUsedAt: lastUsed,
-    path: join(folder, `${identifier}.dmg`),
-  });
-  const setState = (state) =>
-    reply('list devices', {
-      devices: {
-        [runtimeOf('17-5')]: [device(OLD, 'iPhone 15', state), device('all', 'No id', 'Shutdown')],
-        [runtimeOf('18-0')]: [device(BOOTED, 'iPad Air', 'Booted')],
-      },
-    });
-  setState('Shutdown');
-  if (!isOld)
-    reply('runtime list', {
-      [IOS_17]: runtime(IOS_17, '17-5', '21F79'),
-      [IOS_18]: runtime(IOS_18, '18-0', '22A3351'),
-    });
-
+  const { setState, calls } = standInXcode(folder, home, options);
   const tool = simulators(home, folder);
-  const files = {
-    [`${DEVICES}/${OLD}/device.plist`]: build({ name: 'iPhone 15', state: 1 }),
-    [`${DEVICES}/${OLD}/data/app.db`]: 200_000,
-    [`${DEVICES}/${BOOTED}/data/app.db`]: 100_000,
-  };
-  const app = await openApp(files, { home, tools: { Simulator: tool } });
-  const calls = () => readFileSync(join(folder, 'calls'), 'utf8').split('\n').slice(0, -1);
+  const app = await openApp(SIMULATOR_FILES, { home, tools: { Simulator: tool } });
   return { app, tool, setState, calls, deletions: () => calls().filter((call) => call.includes('delete')) };
 }
 

@@ -1,7 +1,10 @@
+import { bundleHost } from '../../../apps/desktop/bundle-host';
 import { bundleDevEntry } from '../../../dev/desktop/host-process';
 
 export const BUNDLE = 'dist/acceptance';
+export const STAGED_BUNDLE = `${BUNDLE}/staged`;
 
-export default function bundle() {
-  return bundleDevEntry(BUNDLE);
+export default async function bundle() {
+  await bundleDevEntry(BUNDLE);
+  await bundleHost('test/acceptance/support/staged-host.ts', STAGED_BUNDLE);
 }

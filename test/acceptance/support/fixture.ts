@@ -6,7 +6,7 @@ import { writeSampleHome } from '../../../dev/sample-home/sample-home';
 import { makeScratch, removeScratch, writeFiles } from '../../support/folder';
 import { hostClient } from '../../support/host-client';
 import { hostEnv } from '../../support/host-env';
-import { BUNDLE } from './bundle';
+import { BUNDLE, STAGED_BUNDLE } from './bundle';
 
 export { expect };
 
@@ -26,12 +26,16 @@ export const test = base.extend({
       api: undefined,
       path: (name) => resolve(env.HOME, name),
       has: (name) => existsSync(app.path(name)),
-      /** `files` are those of `writeFiles`. */
-      async start({ files = {}, sampleHome = false, tier, offline = false, variables } = {}) {
+      /** Takes the faults that the page has had so far, for a test that causes one. */
+      takeFaults: () => faults.splice(0),
+      /** `files` are those of `writeFiles`, and `staged` names circumstances of `staged-host.ts`. */
+      async start({ files = {}, sampleHome = false, tier, offline = false, variables, staged } = {}) {
         writeFiles(env.HOME, files);
         if (sampleHome) await writeSampleHome(env.HOME);
         const args = [...(tier ? ['--tier', tier] : []), ...(offline ? ['--offline'] : [])];
-        host = await startDevHost(BUNDLE, args, { env: { ...env, ...variables } });
+        host = await startDevHost(staged ? STAGED_BUNDLE : BUNDLE, args, {
+          env: { ...env, ...variables, STAGED: staged?.join() },
+        });
         client = hostClient(host.link);
         Object.assign(app, { link: host.link, api: client.api });
         hosts.add(new URL(host.link).host);

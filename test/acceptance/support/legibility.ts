@@ -1,6 +1,7 @@
 /**
- * Runs in the page, and lists the text of its top layer that is cut off, broken inside a word, or lying over
- * other text. Names and paths may be shortened or broken anywhere, and a tile drops what it has no room for.
+ * Runs in the page, and lists the text of its top layer that is cut off, broken inside a word, lying over other
+ * text, or scrolling through a slit. Names and paths may be shortened or broken anywhere, and a tile drops what
+ * it has no room for.
  */
 export function illegibleText() {
   const layer = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
@@ -35,7 +36,7 @@ export function illegibleText() {
   for (let node; (node = walker.nextNode());) {
     const element = node.parentElement;
     const isShown = element.checkVisibility({ visibilityProperty: true, opacityProperty: true });
-    const isPath = /^\u200E?[~/]/.test(element.closest('[dir]').textContent);
+    const isPath = /^\u200E?(~|(Docker|Simulator)?\/)/.test(element.closest('[dir]').textContent);
     if (!isShown || isPath || element.closest('[role=group]:has(canvas), span[dir=ltr]')) continue;
     const words = [...node.data.matchAll(/\S+/g)].flatMap(({ 0: word, index }) =>
       boxesOf(node, index, index + word.length),
@@ -47,6 +48,8 @@ export function illegibleText() {
       if (boxes.some(({ top }) => top > boxes[0].top + 4)) faults.push(`broken: ${word}`);
     }
     const scroller = checkFrames(node, words);
+    if (scroller && scroller.clientHeight < Math.min(scroller.scrollHeight - 9, innerHeight / 3))
+      faults.push(`cramped: ${scroller.clientHeight} px for ${scroller.textContent.slice(0, 30)}`);
     for (const box of words) {
       const under = lines.find(
         (other) =>
