@@ -1,4 +1,4 @@
-import { chmodSync } from 'node:fs';
+import { chmodSync, readdirSync } from 'node:fs';
 import { MB } from '../support/folder';
 import { expect, test } from './support/fixture';
 import { button, dialog, goTo, reviewPlan, text } from './support/steps';
@@ -46,6 +46,32 @@ test('two identical 5 MB files are one group with 2 files and 5 MB wasted, and o
   await button(page, 'Undo').click();
   await expect(group).toBeVisible();
   expect(app.has('Downloads/film.mov')).toBe(true);
+});
+
+test('a folder that holds every copy says why it stays, and offers the rest of itself', async ({
+  app,
+  page,
+}) => {
+  const files = {
+    'backup/film.mov': { content, daysOld: 200 },
+    'backup/film copy.mov': content,
+    'backup/notes/todo.txt': 'tidy up',
+    'backup/dump.sql': MB,
+  };
+  await app.open({ files, tier: 'core' });
+  await app.scan();
+  const { items } = await app.api.explore.find.query({ text: 'backup' });
+  await app.api.plan.add.mutate({ nodeIds: [items[0].id] });
+  const plan = await reviewPlan(page);
+  await expect(text(plan, /^Without this folder, no copy of film\.mov would be left/)).toBeVisible();
+  await button(plan, 'Keep one copy, plan the rest').click();
+  await expect(text(plan, /^Remove 3 items/)).toBeVisible();
+  await button(plan, /^Run/).click();
+  await expect(text(page, 'Item 1 of 1')).toBeVisible();
+  await button(page, 'Confirm removal').click();
+  await expect(dialog(page, 'Guided Preflight')).toBeHidden();
+  await button(plan, /^Run/).click();
+  await expect.poll(() => readdirSync(app.path('backup'))).toEqual(['film.mov']);
 });
 
 test(

@@ -155,7 +155,8 @@ it('lists clones as sharing their storage, and promises no gain', async () => {
   });
   const [group] = (await app.api.duplicates.list({})).items;
   const { items } = await app.api.duplicates.copies({ groupId: group.id });
-  expect([group.wastedBytes, ...items.map((copy) => copy.sharesStorage)]).toEqual([0, true, true]);
+  expect(group).toMatchObject({ wastedBytes: 0, sharesStorage: true });
+  expect(items.map((copy) => copy.sharesStorage)).toEqual([true, true]);
   expect((await app.api.findings.reclaimable()).bytes).toBe(0);
 });
 
@@ -187,6 +188,15 @@ it('shows a rising percentage, and stops at once although a read never answers',
     'stopped',
     [['a', 'b']],
   ]);
+});
+
+it('calls the comparison of a scan that failed stopped, not running', async () => {
+  const app = await openApp(
+    { a: aged(20), b: aged(10) },
+    { comparer: comparerWith(() => Promise.reject(new Error('broken'))) },
+  );
+  await expect(app.scan()).rejects.toThrow('broken');
+  expect((await app.api.duplicates.list({})).status).toBe('stopped');
 });
 
 describe('the scan command', () => {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import fs from 'node:fs';
 import { relative } from 'node:path';
 import { describe, expect, it } from 'vitest';
+import { filesWith } from '../removal/fixtures';
 import { expectProblem, openApp } from '../support/app';
 import {
   addToPlan,
@@ -26,6 +27,7 @@ import {
   rewriteUnseen,
   roundTimes,
   scanned,
+  withByteChanged,
 } from './fixtures';
 
 const PAIR = { 'old/a': aged(90), 'new/a': aged(30) };
@@ -68,6 +70,28 @@ describe.each(COMPARERS)('verified %s, a copy stays', (_, options) => {
     expect(fatesOf(app, await clean(app))).toEqual(['new/a no_keeper']);
     expect(fs.lstatSync(app.path('new/a')).isFile()).toBe(true);
   });
+});
+
+it.for(COMPARERS)('tells locations apart that differ only in case, compared %s', async ([, options]) => {
+  const app = await openApp({ 'Inbox/a.png': aged(90), 'inbox/a.png': aged(30) }, options);
+  await app.scan('Inbox', 'inbox');
+  const ignoresCase = fs.readdirSync(app.home).length === 1;
+  expect(await groupsOf(app)).toEqual(ignoresCase ? [] : [['Inbox/a.png', 'inbox/a.png']]);
+  if (ignoresCase) return;
+  expect(fatesOf(app, await clean(app, 'inbox/a.png'))).toEqual(['inbox/a.png removed']);
+  expect(fs.readdirSync(app.path('Inbox'))).toEqual(['a.png']);
+});
+
+it('notices one changed byte anywhere before a move, whatever the hashes say', async () => {
+  const film = content('film', 5 * MB);
+  const step = 1536 * 1024;
+  const places = [4096, step - 1, step, 2 * step, 3 * step - 1, 3 * step, film.length - 1];
+  const copies = Object.fromEntries(places.map((at) => [`at-${at}`, withByteChanged(film, at)]));
+  const files = filesWith({ hash: async () => 'c0111de' });
+  const app = await scanned({ keeper: { content: film, daysOld: 200 }, true: film, ...copies }, { files });
+  await app.api.duplicates.markAll();
+  const differing = Object.keys(copies).map((name) => `${name} no_keeper`);
+  expect(fatesOf(app, await clean(app))).toEqual([...differing.sort(), 'true removed']);
 });
 
 it('puts a copy back if its keeper goes during the countdown, also after a restart', async () => {

@@ -3,7 +3,7 @@ import { MB } from '../support/folder';
 import { nativeModules } from './native/modules';
 import { phone } from './native/phone';
 import { find, go, holdCall, launch, see, tap } from './support/app';
-import { runEndsAs } from './support/cleaning';
+import { run, runEndsAs } from './support/cleaning';
 import { has, isIos, onPhone, put, realPath } from './support/device';
 
 const FILM = Buffer.alloc(5 * MB, 'the same film');
@@ -58,6 +58,29 @@ test('Undo does not wait for a long comparison', async () => {
   await tap('Undo');
   await runEndsAs(app, 'undone');
   expect(fs.readdirSync(realPath('Stuff'))).toEqual(['a.mp4', 'b.mp4']);
+});
+
+test('a copied import is one row, which goes whole and comes back on Undo', async () => {
+  const album = (folder, daysOld) => ({
+    [`${folder}/a.jpg`]: { content: Buffer.alloc(MB, 'a'), daysOld },
+    [`${folder}/b.jpg`]: { content: Buffer.alloc(MB, 'b'), daysOld },
+    [`${folder}/.nomedia`]: { content: '', daysOld },
+  });
+  const app = await launch({
+    files: { ...album('DCIM/Trip', 90), ...album('DCIM/Import', 30) },
+    tier: 'core',
+  });
+  await app.scan('DCIM');
+  await go('Explore', 'Duplicates');
+  await see('All 3 files match');
+  await tap(/^Keep instead/, 'radio');
+  await tap(/Trip/, 'checkbox');
+  await tap(/^Review plan/);
+  await run(app);
+  expect([has('DCIM/Trip'), has('DCIM/Import')]).toEqual([false, true]);
+  await tap('Undo');
+  await see('All 3 files match');
+  expect(has('DCIM/Trip/.nomedia')).toBe(true);
 });
 
 test('cloud files and unreadable ones are named as not compared, and no cloud file is opened', async () => {

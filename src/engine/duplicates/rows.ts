@@ -7,7 +7,7 @@ import { bytesFreed } from '../tree/shared';
 import type { Tree } from '../tree/tree';
 import { membersOf } from './comparison';
 import { isExtraCopy, type Group } from './groups';
-import { keeperRanking } from './keeper-choice';
+import { keeperRanking, sharesStorage } from './keeper-choice';
 
 export function inPathOrder(tree: Tree, nodes: readonly number[]): number[] {
   return nodes
@@ -35,6 +35,7 @@ export function groupRow(
     keeper: inventory.record(keeper),
     keeperFolder: pathText(parentPath(tree.path(keeper))),
     staysWithFolder,
+    sharesStorage: extras.some((node) => sharesStorage(tree, node)),
     /** Of one copy. A folder of clones has no size of its own, so it is that of the largest. */
     sizeBytes: copies.reduce((largest, node) => Math.max(largest, tree.size[node]), 0),
   };

@@ -84,7 +84,8 @@ export function CopyRow({ copy, group, isPlanned, isInPlannedFolder, onCheck, on
           />
         )}
         <Column grow gap={2} style={isRoomy ? { padding: 4 } : { paddingTop: isTouch ? 12 : 7 }}>
-          <PathText path={copy.path} wraps={!isRoomy} />
+          <PathText path={copy.path} wraps />
+          {!isRoomy && modified}
           {remark !== '' && (
             <Text variant="caption" color="text2">
               {remark}
@@ -109,10 +110,7 @@ export function CopyRow({ copy, group, isPlanned, isInPlannedFolder, onCheck, on
       </Row>
       {!isRoomy && (
         <Row wrap justify="space-between" style={{ minHeight: target, columnGap: 12, paddingStart: target }}>
-          <Row gap={8}>
-            {risk}
-            {modified}
-          </Row>
+          <Row>{risk}</Row>
           {keep}
         </Row>
       )}

@@ -1,11 +1,15 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { SMALLEST_DUPLICATE } from '../../model/duplicate-group';
-import { Button, Note, Pending, Row, Screen, useLayout } from '../design';
+import { api } from '../api/client';
+import { Button, Note, Pending, Row, Screen, TaskCard, useLayout } from '../design';
 import { UnreadLink } from '../explore/unread-link';
 import { useFormat } from '../language/use-format';
 import { LastStages } from '../overview/last-stages';
+import { Scanning } from '../overview/scanning';
 import { Scanned } from '../scan/scanned';
+import { useScan } from '../scan/use-scan';
 import { dotted } from '../words/counts';
 import { GroupList } from './group-list';
 import { KeepRule } from './keep-rule';
@@ -14,7 +18,9 @@ import { NoDuplicates } from './no-duplicates';
 import { useDuplicates, useMarkAll } from './use-duplicates';
 
 export function DuplicatesScreen() {
-  return <Scanned>{() => <Duplicates />}</Scanned>;
+  const { isRunning } = useScan();
+  const isFirstScan = api.overview.current.useQuery().data === null && isRunning;
+  return isFirstScan ? <Scanning /> : <Scanned>{() => <Duplicates />}</Scanned>;
 }
 
 function Duplicates() {
@@ -24,6 +30,8 @@ function Duplicates() {
   const duplicates = useDuplicates();
   const { groups, listing } = duplicates;
   const markAll = useMarkAll();
+  const scan = useScan();
+  const isRescanning = api.scan.progress.useQuery(undefined, { select: (now) => now && !now.isStopped }).data;
   if (!listing)
     return (
       <Screen>
@@ -32,6 +40,8 @@ function Duplicates() {
     );
 
   const { total, extraCount, status } = listing;
+  if (status === 'stopped' && isRescanning) return <Scanning />;
+
   const size = format.size(listing.wastedBytes);
   const smallest = format.size(SMALLEST_DUPLICATE);
   const subtitle = dotted(
@@ -65,12 +75,17 @@ function Duplicates() {
     <Screen scroll={false} subtitle={subtitle} actions={isWide && actions}>
       <GroupList {...duplicates} footer={gaps}>
         {progress}
+        {status === 'stopped' && (
+          <TaskCard
+            icon={CircleStop}
+            title={t`The scan did not finish`}
+            message={t`The scan ended before all files were compared, so there may be more duplicates.`}
+          >
+            <Button label={t`Scan again`} busy={scan.isStarting} onPress={scan.again} />
+          </TaskCard>
+        )}
         {!isWide && actions}
-        <Note>
-          {status === 'stopped'
-            ? t`The scan ended before all files were compared, so there may be more duplicates.`
-            : t`Files of ${smallest} or more, matched by size and then by content. One copy in each group is always kept.`}
-        </Note>
+        <Note>{t`Files of ${smallest} or more, matched by size and then by content. One copy in each group is always kept.`}</Note>
       </GroupList>
     </Screen>
   );

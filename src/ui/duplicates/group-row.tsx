@@ -40,6 +40,7 @@ export function GroupRow({ group, isOpen, onToggle }: GroupRowProps) {
     : t(filesText(count));
   const [each, wasted] = [t`${sizeOfOne} each`, t`${size} wasted`];
   const planned = plannedCount > 0 && t(plannedText(plannedCount));
+  const shared = group.sharesStorage && t`Shared storage`;
 
   const title = (
     <Row wrap style={{ columnGap: 12, rowGap: 2 }}>
@@ -50,6 +51,7 @@ export function GroupRow({ group, isOpen, onToggle }: GroupRowProps) {
           {t`${plural(fileCount, { one: '# file matches', other: 'All # files match' })}`}
         </Text>
       )}
+      {shared && <Badge label={shared} />}
       {planned && (
         <Text variant="caption" color="link">
           {planned}
@@ -62,7 +64,7 @@ export function GroupRow({ group, isOpen, onToggle }: GroupRowProps) {
     <>
       <Pressable
         aria-expanded={isOpen}
-        label={[displayName(keeper.name), copies, each, wasted, planned].filter(Boolean).join(', ')}
+        label={[displayName(keeper.name), copies, each, wasted, shared, planned].filter(Boolean).join(', ')}
         onPress={() => onToggle(group)}
         style={{
           flexDirection: 'row',

@@ -26,7 +26,7 @@ function Explanation({ id, lastCopies }: Item) {
       </Text>
     );
   return (
-    <Column gap={6} align="flex-start" style={{ paddingVertical: 4 }}>
+    <Column gap={6} align="flex-start" style={{ paddingVertical: 4, paddingEnd: 12 }}>
       <Text variant="caption" color="text2">
         {t`Without this folder, no copy of ${names} would be left. Remove the rest of it now, and what remains afterwards if you wish.`}
       </Text>

@@ -1,7 +1,9 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import FileX from 'lucide-react-native/icons/file-x';
 import { api, PAGED } from '../api/client';
-import { Button, Column, Divider, Note, PagedList, PathText, Sheet, Text, useOpenSheet } from '../design';
+import { Column, Divider, Note, PagedList, PathText, Sheet, Text, useOpenSheet } from '../design';
+import { GapLink } from '../explore/gap-link';
 import { obstacleText } from '../words/obstacles';
 
 const useLeftOut = () => api.duplicates.leftOut.useInfiniteQuery({}, PAGED);
@@ -13,8 +15,8 @@ export function LeftOutLink() {
   const count = useLeftOut().data?.pages[0].total ?? 0;
   if (count === 0) return null;
   return (
-    <Button
-      kind="link"
+    <GapLink
+      icon={FileX}
       label={t`${plural(count, { one: '# file not compared', other: '# files not compared' })}`}
       onPress={() => openSheet(LeftOutSheet, {})}
     />

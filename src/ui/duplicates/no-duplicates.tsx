@@ -33,7 +33,7 @@ export function NoDuplicates({ status }: Pick<Listing, 'status'>) {
         title={t`Not scanned yet`}
         message={t`The last scan ended before it had compared the files.`}
       >
-        <Button kind="primary" label={t`Scan again`} busy={scan.isRunning} onPress={scan.again} />
+        <Button kind="primary" label={t`Scan again`} busy={scan.isStarting} onPress={scan.again} />
       </EmptyState>
     );
   if (!tasks.query.data) return <Pending query={tasks.query} />;

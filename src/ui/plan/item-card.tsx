@@ -1,20 +1,17 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Node } from '../../model/node';
-import { Button, Card, Column, NameText, PathText, RiskBadge, Row, SizeText, useOpenSheet } from '../design';
+import { Card, Column, NameText, PathText, RiskBadge, Row, SizeText } from '../design';
 import { KeeperLine } from '../duplicates/keeper-line';
 import { LastCopyNote } from '../duplicates/last-copy-note';
-import { ContentsSheet } from '../explore/contents-sheet';
 import { CategoryName, Fact } from '../explore/fact';
 import { NodeIcon } from '../explore/node-icon';
 import { useFormat } from '../language/use-format';
+import { ContentsLink } from './contents-link';
 import type { PlanItem } from './use-plan';
 
 export function ItemCard({ item }: { item: Node & Partial<PlanItem> }) {
   const { t } = useLingui();
   const format = useFormat();
-  const openSheet = useOpenSheet();
-  const count = item.itemCount;
   return (
     <Card style={{ paddingBottom: 0 }}>
       <Row justify="space-between" gap={12}>
@@ -41,12 +38,7 @@ export function ItemCard({ item }: { item: Node & Partial<PlanItem> }) {
       <Fact label={t`Modified`}>{format.ago(item.modifiedAt)}</Fact>
       {item.isDir && (
         <Fact label={t`Contents`}>
-          <Button
-            kind="link"
-            chevron
-            label={t`${plural(count, { one: 'See # file', other: 'See # files' })}`}
-            onPress={() => openSheet(ContentsSheet, { folder: item })}
-          />
+          <ContentsLink folder={item} />
         </Fact>
       )}
     </Card>

@@ -5,26 +5,34 @@ import { KeeperLine } from '../duplicates/keeper-line';
 import { LastCopyNote } from '../duplicates/last-copy-note';
 import { NodeIcon } from '../explore/node-icon';
 import { itemsText } from '../words/counts';
+import { ContentsLink } from './contents-link';
 import type { Step } from './preflight-step';
 
 const PAGE_ROWS = 25;
 
-/** A step of Guided Preflight with too many items for a card each, largest first. */
+/** Several items as one step of Guided Preflight, largest first, and close enough to leave the reasons in sight. */
 export function ItemsCard({ step }: { step: Step }) {
   const { t } = useLingui();
   const [shownCount, setShownCount] = useState(PAGE_ROWS);
   const shown = [...step.items].sort((a, b) => b.sizeBytes - a.sizeBytes).slice(0, shownCount);
+  const keeperPaths = new Set(
+    step.items.map(({ objection, keeperPath }) => (objection ? undefined : keeperPath)),
+  );
+  const [keeperOfAll] = keeperPaths.size === 1 ? keeperPaths : [];
   return (
     <Card style={{ paddingBottom: 4 }}>
-      <Row wrap justify="space-between" gap={12} style={{ marginBottom: 14 }}>
-        <Text variant="title" level={3}>
-          {t(itemsText(step.itemCount))}
-        </Text>
-        <Column gap={4} align="flex-end">
-          <RiskBadge risk={step.maxRisk} />
-          <SizeText bytes={step.totalBytes} variant="title" />
-        </Column>
-      </Row>
+      <Column gap={4} style={{ marginBottom: 14 }}>
+        <Row wrap justify="space-between" gap={12}>
+          <Text variant="title" level={3}>
+            {t(itemsText(step.itemCount))}
+          </Text>
+          <Column gap={4} align="flex-end">
+            <RiskBadge risk={step.maxRisk} />
+            <SizeText bytes={step.totalBytes} variant="title" />
+          </Column>
+        </Row>
+        <KeeperLine path={keeperOfAll} />
+      </Column>
       {shown.map((item) => (
         <Column key={item.id}>
           <Divider />
@@ -32,8 +40,13 @@ export function ItemsCard({ step }: { step: Step }) {
             <NodeIcon node={item} size={32} />
             <Column grow>
               <PathText path={item.path} wraps />
-              {!item.objection && <KeeperLine path={item.keeperPath} />}
+              {!item.objection && !keeperOfAll && <KeeperLine path={item.keeperPath} />}
               <LastCopyNote item={item} />
+              {item.isDir && (
+                <Row>
+                  <ContentsLink folder={item} />
+                </Row>
+              )}
             </Column>
             <SizeText bytes={item.sizeBytes} />
           </Row>

@@ -47,6 +47,8 @@ export function PlanRow({ filter, group, place, isLast }: PlanRowProps) {
   const review = risk !== 'low' && (item.needsReview ? t`Not reviewed` : t`Confirmed`);
   const words = objection ? t(obstacleText(objection)) : review;
   const isAllLowRisk = group?.maxRisk === 'low';
+  // Only their folders tell copies apart, so a narrow row must not cut those off.
+  const isTall = !isWide && item.keeperPath !== undefined;
   const status = (
     <Row wrap={!isWide} style={{ columnGap: 8 }}>
       {words && (
@@ -63,27 +65,29 @@ export function PlanRow({ filter, group, place, isLast }: PlanRowProps) {
   );
 
   return (
-    <Row gap={8} style={frame}>
-      <Thumbnail node={item} size={36} />
-      <Column grow style={{ paddingVertical: 4 }}>
-        <PathText path={item.path} wraps={isFinalList} />
-        {group?.isMixed && (
-          <Text variant="caption" color="text2">
-            {t(lossText(item))}
-          </Text>
-        )}
-        {!objection && <KeeperLine path={item.keeperPath} />}
-        {!isWide && status}
-        <LastCopyNote item={item} />
-      </Column>
-      {isWide && status}
-      <SizeText bytes={item.freesBytes} width={60} color="text2" />
-      <IconButton
-        icon={X}
-        color="text3"
-        label={t`Take ${name} out of the plan`}
-        onPress={() => remove.mutate({ nodeIds: [id] })}
-      />
-    </Row>
+    <Column style={frame}>
+      <Row gap={8}>
+        <Thumbnail node={item} size={36} />
+        <Column grow style={{ paddingVertical: isTall ? 8 : 4 }}>
+          <PathText path={item.path} wraps={isFinalList || isTall} />
+          {group?.isMixed && (
+            <Text variant="caption" color="text2">
+              {t(lossText(item))}
+            </Text>
+          )}
+          {!objection && <KeeperLine path={item.keeperPath} />}
+          {!isWide && status}
+        </Column>
+        {isWide && status}
+        <SizeText bytes={item.freesBytes} width={60} color="text2" />
+        <IconButton
+          icon={X}
+          color="text3"
+          label={t`Take ${name} out of the plan`}
+          onPress={() => remove.mutate({ nodeIds: [id] })}
+        />
+      </Row>
+      <LastCopyNote item={item} />
+    </Column>
   );
 }

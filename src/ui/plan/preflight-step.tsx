@@ -14,7 +14,6 @@ import { ItemsCard } from './items-card';
 
 export type Step = NonNullable<Outputs['plan']['nextStep']['step']>;
 
-const MOST_CARDS = 2;
 const WHY = { low: msg`Why low risk`, medium: msg`Why medium risk`, high: msg`Why high risk` };
 
 /** One decision: an item, or a few that belong together, with the reason for its risk and what removing it costs. */
@@ -42,10 +41,10 @@ export function PreflightStep({ step }: { step: Step }) {
     >
       {app ? (
         <AppStepCard app={app} step={step} />
-      ) : items.length > MOST_CARDS ? (
+      ) : items.length > 1 ? (
         <ItemsCard step={step} />
       ) : (
-        items.map((item) => <ItemCard key={item.id} item={item} />)
+        <ItemCard item={items[0]} />
       )}
       <Card gap={12}>
         {explanations.map(
