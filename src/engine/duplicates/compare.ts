@@ -1,7 +1,7 @@
 import { groupBy, sum } from '../../model/basics';
 import { fileProblemOf } from '../../model/problem';
+import { keepBusy, untilStopped } from '../jobs';
 import type { Comparer, Reached, Reading, Readings } from '../ports/comparer';
-import { untilStopped } from '../scan/walk';
 import type { Tree } from '../tree/tree';
 import type { Comparison } from './comparison';
 
@@ -64,28 +64,10 @@ export async function compare(
   }
 
   await untilStopped(signal, ({ signal: stop }) =>
-    drain(waiting, comparer.jobsAtOnce, stop, (set) => advance(set, stop)),
+    keepBusy(comparer.jobsAtOnce, () => {
+      const set = stop.aborted ? undefined : waiting.pop();
+      return set && advance(set, stop);
+    }),
   );
   return result;
-}
-
-/** Works on several entries of `stack` at a time until it is empty. The work may add to it. */
-function drain<Entry>(
-  stack: Entry[],
-  atOnce: number,
-  stop: AbortSignal,
-  work: (entry: Entry) => Promise<void>,
-): Promise<void> {
-  return new Promise((resolve, reject) => {
-    let running = 0;
-    (function feed() {
-      for (let entry; running < atOnce && !stop.aborted && (entry = stack.pop()); running++) {
-        work(entry).then(() => {
-          running--;
-          feed();
-        }, reject);
-      }
-      if (running === 0) resolve();
-    })();
-  });
 }

@@ -2,6 +2,7 @@ import { Subject } from 'rxjs';
 import * as v from 'valibot';
 import { dateTime } from '../../model/basics';
 import type { RawPath } from '../../model/path';
+import { rulesOfKind } from '../../model/path-rule';
 import { FileProblem, Problem } from '../../model/problem';
 import { advanced, NO_PROGRESS, type ScanProgress } from '../../model/scan-progress';
 import { scanTimeOf, type Snapshot } from '../../model/snapshot';
@@ -81,9 +82,7 @@ export class Scans {
 
   /** Making a folder a location that can be read outweighs having excluded it. */
   private excluded(): Set<RawPath> {
-    const paths = new Set(
-      this.core.store.pathRules.all().flatMap(({ kind, path }) => (kind === 'exclude' ? [path] : [])),
-    );
+    const paths = new Set(rulesOfKind(this.core.store.pathRules, 'exclude').map(({ path }) => path));
     for (const { enabled, accessState, path } of this.locations.all())
       if (enabled && accessState === 'granted') paths.delete(path);
     return paths;

@@ -1,6 +1,7 @@
 import type { RawPath } from '../../model/path';
 import type { FileProblem } from '../../model/problem';
 import type { WalkProgress } from '../../model/scan-progress';
+import { untilStopped } from '../jobs';
 import { pacer, takeSteps } from '../pace';
 import type { ScanPorts } from '../ports';
 import { Flag } from '../tree/flags';
@@ -59,22 +60,4 @@ export async function walk(
     if (tree.has(root, Flag.Incomplete)) problems.set(root, 'too_large');
   }
   return { tree, problems };
-}
-
-/** Does not wait for `work` once it is stopped, since a read may never answer. */
-export async function untilStopped(
-  signal: AbortSignal | undefined,
-  work: (stopper: AbortController) => Promise<void>,
-): Promise<void> {
-  if (signal?.aborted) return;
-  const stopper = new AbortController();
-  const stop = () => stopper.abort();
-  const stopped = new Promise((resolve) => stopper.signal.addEventListener('abort', resolve));
-  signal?.addEventListener('abort', stop);
-  try {
-    await Promise.race([work(stopper), stopped]);
-  } finally {
-    signal?.removeEventListener('abort', stop);
-    stop();
-  }
 }

@@ -1,5 +1,6 @@
 import { isWithin, pathText, type RawPath } from '../../model/path';
 import type { WalkProgress } from '../../model/scan-progress';
+import { keepBusy } from '../jobs';
 import type { FolderReader } from '../ports/folder-reader';
 import { TOP } from '../tree/tree';
 import { isFenced, type Fence } from './fence';
@@ -40,20 +41,7 @@ export class Walker {
   /** Keeps the reader busy until nothing is left. */
   async run(afterJob: () => Promise<void> | undefined): Promise<void> {
     await this.raisePrompts();
-    return new Promise((resolve, reject) => {
-      let running = 0;
-      const startJobs = () => {
-        for (let job; running < this.reader.jobsAtOnce && (job = this.nextJob()); running++) {
-          job.then(afterJob).then(endJob).catch(reject);
-        }
-        if (running === 0) resolve();
-      };
-      const endJob = () => {
-        running--;
-        startJobs();
-      };
-      startJobs();
-    });
+    await keepBusy(this.reader.jobsAtOnce, () => this.nextJob()?.then(afterJob));
   }
 
   private async raisePrompts(): Promise<void> {

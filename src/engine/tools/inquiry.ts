@@ -8,7 +8,7 @@ import { pacer, takeSteps } from '../pace';
 import type { ScanPorts } from '../ports';
 import { within } from '../ports/clock';
 import type { LiveListing } from '../ports/tool';
-import { untilStopped } from '../scan/walk';
+import { untilStopped } from '../jobs';
 import { Flag } from '../tree/flags';
 import { tallySteps } from '../tree/tally';
 import { TOP, type Tree } from '../tree/tree';

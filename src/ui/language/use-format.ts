@@ -1,7 +1,7 @@
 import type { I18n, MessageDescriptor } from '@lingui/core';
 import { msg, plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react';
-import { DAY_MS } from '../../model/basics';
+import { DAY_MS, remembered } from '../../model/basics';
 import { scaleSize, type SizeUnit } from './size-units';
 import { anchored } from './translator';
 
@@ -103,7 +103,5 @@ const formats = new WeakMap<object, Format>();
 export function useFormat(): Format {
   const context = useLingui();
   const { i18n } = context;
-  const format = formats.get(context) ?? formatFor(i18n, String(i18n.locales ?? i18n.locale));
-  formats.set(context, format);
-  return format;
+  return remembered(formats, context, () => formatFor(i18n, String(i18n.locales ?? i18n.locale)));
 }
