@@ -88,8 +88,8 @@ export async function rowsOf(
 
 export function removableIn(rows: readonly Row[]): number[] {
   return rows
-    .flatMap((row) => row.offers)
-    .flatMap(({ isRemovable, finding }) => (isRemovable ? [finding.node] : []));
+    .flatMap(({ offers }) => (offers[0].isRemovable ? offers : []))
+    .map(({ finding }) => finding.node);
 }
 
 type Totals = Total & { removableCount: number; plannedCount: number };

@@ -38,8 +38,6 @@ export class Plan {
   droppedCount = 0;
   private items = new Map<number, PlanItem>();
   private sizes: number[] = [];
-  /** A print reads all that its item holds, so it is kept until the tree changes. */
-  private readonly prints = new Map<number, string>();
 
   constructor(
     private readonly core: Core,
@@ -166,7 +164,6 @@ export class Plan {
   async revise({ isByScan = false } = {}): Promise<void> {
     const inventory = this.snapshots.current;
     if (!inventory) return;
-    this.prints.clear();
     const find = nodeFinder(inventory.tree);
     const refusalOf = refusalsOf(inventory, this.core);
     const items = new Map<number, PlanItem>();
@@ -199,14 +196,14 @@ export class Plan {
     for (const [node, item] of items) {
       const { belonging = inventory.findings.at(node)?.belonging } = item;
       items.set(node, { ...item, belonging, isCopy: isExtraCopy(inventory, node) || item.isCopy });
-      if (!this.prints.has(node)) this.prints.set(node, fingerprint(tree, node));
     }
     this.items = items;
     this.droppedCount = droppedCount;
     this.sizes = bytesFreed(tree, nodes);
     const itemIds = nodes.map((node) => inventory.idOf(node));
     // An Undo can put something back into a planned folder, which leaves its id as it was.
-    const version = digest([this.record.id, snapshot.id, nodes, nodes.map((node) => this.prints.get(node))]);
+    const goneFromInside = tree.leftOut.filter((node) => nearestIn(tree, items, node)).sort((a, b) => a - b);
+    const version = digest([this.record.id, snapshot.id, nodes, goneFromInside]);
     return this.save({
       snapshotId: snapshot.id,
       itemIds,
