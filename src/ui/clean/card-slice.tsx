@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useLayout, useTheme } from '../design';
+import { Column, useLayout, useTheme } from '../design';
 
 interface CardSliceProps {
   isFirst?: boolean;
@@ -14,8 +13,8 @@ export function CardSlice({ isFirst, isLast, isSelected, children }: CardSlicePr
   const { colors } = useTheme();
   const { cardRadius } = useLayout();
   return (
-    <View style={isLast && { paddingBottom: 8 }}>
-      <View
+    <Column style={isLast && { paddingBottom: 8 }}>
+      <Column
         style={[
           {
             borderWidth: 1,
@@ -29,7 +28,7 @@ export function CardSlice({ isFirst, isLast, isSelected, children }: CardSlicePr
         ]}
       >
         {children}
-      </View>
-    </View>
+      </Column>
+    </Column>
   );
 }

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { type LayoutRectangle, ScrollView, useWindowDimensions, View } from 'react-native';
 import { type Glyph, Icon } from './icon';
 import { Overlay } from './overlay';
@@ -30,12 +30,14 @@ interface MenuProps {
 /** Opens beside its control on a wide window, and as a bottom sheet on a phone. */
 export function Menu({ title, items, children }: MenuProps) {
   const { isWide } = useLayout();
-  const [control, setControl] = useState<View | null>(null);
+  const control = useRef<View>(null);
   const [opened, setOpened] = useState<{ anchor?: LayoutRectangle }>();
   const close = () => setOpened(undefined);
   const open = () => {
     if (isWide)
-      control?.measureInWindow((x, y, width, height) => setOpened({ anchor: { x, y, width, height } }));
+      control.current?.measureInWindow((x, y, width, height) =>
+        setOpened({ anchor: { x, y, width, height } }),
+      );
     else setOpened({});
   };
   const list = <Items title={title} items={items} onClose={close} />;
@@ -43,7 +45,7 @@ export function Menu({ title, items, children }: MenuProps) {
   return (
     <>
       {children({
-        ref: setControl,
+        ref: control,
         onPress: open,
         'aria-haspopup': 'dialog',
         'aria-expanded': Boolean(opened),

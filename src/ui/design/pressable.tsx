@@ -8,6 +8,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import { compiled } from './compiled';
 import { useTheme } from './theme';
 
 export interface Press {
@@ -51,7 +52,7 @@ export function Pressable({
         event.preventDefault();
         if (!event.repeat && !props.disabled) onPress({ shift: event.shiftKey });
       }}
-      style={[{ outlineColor: colors.link, outlineOffset: -2 }, style]}
+      style={compiled([{ outlineColor: colors.link, outlineOffset: -2 }, style])}
     >
       {({ pressed, hovered }) => (
         <>

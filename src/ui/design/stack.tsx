@@ -1,4 +1,5 @@
 import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { compiled } from './compiled';
 import { type Direction, useLayout, useTheme } from './theme';
 
 interface StackProps extends ViewProps {
@@ -13,7 +14,7 @@ export function Column({ gap, align, justify, grow, style, ...props }: StackProp
   return (
     <View
       {...props}
-      style={[{ gap, alignItems: align, justifyContent: justify }, grow && { flex: 1 }, style]}
+      style={compiled([{ gap, alignItems: align, justifyContent: justify }, grow && { flex: 1 }, style])}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { compiled } from './compiled';
 import { useLayout, useTheme } from './theme';
 import type { Color, TYPE } from './tokens';
 
@@ -52,7 +53,7 @@ export function Text({
       dir={writingDirection}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
-      style={[
+      style={compiled([
         !isNested && { fontFamily, color: colors.text, flexShrink: 1, writingDirection },
         (variant || !isNested) && {
           ...font,
@@ -68,7 +69,7 @@ export function Text({
         center && { textAlign: 'center' },
         grow && { flex: 1 },
         style,
-      ]}
+      ])}
     />
   );
   return isNested ? text : <IsNested value>{text}</IsNested>;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../design';
@@ -6,7 +7,7 @@ import { UndoToast } from '../history/undo-toast';
 import { PlanBar } from '../plan/plan-bar';
 
 /** What stays under every page, above a phone's tabs: the Undo countdown and the plan bar. */
-export function Dock() {
+export const Dock = memo(function Dock() {
   const { isWide } = useLayout();
   const { bottom } = useSafeAreaInsets();
   useFindShortcut();
@@ -16,4 +17,4 @@ export function Dock() {
       <PlanBar />
     </View>
   );
-}
+});
