@@ -5,6 +5,8 @@ import { type Cell, HEADER } from './treemap-layout';
 
 /** A tile cannot grow with its text. The list, which can, shows the same items. */
 const LABEL = { maxFontSizeMultiplier: 1.3 };
+/** A better place for a long name to break than wherever the line is full. */
+const BEFORE_ENDING = /\b(?=\.\w+$)/;
 
 /** What a cell has room for. It stays the same when the cell moves or grows a little, and so does its label. */
 export function roomIn({ isGroup = false, width, height }: Cell, isPlanned: boolean) {
@@ -38,7 +40,7 @@ export const TileLabel = memo(function TileLabel({ name, isFileName, size, color
       weight={600}
       style={[text, { color }]}
     >
-      {name}
+      {room.nameLines > 1 ? name.replace(BEFORE_ENDING, '\u200B') : name}
     </Text>
   );
 
