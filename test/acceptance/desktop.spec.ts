@@ -40,7 +40,7 @@ test.describe('on a desktop', { tag: '@desktop' }, () => {
     await expect(details).toBeVisible();
     await page.keyboard.press('Escape');
     await expect(details).toBeHidden();
-    await expect(inspector(page).getByRole('heading')).toHaveText('home');
+    await expect(inspector(page).getByRole('heading')).toHaveText('Home');
 
     await button(page, /^site.zip, 13/).click();
     await choose(page, 'Copy path');

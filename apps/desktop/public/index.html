@@ -13,7 +13,7 @@
         height: 100%;
       }
       /* Japanese has no spaces, and would break in the middle of a word. */
-      :lang(ja) :is(h1, h2, h3) {
+      :lang(ja) {
         word-break: auto-phrase;
       }
       body {

@@ -7,7 +7,7 @@ import { IconButton } from './button';
 import { Signal } from './signal';
 import { Row } from './stack';
 import { Text } from './text';
-import { useTheme } from './theme';
+import { useLayout, useTheme } from './theme';
 import { RADIUS, SHADOW } from './tokens';
 import { useIsLate } from './use-is-late';
 
@@ -53,6 +53,7 @@ export function useAnnouncement(message: string | undefined) {
 export function Notices() {
   const { t } = useLingui();
   const { colors } = useTheme();
+  const { isWide } = useLayout();
   const { top } = useSafeAreaInsets();
   const notice = useSyncExternalStore(shown.subscribe, shown.get);
   const announcements = useSyncExternalStore(spoken.subscribe, spoken.get);
@@ -65,10 +66,17 @@ export function Notices() {
   }, [notice]);
 
   return (
-    <View role="status" aria-atomic={false} style={[styles.region, { top: top + 12 }]}>
+    <View role="status" aria-atomic={false} style={[styles.region, { top: top + (isWide ? 12 : 4) }]}>
       {isSettled && notice && (
-        <Row gap={4} style={[styles.toast, { backgroundColor: colors.toast }]}>
-          <Text color="onAccent" weight={500} style={{ paddingVertical: 8 }}>
+        <Row
+          gap={4}
+          style={[
+            styles.toast,
+            isWide ? styles.overWide : styles.overNarrow,
+            { backgroundColor: colors.toast },
+          ]}
+        >
+          <Text color="onAccent" weight={500} style={{ flexGrow: 1, paddingVertical: 8 }}>
             {notice.message}
           </Text>
           <IconButton icon={X} color="onAccent" label={t`Dismiss`} onPress={dismissNotice} />
@@ -92,7 +100,10 @@ function Spoken({ id, message }: Announcement) {
 }
 
 const styles = StyleSheet.create({
-  region: { position: 'absolute', start: 16, end: 16, alignItems: 'center', pointerEvents: 'box-none' },
-  toast: { maxWidth: 560, padding: 4, paddingStart: 16, borderRadius: RADIUS.sheet, boxShadow: SHADOW.toast },
+  region: { position: 'absolute', start: 8, end: 8, alignItems: 'center', pointerEvents: 'box-none' },
+  toast: { padding: 4, paddingStart: 16, borderRadius: RADIUS.sheet, boxShadow: SHADOW.toast },
+  overWide: { maxWidth: 560 },
+  // It covers a page's header whole, or slivers of its controls would be left to hit by mistake.
+  overNarrow: { width: '100%' },
   unseen: { width: 1, height: 1, overflow: 'hidden', opacity: 0 },
 });

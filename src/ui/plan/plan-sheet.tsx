@@ -112,11 +112,13 @@ function Actions({
   stepsToReview,
 }: PlanActions & { stepsToReview: number }) {
   const { t } = useLingui();
-  const { isWide, hasLargeText } = useLayout();
+  const { isWide, isLow, hasLargeText } = useLayout();
   const clear = api.plan.clear.useMutation();
   const style = !isWide && { flexGrow: 1 };
   const toReview = t`${plural(stepsToReview, { one: '# to review', other: '# to review' })}`;
-  const { id, described } = useDescription(stepsToReview > 0 && !hasLargeText ? toReview : undefined);
+  // Where room is short, the count would cost the list another row of buttons.
+  const showsCount = stepsToReview > 0 && !hasLargeText && !isLow;
+  const { id, described } = useDescription(showsCount ? toReview : undefined);
   return (
     <>
       <Row wrap gap={8} grow={isWide}>
@@ -125,7 +127,7 @@ function Actions({
         )}
         {!isPreview && <Button {...preview} icon={Eye} label={t`Preview Removal`} style={style} />}
         <Button {...preflight} {...described} icon={ListChecks} label={t`Guided Preflight`} style={style}>
-          {stepsToReview > 0 && !hasLargeText && (
+          {showsCount && (
             <Text id={id} color="text3">
               {afterDot(toReview)}
             </Text>

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { SCAN_STAGES, type ScanProgress, type ScanStage } from '../../model/scan-progress';
-import { Card, Icon, Row, Spinner, Text, useLayout, useTheme } from '../design';
+import { Card, Icon, Pair, Row, Spinner, Text, useLayout, useTheme } from '../design';
 import { useFormat } from '../language/use-format';
 import { STAGE_NAMES } from './stages';
 
@@ -52,12 +52,19 @@ export function StageList({ progress }: { progress: ScanProgress }) {
                 color={isWaiting ? 'control' : 'text2'}
               />
             )}
-            <Text weight={isActive ? 600 : 400} color={isWaiting ? 'text3' : 'text'} style={{ flexGrow: 1 }}>
-              {t(STAGE_NAMES[stage])}
-            </Text>
-            <Text variant="caption" tabular weight={isActive ? 500 : 400} color={isActive ? 'link' : 'text3'}>
-              {isWaiting ? t`Waiting` : (results[stage] ?? (isActive ? t`In progress` : done))}
-            </Text>
+            <Pair grow>
+              <Text weight={isActive ? 600 : 400} color={isWaiting ? 'text3' : 'text'}>
+                {t(STAGE_NAMES[stage])}
+              </Text>
+              <Text
+                variant="caption"
+                tabular
+                weight={isActive ? 500 : 400}
+                color={isActive ? 'link' : 'text3'}
+              >
+                {isWaiting ? t`Waiting` : (results[stage] ?? (isActive ? t`In progress` : done))}
+              </Text>
+            </Pair>
           </Row>
         );
       })}

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { chmodSync, rmSync } from 'node:fs';
+import { chmodSync, closeSync, openSync, rmSync } from 'node:fs';
 import { MB, writeFiles } from '../../support/folder';
 import { DISGUISED_NAME } from '../support/guide';
 import { button, text } from '../support/steps';
@@ -60,13 +60,17 @@ async function duplicates({ page, sheet, t, start, go, press, stop }) {
   await page.keyboard.press('Escape');
 }
 
-async function clean({ page, t, start, go, press, stop, peek }) {
+async function clean({ app, page, t, start, words, go, press, stop, peek }) {
   const details = t('{name}, details');
   await go('Clean', 'Dev Cleanup');
   await press(t('Add all low risk to plan'));
   await stop('dev cleanup', button(page, t('Take low risk out of plan')));
   await peek('finding', details);
-  for (const name of ['Caches', 'App Uninstaller', 'App Leftovers']) {
+  const held = openSync(app.path('Library/Caches/Google/Chrome/Default'));
+  await go('Clean', 'Caches');
+  await stop('caches, one in use', words('In use by {app}. Quit it before you run the plan.'));
+  closeSync(held);
+  for (const name of ['App Uninstaller', 'App Leftovers']) {
     await go('Clean', name);
     await expect(page).toHaveTitle(start(name));
     await stop(name.toLowerCase(), button(page, details).first());
