@@ -202,6 +202,16 @@ describe('what can be reclaimed', () => {
     expect((await app.api.findings.suggest({ bytes: 1 })).count).toBe(1);
   });
 
+  it('is named by category where a suggestion leaves it out and falls short', async () => {
+    const app = await scanned({ ...HOME, 'Library/Developer/Xcode/Archives/2025/Shop.xcarchive/a': 50_000 });
+    const { bytes } = await app.api.findings.suggest({ bytes: 1e12 });
+    expect(await app.api.findings.suggest({ bytes: bytes + 500 })).toMatchObject({
+      missingBytes: 500,
+      leftOut: { category: 'dev', bytes: bytesOf(app, 'Library/Developer/Xcode/Archives') },
+    });
+    expect((await app.api.findings.suggest({ bytes })).leftOut).toBeUndefined();
+  });
+
   it('counts, and is suggested, by what it really frees when hard links stay behind', async () => {
     const app = await openApp({
       '.cache/uv/wheel': aged(300, 90_000),

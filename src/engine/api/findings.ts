@@ -6,7 +6,7 @@ import { Problem } from '../../model/problem';
 import type { Engine } from '../engine';
 import { ListQuery, outlineOf, removableIn, rowsOf } from '../offers/listing';
 import { offersOf, totalOf } from '../offers/offers';
-import { reclaimable, suggest } from '../offers/reclaimable';
+import { mostLeftOut, reclaimable, suggest } from '../offers/reclaimable';
 import { shownRow } from '../offers/shown-row';
 import { unscannedStores } from '../offers/unscanned-stores';
 import { pathsInUse } from '../removal/in-use';
@@ -78,9 +78,14 @@ export const findingsRouter = router({
     const inventory = ctx.snapshots.require();
     const picked = await suggest(inventory, ctx, input.bytes);
     const total = totalOf(picked);
+    const missingBytes = Math.max(0, input.bytes - total.bytes);
+    const isEnough = missingBytes === 0;
     return {
       ...total,
-      isEnough: total.bytes >= input.bytes,
+      isEnough,
+      missingBytes,
+      /** Where to look for what is missing. */
+      leftOut: isEnough ? undefined : mostLeftOut(picked, await reclaimable(inventory, ctx)),
       maxRisk: picked.at(-1)?.risk,
       ids: picked.map(({ node }) => inventory.idOf(node)),
     };

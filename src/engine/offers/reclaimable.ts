@@ -51,8 +51,9 @@ export async function suggest(inventory: Inventory, core: Pick<Core, 'ports' | '
   const found = (await offersOf(inventory, core))
     .filter(({ isRemovable, risk, finding }) => isRemovable && risk !== 'high' && !finding.isUnproven)
     .filter(({ finding }) => finding.reason === 'rebuildable' || finding.reason === 'costly')
-    .map(({ finding: { node, whole, groupKey }, risk, sizeBytes, touched }) => ({
+    .map(({ finding: { node, category, whole, groupKey }, risk, sizeBytes, touched }) => ({
       node,
+      category,
       risk,
       sizeBytes,
       touched,
@@ -60,7 +61,7 @@ export async function suggest(inventory: Inventory, core: Pick<Core, 'ports' | '
     }));
   const copies = (await copyOffersOf(inventory, core))
     .filter(isEasyGain)
-    .map((offer) => ({ ...offer, key: offer.node }));
+    .map((offer) => ({ ...offer, category: 'duplicate', key: offer.node }));
   const eligible = [...found, ...copies].sort(
     (a, b) => RISKS.indexOf(a.risk) - RISKS.indexOf(b.risk) || a.touched - b.touched,
   );
@@ -72,6 +73,21 @@ export async function suggest(inventory: Inventory, core: Pick<Core, 'ports' | '
     missing -= totalOf(withSizesFreed(inventory, parts)).bytes;
   }
   return withSizesFreed(inventory, picked.flat());
+}
+
+/** The category with the most that counts as reclaimable beyond the picked items. */
+export function mostLeftOut(
+  picked: Awaited<ReturnType<typeof suggest>>,
+  { categories }: Awaited<ReturnType<typeof reclaimable>>,
+) {
+  return categories
+    .map(({ category, bytes }) => ({
+      category,
+      bytes: bytes - totalOf(picked.filter((item) => item.category === category)).bytes,
+    }))
+    .filter(({ bytes }) => bytes > 0)
+    .sort((a, b) => b.bytes - a.bytes)
+    .at(0);
 }
 
 /** A package store whose files are also linked into a project that stays frees far less than its size. */

@@ -9,6 +9,7 @@ import { useFormat } from '../language/use-format';
 import { useGo } from '../navigation/use-go';
 import { PlanSheet } from '../plan/plan-sheet';
 import { useScanConfirmation } from '../plan/use-plan';
+import { CATEGORY_NAMES } from '../words/categories';
 import { dotted, itemsText } from '../words/counts';
 import { useProblemText } from '../words/use-problem-text';
 import { AmountField } from './amount-field';
@@ -46,11 +47,14 @@ export function Need({ totals }: { totals: NonNullable<Outputs['findings']['recl
     if (!isValid) return t`Enter a number of gigabytes, up to ${most}.`;
     if (!suggestion) return error ? problemText(error) : '';
     if (suggestion.count === 0) return t`Nothing can be suggested without a closer look.`;
-    if (!suggestion.isEnough) return t`Suggestions reach only part of it: ${what}. Look for the rest in:`;
+    const missing = format.size(suggestion.missingBytes);
+    if (!suggestion.isEnough)
+      return t`Only what can be got again is suggested: ${what}. Look for the other ${missing} in:`;
     return suggestion.maxRisk === 'low'
       ? t`Low-risk items alone cover it: ${what}, oldest first.`
       : t`It takes medium-risk items too: ${what}.`;
   };
+  const leftOut = suggestion?.leftOut;
   const heldBack = totals.categories.find((source) => source.heldBack.count > 0);
   return (
     <>
@@ -75,6 +79,14 @@ export function Need({ totals }: { totals: NonNullable<Outputs['findings']['recl
       </Text>
       {suggestion && !suggestion.isEnough && (
         <Row wrap style={{ columnGap: 20 }}>
+          {leftOut && (
+            <Button
+              kind="link"
+              chevron
+              label={dotted(t(CATEGORY_NAMES[leftOut.category]), format.size(leftOut.bytes))}
+              onPress={() => go(CATEGORY_PAGES[leftOut.category])}
+            />
+          )}
           {heldBack && (
             <Button
               kind="link"

@@ -76,31 +76,25 @@ export function Reclaimable({ snapshot }: { snapshot: Snapshot }) {
 function HeldBack({ totals }: { totals: Totals }) {
   const { t } = useLingui();
   const { colors } = useTheme();
-  const { padding } = useLayout();
+  const { isWide, padding } = useLayout();
   const format = useFormat();
   return (
     <Row
       wrap
-      gap={12}
       style={{
+        columnGap: 12,
         width: '100%',
         paddingHorizontal: padding,
-        paddingVertical: 8,
+        paddingVertical: isWide ? 8 : 12,
         backgroundColor: colors.surface,
       }}
     >
-      <Row
-        accessible
-        wrap
-        align="baseline"
-        style={{ flexGrow: 1, flexShrink: 1, flexBasis: 180, columnGap: 12 }}
-      >
-        <Text weight={600}>{dotted(t`Held back for a closer look`, format.size(totals.heldBack.bytes))}</Text>
-        <Text
-          variant="caption"
-          color="text2"
-        >{t`It can be made again, but it changed lately or lies among documents.`}</Text>
-      </Row>
+      <Text weight={600} style={!isWide && { width: '100%' }}>
+        {dotted(t`Held back for a closer look`, format.size(totals.heldBack.bytes))}
+      </Text>
+      <Text variant="caption" color="text2" style={{ flexGrow: 1, flexBasis: 180 }}>
+        {t`It can be made again, but it changed lately or lies among documents.`}
+      </Text>
       <Review totals={totals} heldBack />
     </Row>
   );
@@ -131,6 +125,7 @@ function Review({ totals, heldBack }: { totals: Totals; heldBack?: boolean }) {
   const { t } = useLingui();
   const format = useFormat();
   const go = useGo();
+  const { isWide } = useLayout();
   const items = totals.categories
     .map((source) => ({ category: source.category, total: heldBack ? source.heldBack : source }))
     .filter(({ total }) => total.count > 0)
@@ -138,12 +133,16 @@ function Review({ totals, heldBack }: { totals: Totals; heldBack?: boolean }) {
       label: dotted(t(CATEGORY_NAMES[category]), format.size(total.bytes)),
       onPress: () => go(CATEGORY_PAGES[category], heldBack ? { risk: 'high' } : undefined),
     }));
+  const isLesser = heldBack && totals.count > 0;
+  const look =
+    isLesser && !isWide
+      ? ({ kind: 'link', chevron: true } as const)
+      : ({ kind: isLesser ? 'secondary' : 'primary', style: { paddingHorizontal: 20 } } as const);
   const button = {
-    kind: heldBack && totals.count > 0 ? 'secondary' : 'primary',
+    ...look,
     label: t`Review`,
     spokenLabel: heldBack ? t`Review what is held back` : undefined,
-    style: { paddingHorizontal: 20 },
-  } as const;
+  };
   if (items.length < 2) return items.length > 0 && <Button {...button} onPress={items[0].onPress} />;
   return (
     <Menu title={t`Review`} items={items}>
