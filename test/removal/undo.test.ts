@@ -42,6 +42,17 @@ describe('the countdown', () => {
     expect(app.inventory().snapshot).toEqual(snapshot);
   });
 
+  test('leaves an undone run to be reviewed again, unconfirmed', async () => {
+    const app = await scanned();
+    const runId = await moveToTrash(app, 'work/box', 'work/b.bin');
+    await undo(app, runId);
+    await app.api.runs.reviewAgain({ runId });
+    expect((await app.api.plan.items({})).items).toMatchObject([
+      { name: 'b.bin', needsReview: true },
+      { name: 'box', needsReview: true },
+    ]);
+  });
+
   test('ends in a purge, and only then is anything called freed', async () => {
     const app = await scanned();
     const bytes = bytesOnDisk(app.path('work'));

@@ -146,9 +146,9 @@ export class Removal {
     });
   }
 
-  /** Reads a run's skipped and failed items again, and puts those that are still there into the plan. */
+  /** Reads the items that a run did not remove again, and puts those that are still there into the plan. */
   async reviewAgain(runId: string) {
-    const left = this.runs.require(runId).outcomes.filter(({ error, result }) => error && result);
+    const left = this.runs.require(runId).outcomes.filter(({ result }) => result && result !== 'removed');
     const paths = left.map(({ path, putAt = path }) => putAt);
     const lostKeepers = left.flatMap(({ error, keepers = [] }) => (error === 'no_keeper' ? keepers : []));
     await this.map.idle();

@@ -44,12 +44,23 @@ export function Receipt({ run }: { run: Run }) {
         )}
       </Column>
       {!outcomes.data && <Pending query={outcomes} />}
+      {run.receipt.restored.count > 0 && run.obstacles.length === 0 && (
+        <>
+          <NextSteps run={run} />
+          <Divider />
+        </>
+      )}
       <Column role="list">
         {itemsOf(outcomes).map((outcome, index) => (
           <Column key={outcome.nodeId} role="listitem">
             {index > 0 && <Divider />}
             <OutcomeRow outcome={outcome} plannedBytes={run.receipt.planned.bytes} />
-            {outcome === lastToStay && <NextSteps run={run} />}
+            {outcome === lastToStay && (
+              <>
+                <Divider />
+                <NextSteps run={run} />
+              </>
+            )}
           </Column>
         ))}
       </Column>

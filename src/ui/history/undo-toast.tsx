@@ -1,11 +1,12 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UNDO_MS } from '../../model/cleanup-run';
 import { api, type Outputs } from '../api/client';
 import { Spinner, useLayout } from '../design';
 import { useIsUncovered } from '../design/overlay';
+import { Signal } from '../design/signal';
 import { useFocusOn } from '../design/use-focus-on';
 import { useFormat } from '../language/use-format';
 import { useGo } from '../navigation/use-go';
@@ -21,6 +22,9 @@ const TICK_MS = 200;
 const NEW_MS = 2000;
 /** How long the result of a run stays in view. */
 const RESULT_MS = 6000;
+
+/** The run whose result has led to its receipt. It is no state of the toast, which each section mounts anew. */
+const openedRun = new Signal<string | undefined>(undefined);
 
 /** Follows each run from the move, through its countdown and its purge, to its result. */
 export function UndoToast() {
@@ -115,10 +119,14 @@ function Result({ run, until }: { run: Run; until: number }) {
   const { t } = useLingui();
   const go = useGo();
   const { headline, outcome } = useRunWords(run);
+  const isOpened = useSyncExternalStore(openedRun.subscribe, openedRun.get) === run.id;
+  function open() {
+    openedRun.set(run.id);
+    go('history');
+  }
   return (
-    useTimeLeft(until) > 0 && (
-      <Toast title={headline} detail={outcome} action={{ label: t`Receipt`, onPress: () => go('history') }} />
-    )
+    useTimeLeft(until) > 0 &&
+    !isOpened && <Toast title={headline} detail={outcome} action={{ label: t`Receipt`, onPress: open }} />
   );
 }
 
