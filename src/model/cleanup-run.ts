@@ -28,6 +28,8 @@ export type Keeper = v.InferOutput<typeof Keeper>;
 export const Outcome = v.object({
   nodeId: Id,
   path: RawPath,
+  /** The name that a person knows it by, if its path does not give that. */
+  alias: v.optional(v.string()),
   /** An index into the run's `sites`. */
   site: Count,
   category: Category,

@@ -48,6 +48,8 @@ export const Finding = v.object({
   /** Nothing but its place says what it is, so no suggestion takes it. */
   isUnproven: v.optional(v.boolean()),
   about: v.optional(About),
+  /** What it calls itself, where its folder's name does not say so: a simulator's or a backup's is only an id. */
+  alias: v.optional(v.string()),
   /** A leftover's suspected app. */
   belonging: v.optional(Belonging),
 });

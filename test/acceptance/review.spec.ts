@@ -1,4 +1,5 @@
 import { appendFileSync } from 'node:fs';
+import { build } from 'plist';
 import { MB } from '../support/folder';
 import { expect, test } from './support/fixture';
 import { button, dialog, goTo, reviewPlan, text } from './support/steps';
@@ -80,3 +81,39 @@ test(
     expect(app.has('Work/notes.txt')).toBe(true);
   },
 );
+
+test('a simulator that makes up a shortfall keeps its name to the receipt, and Undo loses no plan @desktop', async ({
+  app,
+  page,
+}) => {
+  const device = 'Library/Developer/CoreSimulator/Devices/0A1B2C3D-0000-4000-8000-000000000001';
+  const runtime = 'com.apple.CoreSimulator.SimRuntime.iOS-17-5';
+  const name = 'iPhone 15 · iOS 17.5';
+  await app.open({
+    tier: 'developer',
+    files: {
+      '.npm/_cacache/blob': 2 * MB,
+      [`${device}/device.plist`]: build({ name: 'iPhone 15', runtime, state: 1 }),
+      [`${device}/data/app.db`]: 9 * MB,
+    },
+  });
+  await app.scan();
+  await page.getByRole('textbox', { name: 'I need' }).fill('0.01');
+  await expect(text(page, '1 item · 2 MB. Look for the other 8 MB in:')).toBeVisible();
+  await button(page, 'Developer · 9 MB').click();
+  await page.getByRole('checkbox', { name }).click();
+
+  const plan = await reviewPlan(page);
+  await expect(text(plan, name)).toBeVisible();
+  await button(plan, 'Run').click();
+  await expect(dialog(page, 'Guided Preflight').getByRole('heading', { name })).toBeVisible();
+  await page.keyboard.press('ArrowRight');
+  await button(plan, 'Run').click();
+  await expect(text(page, '1 item moved to app trash')).toBeVisible();
+  await button(page, 'Undo').click();
+
+  await goTo(page, 'Reports', 'History');
+  await expect(text(page.getByRole('main'), name)).toBeVisible();
+  await button(page, 'Review 1 item again').click();
+  await expect(plan).toContainText(/Remove 1 item · 9.MB · 1 medium risk.*Not reviewed/);
+});

@@ -39,6 +39,7 @@ function shown(outcome: Outcome) {
   return {
     nodeId: outcome.nodeId,
     path: pathText(path),
+    alias: outcome.alias,
     category: outcome.category,
     sizeBytes: outcome.sizeBytes,
     result: outcome.result,

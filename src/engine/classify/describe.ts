@@ -25,6 +25,7 @@ export async function describe(search: Search, projects: Projects, candidate: Ca
   const rowLabel = project
     ? nameOf(tree, project.node)
     : (owner ?? (profile.row && (name || nameOf(tree, tree.parent[node]))));
+  const label = rowLabel || (await labelOf(search, candidate));
 
   return {
     node,
@@ -38,13 +39,14 @@ export async function describe(search: Search, projects: Projects, candidate: Ca
     // What runs here does not use the files in another machine's home.
     programs: anchor?.kind === 'found' || anchor?.kind === 'granted' ? [] : programs,
     isUnproven: profile.isUnproven,
+    alias: profile.record && !nameOf(tree, node).includes(label) ? label : undefined,
     about: {
       profileId: id,
       ecosystem,
       name,
       kind,
       consequence,
-      label: rowLabel || (await labelOf(search, candidate)),
+      label,
       restoreCommand: restoreCommandOf(tree, candidate, project?.node),
       isReportOnly: report ? true : undefined,
       cleanCommand: report === true ? undefined : report,

@@ -23,6 +23,12 @@ export function aboutItem({ findings }: Inventory, node: number): About | undefi
   return findings.at(node)?.about;
 }
 
+/** A part of a finding does not go by the name of the whole. */
+export function aliasOf({ findings }: Inventory, node: number): string | undefined {
+  const finding = findings.at(node);
+  return finding?.node === node ? finding.alias : undefined;
+}
+
 /** The names or bundle ids of the programs that own a node, or anything in it. */
 export function programsOf({ findings }: Inventory, node: number): string[] {
   return (

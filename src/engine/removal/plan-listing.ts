@@ -4,7 +4,7 @@ import { pathText } from '../../model/path';
 import { RISKS } from '../../model/risk';
 import { toolAt } from '../../model/tool';
 import { ownerOf } from '../apps/listing';
-import { aboutItem } from '../classify/item';
+import { aboutItem, aliasOf } from '../classify/item';
 import { keepersFor } from '../duplicates/keepers';
 import type { Engine } from '../engine';
 import { TOP } from '../tree/tree';
@@ -46,6 +46,7 @@ export function itemOf(
     freesBytes: sizeBytes,
     needsReview,
     about: aboutItem(inventory, node),
+    alias: aliasOf(inventory, node),
     owner: belonging && ownerOf(belonging),
     /** For a duplicate, the copy that stays. */
     keeperPath: keeper && pathText(keeper.path),
@@ -72,7 +73,8 @@ export function groupsOf({ snapshots }: Engine, entries: readonly PlanEntry[]) {
         const other = aboutItem(snapshots.require(), node);
         return other?.consequence !== about?.consequence || other?.name !== about?.name;
       });
-      return { category, ...totalsOf(group), about, isMixed };
+      const hasOneRisk = group.every(({ risk }) => risk === group[0].risk);
+      return { category, ...totalsOf(group), about, isMixed, hasOneRisk };
     })
     .sort((a, b) => RISKS.indexOf(b.maxRisk) - RISKS.indexOf(a.maxRisk) || b.totalBytes - a.totalBytes);
 }

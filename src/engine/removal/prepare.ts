@@ -4,7 +4,7 @@ import type { Obstacle } from '../../model/obstacle';
 import { pathText } from '../../model/path';
 import { fileProblemOf } from '../../model/problem';
 import { appsGoingWith } from '../apps/has-lost-its-app';
-import { aboutItem, isSynced, programsOf } from '../classify/item';
+import { aboutItem, aliasOf, isSynced, programsOf } from '../classify/item';
 import type { Core } from '../core';
 import { keepersFor } from '../duplicates/keepers';
 import type { Root } from '../inventory/details';
@@ -53,6 +53,7 @@ export async function prepareRun(
     return {
       nodeId: inventory.idOf(node),
       path: tree.path(node),
+      alias: aliasOf(inventory, node),
       site: roots.indexOf(root),
       category: inventory.categoryOf(node),
       restoreCommand: aboutItem(inventory, node)?.restoreCommand,

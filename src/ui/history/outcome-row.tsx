@@ -6,10 +6,11 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Copy from 'lucide-react-native/icons/copy';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { Outputs } from '../api/client';
-import { Column, Icon, IconButton, PathText, Row, Text } from '../design';
+import { Column, Icon, IconButton, Row, Text } from '../design';
 import { useCopy } from '../explore/use-item-actions';
 import { scaleSize } from '../language/size-units';
 import { useFormat } from '../language/use-format';
+import { ItemPath } from '../plan/item-path';
 import { displayName } from '../words/names';
 import { obstacleText } from '../words/obstacles';
 import { useInlinePath } from '../words/use-inline-path';
@@ -40,7 +41,7 @@ export function OutcomeRow({ outcome, plannedBytes }: OutcomeRowProps) {
   return (
     <Column gap={2} style={{ paddingVertical: 12 }}>
       <Row gap={12} align="flex-start">
-        <PathText path={outcome.path} grow wraps />
+        <ItemPath item={outcome} grow wraps />
         <Text tabular>{format.size(sizeBytes, like)}</Text>
       </Row>
       <Row gap={6}>

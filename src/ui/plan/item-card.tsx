@@ -20,7 +20,7 @@ export function ItemCard({ item }: { item: Node & Partial<PlanItem> }) {
       </Row>
       <Column gap={2} style={{ marginVertical: 14 }}>
         <Row wrap justify="space-between" style={{ columnGap: 12 }}>
-          <NameText name={item.name} variant="title" level={3} numberOfLines={2} />
+          <NameText name={item.alias ?? item.name} variant="title" level={3} numberOfLines={2} />
           <SizeText bytes={item.sizeBytes} width={0} variant="title" />
         </Row>
         <PathText path={item.path} variant="caption" muted wraps />

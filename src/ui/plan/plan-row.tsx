@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
 import { api, type Inputs } from '../api/client';
-import { Column, IconButton, PathText, RiskBadge, Row, SizeText, Text, useLayout } from '../design';
+import { Column, IconButton, RiskBadge, Row, SizeText, Text, useLayout } from '../design';
 import { KeeperLine } from '../duplicates/keeper-line';
 import { LastCopyNote } from '../duplicates/last-copy-note';
 import { Thumbnail } from '../explore/node-icon';
@@ -9,6 +9,7 @@ import { lossText } from '../words/losses';
 import { displayName } from '../words/names';
 import { obstacleText } from '../words/obstacles';
 import { useProblemText } from '../words/use-problem-text';
+import { ItemPath } from './item-path';
 import { STATUS_WIDTH } from './plan-group';
 import type { Plan } from './use-plan';
 
@@ -46,18 +47,18 @@ export function PlanRow({ filter, group, place, isLast }: PlanRowProps) {
   const name = displayName(item.name);
   const review = risk !== 'low' && (item.needsReview ? t`Not reviewed` : t`Confirmed`);
   const words = objection ? t(obstacleText(objection)) : review;
-  const isAllLowRisk = group?.maxRisk === 'low';
   // Only their folders tell copies apart, so a narrow row must not cut those off.
   const isTall = !isWide && item.keeperPath !== undefined;
-  const status = (
+  const column = isWide && { minWidth: STATUS_WIDTH };
+  const status = (words || !group?.hasOneRisk) && (
     <Row wrap={!isWide} style={{ columnGap: 8 }}>
       {words && (
-        <Text variant="caption" color={objection ? 'medium' : 'text3'} style={{ minWidth: STATUS_WIDTH }}>
+        <Text variant="caption" color={objection ? 'medium' : 'text3'} style={column}>
           {words}
         </Text>
       )}
-      {!isAllLowRisk && (
-        <Row style={{ minWidth: STATUS_WIDTH }}>
+      {!group?.hasOneRisk && (
+        <Row style={column}>
           <RiskBadge risk={risk} short />
         </Row>
       )}
@@ -68,8 +69,8 @@ export function PlanRow({ filter, group, place, isLast }: PlanRowProps) {
     <Column style={frame}>
       <Row gap={8}>
         <Thumbnail node={item} size={36} />
-        <Column grow style={{ paddingVertical: isTall ? 8 : 4 }}>
-          <PathText path={item.path} wraps={isFinalList || isTall} />
+        <Column grow gap={isWide ? 0 : 2} style={{ paddingVertical: isWide ? 4 : 8 }}>
+          <ItemPath item={item} wraps={isFinalList || isTall} />
           {group?.isMixed && (
             <Text variant="caption" color="text2">
               {t(lossText(item))}

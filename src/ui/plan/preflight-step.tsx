@@ -23,7 +23,7 @@ export function PreflightStep({ step }: { step: Step }) {
   const { t } = useLingui();
   const { gap } = useLayout();
   const format = useFormat();
-  const names = format.list(items.map(({ name }) => displayName(name)));
+  const names = format.list(items.map(({ name, alias = name }) => displayName(alias)));
   const explanations = [
     [
       t`Why it cannot go yet`,
