@@ -85,14 +85,12 @@ export function CheckRow({ row, notes, picture, menu, onOpen, ...box }: CheckRow
           }
           path={<PathText path={row.path} variant="caption" muted grow={isWide} />}
           facts={
-            <Text
-              variant="caption"
-              color="text2"
-              tabular
-              style={{ flexShrink: 0, marginStart: isWide ? 16 : 0 }}
-            >
-              {format.age(row.modifiedAt)}
-            </Text>
+            // Of one width, so that the paths before it line up from row to row.
+            <Row justify="flex-end" style={isWide && { minWidth: 64, marginStart: 8 }}>
+              <Text variant="caption" color="text2" tabular>
+                {format.age(row.modifiedAt)}
+              </Text>
+            </Row>
           }
           notes={notes}
           risk={row.risk}

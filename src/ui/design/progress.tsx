@@ -8,11 +8,16 @@ interface ProgressBarProps {
   percent: number;
   height?: number;
   color?: Color;
+  /** Draws a piece for each step, if they are few enough to count at a glance. */
+  steps?: number;
 }
 
-export function ProgressBar({ label, percent, height = 8, color = 'accent' }: ProgressBarProps) {
+const MOST_PIECES = 12;
+
+export function ProgressBar({ label, percent, height = 8, color = 'accent', steps = 1 }: ProgressBarProps) {
   const { colors } = useTheme();
   const shape = { height, borderRadius: height / 2 };
+  const pieces = steps <= MOST_PIECES ? steps : 1;
   return (
     <View
       accessible
@@ -21,9 +26,22 @@ export function ProgressBar({ label, percent, height = 8, color = 'accent' }: Pr
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(percent)}
-      style={[shape, { backgroundColor: colors.fill, overflow: 'hidden' }]}
+      style={{ flexDirection: 'row', gap: 4 }}
     >
-      <View style={[shape, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      {Array.from({ length: pieces }, (_, piece) => (
+        <View key={piece} style={[shape, { flex: 1, backgroundColor: colors.fill, overflow: 'hidden' }]}>
+          <View
+            style={[
+              shape,
+              {
+                width: `${Math.max(0, percent * pieces - 100 * piece)}%`,
+                maxWidth: '100%',
+                backgroundColor: colors[color],
+              },
+            ]}
+          />
+        </View>
+      ))}
     </View>
   );
 }

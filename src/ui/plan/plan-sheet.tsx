@@ -3,10 +3,12 @@ import { useLingui } from '@lingui/react/macro';
 import Eye from 'lucide-react-native/icons/eye';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { api } from '../api/client';
 import { useDevice } from '../api/use-device';
+import { useTier } from '../billing/use-tier';
 import {
   Button,
   EmptyState,
@@ -44,7 +46,7 @@ export function PlanSheet({ onClose }: { onClose: () => void }) {
       scroll={false}
       onClose={onClose}
       back={isPreview ? { label: t`Back to the plan`, onPress: actions.leavePreview } : undefined}
-      footer={plan && summary && <Actions {...actions} stepsToReview={plan.stepsToReview} />}
+      footer={plan && summary && <Actions {...actions} plan={plan} />}
     >
       {!plan && <Pending query={query} />}
       {droppedCount > 0 && (
@@ -109,10 +111,11 @@ function Actions({
   preview,
   preflight,
   run,
-  stepsToReview,
-}: PlanActions & { stepsToReview: number }) {
+  plan: { stepsToReview, neededTier },
+}: PlanActions & { plan: Plan }) {
   const { t } = useLingui();
   const { isWide, isLow, hasLargeText } = useLayout();
+  const isUnlocked = useTier().has(neededTier);
   const clear = api.plan.clear.useMutation();
   const style = !isWide && { flexGrow: 1 };
   const toReview = t`${plural(stepsToReview, { one: '# to review', other: '# to review' })}`;
@@ -136,7 +139,13 @@ function Actions({
       </Row>
       <Row gap={8}>
         {!isWide && <Button kind="quiet" label={t`Clear`} onPress={() => clear.mutate()} />}
-        <Button {...run} kind="run" icon={Trash} label={t`Run`} style={[style, { paddingHorizontal: 20 }]} />
+        <Button
+          {...run}
+          kind="run"
+          icon={isUnlocked ? Trash : Lock}
+          label={t`Run`}
+          style={[style, { paddingHorizontal: 20 }]}
+        />
       </Row>
     </>
   );

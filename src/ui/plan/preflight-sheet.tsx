@@ -70,7 +70,7 @@ function Progress({
   useAnnouncement(label);
   return (
     <Column gap={8}>
-      <ProgressBar label={label} percent={(100 * place) / count} height={4} />
+      <ProgressBar label={label} percent={(100 * place) / count} steps={count} height={4} />
       <Row wrap justify="space-between" gap={8}>
         <Text variant="caption" weight={600}>
           {label}

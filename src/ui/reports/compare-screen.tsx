@@ -113,7 +113,7 @@ function Compare({ reports }: { reports: SavedReport[] }) {
         </Row>
       </Row>
       {comparison ? (
-        <>
+        <Column gap={gap}>
           {!comparison.hasSameLocations && (
             <Note>{t`These scans cover different locations. Folders are compared only where both looked.`}</Note>
           )}
@@ -127,7 +127,7 @@ function Compare({ reports }: { reports: SavedReport[] }) {
           <FolderChanges {...{ comparison, earlier, later }} sign={1} title={t`Folders that grew most`} />
           <FolderChanges {...{ comparison, earlier, later }} sign={-1} title={t`Folders that shrank most`} />
           {!isWide && exports}
-        </>
+        </Column>
       ) : (
         <Pending query={query} />
       )}
