@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { rawPath } from '../../src/model/path';
 import { nodeFiles } from '../../src/platform/desktop/files/node-files';
 import { expectProblem, openApp, scratch } from '../support/app';
-import { addToPlan, clean, moveToTrash, undo } from '../support/cleanup';
+import { addToPlan, clean, idsTakenBy, moveToTrash, undo } from '../support/cleanup';
 import { bytesOnDisk, MB } from '../support/folder';
 import { scanDisk } from './disk';
 
@@ -106,7 +106,7 @@ describe('Dev Cleanup and Caches', () => {
   it('give the low-risk items but for those that are kept, and count those in the plan', async () => {
     const app = await scanned();
     await app.api.keep.add({ nodeId: app.id(`${DERIVED}/Shop/a.o`) });
-    const nodeIds = await app.api.findings.ids({ ...dev, risk: 'low' });
+    const nodeIds = await idsTakenBy(app, { ...dev, risk: 'low' });
     expect(namesOf(app, nodeIds)).toEqual(['Atlas', 'node_modules', '.next']);
     await app.api.plan.add({ nodeIds });
     expect(await app.api.findings.list({ ...dev, risk: 'low' })).toMatchObject({
@@ -122,7 +122,7 @@ describe('Dev Cleanup and Caches', () => {
     expect((await api.findings.list(query)).ecosystems[0].risks[0].cards).toMatchObject([
       { isReportOnly: true, cleanCommand: expect.stringMatching(/^docker /) },
     ]);
-    expect(await api.findings.ids(query)).toEqual([]);
+    expect(await api.plan.add({ listed: query })).toEqual({ addedCount: 0, refused: [] });
   });
 
   it('keep the parts of an indivisible item together', async () => {
@@ -132,7 +132,7 @@ describe('Dev Cleanup and Caches', () => {
       'Pixel.ini',
     ]);
     await app.api.keep.add({ nodeId: app.id('.android/avd/Pixel.avd') });
-    expect(await app.api.findings.ids(dev)).toEqual([]);
+    expect(await idsTakenBy(app, dev)).toEqual([]);
   });
 
   it('follow a removal and its Undo, and are the same after a restart', async () => {
@@ -233,7 +233,7 @@ describe('what can be reclaimed', () => {
     });
     await app.scan();
     const low = { category: 'cache', risk: 'low' };
-    expect(namesOf(app, await app.api.findings.ids({ ...low, onlyProven: true }))).toEqual(['fontconfig']);
+    expect(namesOf(app, await idsTakenBy(app, { ...low, onlyProven: true }))).toEqual(['fontconfig']);
     expect((await app.api.findings.list(low)).ecosystems).toMatchObject([
       { risks: [{ count: 3, proven: { count: 1 } }] },
     ]);
@@ -268,7 +268,7 @@ it('suggests stores outside the locations, and reads none before it is added', a
   await expectProblem(app.api.findings.addStore({ id: 'dev:/' }), 'unknown_item');
   await app.api.findings.addStore({ id: stores[1].id });
   await app.scan('code');
-  expect(namesOf(app, await app.api.findings.ids(dev))).toEqual(['_cacache']);
+  expect(namesOf(app, await idsTakenBy(app, dev))).toEqual(['_cacache']);
 });
 
 describe('categories', () => {

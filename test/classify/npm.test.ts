@@ -23,7 +23,7 @@ it('frees what a real npm left, after which npm and the project still work', asy
   const before = bytesOnDisk(app.home);
 
   await app.scan();
-  await app.api.plan.add({ nodeIds: await app.api.findings.ids({ category: 'dev', risk: 'low' }) });
+  await app.api.plan.add({ listed: { category: 'dev', risk: 'low' } });
   const runId = await runPlan(app);
   await pass(app);
 

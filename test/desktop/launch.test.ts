@@ -101,7 +101,7 @@ describe('launching', () => {
     const first = await startDev(env, '--tier', 'core');
     await ask(first, async (api) => {
       await scanHome(api);
-      await api.plan.add.mutate({ nodeIds: await api.findings.ids.query({ category: 'cache' }) });
+      await api.plan.add.mutate({ listed: { category: 'cache' } });
       await api.plan.run.mutate(await api.plan.current.query());
     });
     await first.stop('SIGINT');
@@ -157,7 +157,7 @@ describe('launching', () => {
     onTestFinished(() => fs.rmSync(first.dataFolder, { recursive: true, force: true }));
     await ask(first, async (api) => {
       await scanHome(api);
-      await api.plan.add.mutate({ nodeIds: await api.findings.ids.query({ category: 'cache' }) });
+      await api.plan.add.mutate({ listed: { category: 'cache' } });
       await api.plan.run.mutate(await api.plan.current.query());
     });
     await expect.poll(() => lastRun(first), PATIENTLY).toMatchObject({ state: 'waiting' });

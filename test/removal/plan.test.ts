@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../src/model/basics';
+import { rowIn } from '../../src/model/node-id';
 import { expectProblem, openApp } from '../support/app';
 import { addToPlan, clean, confirmAll, moveToTrash, pass, runPlan, undo } from '../support/cleanup';
 import { readDisk } from '../support/disk';
@@ -23,7 +24,7 @@ describe('a plan', () => {
     await addToPlan(app, first);
     await addToPlan(app, second);
     expect(await current(app)).toMatchObject({
-      itemIds: [app.id('box')],
+      rows: [rowIn(app.id('box'))],
       totalBytes: bytesOnDisk(app.path('box')),
     });
   });
@@ -192,7 +193,9 @@ describe('Run is refused, and nothing moves,', () => {
     const runId = await moveToTrash(app, 'box/a.bin');
     await addToPlan(app, 'box');
     await confirmAll(app);
+    const { version } = await current(app);
     await undo(app, runId);
+    await expectRefusal(app, 'plan_changed', {}, () => app.api.plan.run({ version }));
     await expectRefusal(app, 'preflight_required');
   });
 
@@ -240,7 +243,10 @@ describe('Guided Preflight', () => {
     writeFiles(app.home, { 'grown/thesis.txt': 1 });
     fs.rmSync(app.path('gone'), { recursive: true });
     await app.scan();
-    expect(await current(app)).toMatchObject({ itemIds: [app.id('same'), app.id('grown')], droppedCount: 1 });
+    expect(await current(app)).toMatchObject({
+      rows: ['same', 'grown'].map(app.id).map(rowIn),
+      droppedCount: 1,
+    });
     expect(await app.api.plan.nextStep()).toMatchObject({
       confirmedCount: 1,
       step: { items: [{ name: 'grown' }] },

@@ -7,6 +7,14 @@ export async function confirmAll({ api }) {
 
 export const addToPlan = (app, ...names) => app.api.plan.add({ nodeIds: names.map(app.id) });
 
+/** What adding a whole part of a list of findings puts in an empty plan. */
+export async function idsTakenBy({ api, engine }, listed) {
+  await api.plan.add({ listed });
+  const { itemIds } = engine.removal.plan.record;
+  await api.plan.remove({ listed });
+  return itemIds;
+}
+
 export async function runPlan({ api }) {
   const { version } = await api.plan.current();
   return (await api.plan.run({ version })).runId;

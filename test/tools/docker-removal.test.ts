@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import fc from 'fast-check';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { expectProblem } from '../support/app';
-import { addToPlan, historyOf, pass, runPlan, undo } from '../support/cleanup';
+import { addToPlan, historyOf, idsTakenBy, pass, runPlan, undo } from '../support/cleanup';
 import { cacheId, containerId, dockerEngine, imageId } from '../support/docker-engine';
 import { devRows, DISK, finish, planRows, removeRows, scanWithDocker, startRemoving } from './tool-app';
 
@@ -155,7 +155,7 @@ it('refuses an object that is kept, and all of them if their disk is', async () 
     job: { refusal: undefined },
   });
   await app.api.keep.add({ nodeId: app.id('.docker') });
-  expect(await app.api.findings.ids({ category: 'dev' })).toEqual([]);
+  expect(await idsTakenBy(app, { category: 'dev' })).toEqual([]);
 });
 
 it('still keeps an image after its tags have changed', async () => {

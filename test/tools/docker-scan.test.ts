@@ -2,7 +2,7 @@ import { chmodSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { rawPath } from '../../src/model/path';
 import { expectProblem } from '../support/app';
-import { addToPlan } from '../support/cleanup';
+import { addToPlan, idsTakenBy } from '../support/cleanup';
 import { bytesOnDisk, MB } from '../support/folder';
 import { addTool, devRows, DISK, expectTotal, openWithDocker, removeRows, scanWithDocker } from './tool-app';
 
@@ -66,7 +66,7 @@ it('treats an unused volume as user data, which no suggestion or reclaimable fig
   const { app } = await scanWithDocker(SHOP);
   const rows = await devRows(app);
   expect(rows['shop-db']).toMatchObject({ risk: 'high', riskReason: 'user_data' });
-  expect(await app.api.findings.ids({ category: 'dev', risk: 'low' })).toEqual(rows['npm ci'].nodeIds);
+  expect(await idsTakenBy(app, { category: 'dev', risk: 'low' })).toEqual(rows['npm ci'].nodeIds);
   expect((await app.api.findings.suggest({ bytes: 1e12 })).ids).toEqual(rows['npm ci'].nodeIds);
   expect((await app.api.findings.reclaimable()).bytes).toBe((400 + 200 + 100 + 20) * KB);
 });

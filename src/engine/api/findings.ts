@@ -4,7 +4,7 @@ import { pageOf, PageRequest } from '../../model/page';
 import { pathText } from '../../model/path';
 import { Problem } from '../../model/problem';
 import type { Engine } from '../engine';
-import { ListQuery, outlineOf, removableIn, rowsOf } from '../offers/listing';
+import { ListQuery, outlineOf, rowsOf } from '../offers/listing';
 import { offersOf, totalOf } from '../offers/offers';
 import { mostLeftOut, reclaimable, suggest } from '../offers/reclaimable';
 import { shownRow } from '../offers/shown-row';
@@ -47,12 +47,6 @@ export const findingsRouter = router({
       const { inventory, shown } = await listed(ctx, input);
       return pageOf(shown, input, (row) => shownRow(inventory, row));
     }),
-
-  /** The ids of all that can be removed in some part of a list, such as its low-risk items or one card. */
-  ids: procedure.input(ListQuery).query(async ({ ctx, input }) => {
-    const { inventory, shown } = await listed(ctx, input);
-    return removableIn(shown).map((node) => inventory.idOf(node));
-  }),
 
   /** The rows that a program uses now. Nothing announces a change in this, so a screen asks when it is looked at again. */
   inUse: procedure.input(ListQuery).query(async ({ ctx, input }) => {

@@ -3,6 +3,9 @@ import { Id } from '../../model/basics';
 import { Category } from '../../model/category';
 import { pageOf, PageRequest } from '../../model/page';
 import { Problem } from '../../model/problem';
+import type { Engine } from '../engine';
+import { ListQuery, removableIn, rowsOf } from '../offers/listing';
+import { offersOf } from '../offers/offers';
 import {
   groupsOf,
   hasToolObjects,
@@ -15,13 +18,21 @@ import {
 import { stepIdOf, stepWithId } from '../removal/preflight';
 import { procedure, router } from './procedure';
 
-const NodeIds = v.object({ nodeIds: v.array(Id) });
+/** Some nodes, or all that can be removed in a part of a list of findings, such as one card. */
+const Choice = v.union([v.object({ nodeIds: v.array(Id) }), v.object({ listed: ListQuery })]);
 const StepId = v.object({ stepId: Id });
+
+async function idsOf(engine: Engine, choice: v.InferOutput<typeof Choice>): Promise<string[]> {
+  if ('nodeIds' in choice) return choice.nodeIds;
+  const inventory = engine.snapshots.require();
+  const { shown } = await rowsOf(await offersOf(inventory, engine), choice.listed, engine.ports.clock);
+  return removableIn(shown).map((node) => inventory.idOf(node));
+}
 
 export const planRouter = router({
   current: procedure.query(({ ctx }) => {
     const { plan, neededTier, checked } = ctx.removal;
-    const { id, snapshotId, version, state, itemIds } = plan.record;
+    const { id, snapshotId, version, state } = plan.record;
     const entries = plan.entries();
     const steps = stepsIn(ctx, entries);
     return {
@@ -29,7 +40,8 @@ export const planRouter = router({
       snapshotId,
       version,
       state,
-      itemIds,
+      /** The items, as rows of the snapshot. Thousands of whole ids would be slow to send. */
+      rows: entries.map(({ node }) => node),
       ...totalsOf(entries),
       mediumCount: entries.filter(({ risk }) => risk === 'medium').length,
       highCount: entries.filter(({ risk }) => risk === 'high').length,
@@ -67,12 +79,12 @@ export const planRouter = router({
     }),
 
   add: procedure
-    .input(NodeIds)
-    .mutation(({ ctx, input }) => ctx.removal.edit((plan) => plan.add(input.nodeIds))),
+    .input(Choice)
+    .mutation(({ ctx, input }) => ctx.removal.edit(async (plan) => plan.add(await idsOf(ctx, input)))),
 
   remove: procedure
-    .input(NodeIds)
-    .mutation(({ ctx, input }) => ctx.removal.edit((plan) => plan.remove(input.nodeIds))),
+    .input(Choice)
+    .mutation(({ ctx, input }) => ctx.removal.edit(async (plan) => plan.remove(await idsOf(ctx, input)))),
 
   /** Puts the rest of a folder in its place, where the last copy of a duplicate holds it back. */
   leaveLastCopies: procedure.input(v.object({ nodeId: Id })).mutation(({ ctx, input }) =>

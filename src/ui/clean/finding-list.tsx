@@ -24,7 +24,6 @@ import { RiskHeading } from './risk-heading';
 import { RowChecked } from './summary';
 import type { Filter, FindingRow, Group } from './use-findings';
 import { type Line, useLines } from './use-lines';
-import { usePlanPart } from './use-plan-part';
 import { useTotalText } from './use-total-text';
 
 interface FindingListProps {
@@ -40,7 +39,6 @@ export function FindingList({ group, filter, children }: FindingListProps) {
   const { lines, showPages } = useLines(group, filter);
   const openSheet = useOpenSheet();
   const plan = usePlan();
-  const planPart = usePlanPart();
   const rowLines = lines.filter((line) => line.type === 'row');
   const rangeTo = useRange(rowLines.map(({ row }) => row));
   const check = useLasting((row: FindingRow, isChecked: boolean, press: Press) =>
@@ -63,7 +61,7 @@ export function FindingList({ group, filter, children }: FindingListProps) {
           <CardHead
             line={line}
             onToggle={() => showPages(line.card.id, line.isOpen ? 0 : 1)}
-            onCheck={(isChecked) => planPart({ ...filter, cardId: line.card.id }, isChecked)}
+            onCheck={(isChecked) => plan.choose({ listed: { ...filter, cardId: line.card.id } }, isChecked)}
           />
         );
       case 'row':
@@ -108,7 +106,7 @@ function GroupHeading({ group, filter }: FindingListProps) {
   const { t } = useLingui();
   const { isWide, target } = useLayout();
   const totalText = useTotalText();
-  const planPart = usePlanPart();
+  const plan = usePlan();
   const low = group.risks.find(({ risk, proven }) => risk === 'low' && proven.removableCount > 0)?.proven;
   const isAllPlanned = low?.plannedCount === low?.removableCount;
   return (
@@ -134,7 +132,10 @@ function GroupHeading({ group, filter }: FindingListProps) {
           kind="link"
           label={isAllPlanned ? t`Take low risk out of plan` : t`Add all low risk to plan`}
           onPress={() =>
-            planPart({ ...filter, ecosystem: group.ecosystem, risk: 'low', onlyProven: true }, !isAllPlanned)
+            plan.choose(
+              { listed: { ...filter, ecosystem: group.ecosystem, risk: 'low', onlyProven: true } },
+              !isAllPlanned,
+            )
           }
         />
       )}

@@ -1,6 +1,8 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { api, type Outputs, problemOf } from '../api/client';
+import { remembered } from '../../model/basics';
+import { isOfSnapshot, rowIn } from '../../model/node-id';
+import { api, type Inputs, type Outputs, problemOf } from '../api/client';
 import { useSend } from '../api/use-send';
 import { notify, useOpenSheet } from '../design';
 import { useProblemText } from '../words/use-problem-text';
@@ -9,44 +11,45 @@ import { UnfinishedScanSheet } from './unfinished-scan-sheet';
 
 export type Plan = Outputs['plan']['current'];
 export type PlanItem = Outputs['plan']['items']['items'][number];
-
-const NO_IDS: readonly string[] = [];
+type Choice = Inputs['plan']['add'];
 
 // Every row of a list may ask, and a plan can hold many thousands of items.
-const sets = new WeakMap<readonly string[], Set<string>>();
+const rowSets = new WeakMap<Plan, Set<number>>();
 
 /** Whether a node is in the plan, and the way to put nodes in or take them out. */
 export function usePlan() {
   const { t } = useLingui();
-  const itemIds = api.plan.current.useQuery(undefined, { select: (plan) => plan.itemIds }).data ?? NO_IDS;
-  const planned = sets.get(itemIds) ?? new Set(itemIds);
-  sets.set(itemIds, planned);
-
+  const current = api.plan.current.useQuery().data;
   const askOrTell = useScanConfirmation();
   const refusalText = useRefusalText();
   const send = useSend();
 
-  function tell({ refused, addedCount }: Outputs['plan']['add'], askedCount: number) {
+  function tell({ refused, addedCount }: Outputs['plan']['add']) {
     const count = refused.length;
-    if (count > 0 && askedCount === 1) notify(refusalText(refused[0].refusal));
+    if (count === 1 && addedCount === 0) notify(refusalText(refused[0].refusal));
     else if (count > 0)
       notify(
         t`${plural(count, { one: '# protected item was left out.', other: '# protected items were left out.' })}`,
       );
-    else if (addedCount === 0 && askedCount > 0) notify(t`Already in the plan.`);
+    else if (addedCount === 0) notify(t`Already in the plan.`);
   }
 
-  function add(nodeIds: string[]) {
+  function choose(choice: Choice, isPlanned: boolean) {
     send(
-      async ({ plan }) => tell(await plan.add.mutate({ nodeIds }), nodeIds.length),
-      (error) => askOrTell(error, () => add(nodeIds)),
+      ({ plan }) => (isPlanned ? plan.add.mutate(choice).then(tell) : plan.remove.mutate(choice)),
+      (error) => askOrTell(error, () => choose(choice, isPlanned)),
     );
   }
 
   return {
-    has: (id: string) => planned.has(id),
-    set: (nodeIds: string[], isPlanned: boolean) =>
-      isPlanned ? add(nodeIds) : send(({ plan }) => plan.remove.mutate({ nodeIds })),
+    has: (id: string) =>
+      current !== undefined &&
+      isOfSnapshot(id, current.snapshotId) &&
+      remembered(rowSets, current, ({ rows }) => new Set(rows)).has(rowIn(id)),
+    choose,
+    set(this: void, nodeIds: string[], isPlanned: boolean) {
+      if (nodeIds.length > 0) choose({ nodeIds }, isPlanned);
+    },
   };
 }
 
