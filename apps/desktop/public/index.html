@@ -16,6 +16,10 @@
       :lang(ja) {
         word-break: auto-phrase;
       }
+      /* Some typefaces would draw the x in a name such as "k3x9" as a multiplication sign. */
+      body [dir='ltr'] {
+        font-variant-ligatures: no-contextual;
+      }
       body {
         margin: 0;
         overflow: hidden;

@@ -43,18 +43,14 @@ export function PathText({ path, variant, grow, muted, wraps }: PathTextProps) {
   const folder = shown.slice(0, cut);
   const text = { variant, color: 'text3', dir: 'ltr' } as const;
   const name = (
-    <Text dir={wraps ? undefined : 'ltr'} color={muted ? 'text3' : 'text'} style={styles.exact}>
+    <Text dir={wraps ? undefined : 'ltr'} color={muted ? 'text3' : 'text'}>
       {shown.slice(cut)}
     </Text>
   );
   if (wraps || folder.length <= SHORT_FOLDER) {
     return (
       <Row grow={grow} style={styles.line}>
-        <Text
-          {...text}
-          {...(wraps ? { selectable: true } : ONE_LINE)}
-          style={[styles.exact, styles.yielding]}
-        >
+        <Text {...text} {...(wraps ? { selectable: true } : ONE_LINE)} style={styles.yielding}>
           {folder}
           {name}
         </Text>
@@ -72,9 +68,7 @@ export function PathText({ path, variant, grow, muted, wraps }: PathTextProps) {
         </Text>
         {/* A browser shortens a line only at its end, which is on the left in a right-to-left one. */}
         <Text {...text} dir="rtl" numberOfLines={1} ellipsizeMode="head" style={styles.intoReserve}>
-          <Text dir="ltr" style={styles.exact}>
-            {folder.slice(start.length)}
-          </Text>
+          <Text dir="ltr">{folder.slice(start.length)}</Text>
         </Text>
         <Text {...text} {...ONE_LINE} style={!nameYields && styles.whole}>
           {name}
@@ -88,17 +82,13 @@ export function PathText({ path, variant, grow, muted, wraps }: PathTextProps) {
 export function NameText({ name, ...props }: Omit<TextProps, 'children'> & { name: string }) {
   return (
     <Text {...ONE_LINE} {...props} style={[styles.yielding, props.style]}>
-      <Text dir="ltr" style={styles.exact}>
-        {displayName(name)}
-      </Text>
+      <Text dir="ltr">{displayName(name)}</Text>
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexShrink: 1 },
-  // Some typefaces would draw the x in "k3x9" as a multiplication sign.
-  exact: { fontVariant: ['no-contextual'] },
   yielding: { minWidth: 0 },
   // In a browser one line of text is otherwise at most as wide as its row, less the reserve.
   intoReserve: { maxWidth: '200%' },
