@@ -101,7 +101,7 @@ test(
     await expect(text(page, /Hidden by the filter: 3 files · 38.MB/)).toBeVisible();
     await expect(row('Select all')).toBeChecked();
     await row('Select all').click();
-    await expect(text(page, /^Remove 2 items · 24.MB · 2 medium risk$/)).toBeVisible();
+    await expect(text(page, /^Remove 2 items · 24.MB · 2.medium risk$/)).toBeVisible();
     expect(await planned()).toEqual(['site.zip', 'disk.iso']);
   },
 );

@@ -41,7 +41,7 @@ test(
 
     await button(page, 'Review 1 item again').click();
     await expect(dialog(page, 'Removal Plan')).toContainText(
-      /Remove 1 item · 1.MB · 1 high risk.*Not reviewed/,
+      /Remove 1 item · 1.MB · 1.high risk.*Not reviewed/,
     );
   },
 );
@@ -115,5 +115,5 @@ test('a simulator that makes up a shortfall keeps its name to the receipt, and U
   await goTo(page, 'Reports', 'History');
   await expect(text(page.getByRole('main'), name)).toBeVisible();
   await button(page, 'Review 1 item again').click();
-  await expect(plan).toContainText(/Remove 1 item · 9.MB · 1 medium risk.*Not reviewed/);
+  await expect(plan).toContainText(/Remove 1 item · 9.MB · 1.medium risk.*Not reviewed/);
 });

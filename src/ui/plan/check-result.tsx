@@ -30,10 +30,12 @@ export function CheckResult({ check }: { check: NonNullable<Plan['check']> }) {
   useAnnouncement(title);
 
   const lines = [
-    t`${plural(itemCount, {
-      one: `${passed} of # path still exists and is writable.`,
-      other: `${passed} of # paths still exist and are writable.`,
-    })} Nothing was deleted.`,
+    stayCount > 0
+      ? t`Nothing was deleted.`
+      : t`${plural(itemCount, {
+          one: `${passed} of # path still exists and is writable.`,
+          other: `${passed} of # paths still exist and are writable.`,
+        })} Nothing was deleted.`,
     ...check.obstacles.map((group) => dotted(t(obstacleText(group)), t(itemsText(group.count)))),
   ];
   if (check.sharedBytes > 0)

@@ -4,6 +4,9 @@ import { useFormat } from '../language/use-format';
 import { dotted } from '../words/counts';
 import type { Plan } from './use-plan';
 
+/** A count at the end of a line would seem to belong to the size before it. */
+const unbroken = (fact: string) => fact.replace(' ', '\u00A0');
+
 /** The plan in one line: "Remove 42 items · 3.1 GB · 2 medium risk". An empty plan has none. */
 export function useSummary(plan: Plan | undefined): string | undefined {
   const { t } = useLingui();
@@ -13,7 +16,7 @@ export function useSummary(plan: Plan | undefined): string | undefined {
   return dotted(
     t`${plural(itemCount, { one: 'Remove # item', other: 'Remove # items' })}`,
     format.size(totalBytes),
-    mediumCount > 0 && t`${plural(mediumCount, { one: '# medium risk', other: '# medium risk' })}`,
-    highCount > 0 && t`${plural(highCount, { one: '# high risk', other: '# high risk' })}`,
+    mediumCount > 0 && unbroken(t`${plural(mediumCount, { one: '# medium risk', other: '# medium risk' })}`),
+    highCount > 0 && unbroken(t`${plural(highCount, { one: '# high risk', other: '# high risk' })}`),
   );
 }
