@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { StyleSheet } from 'react-native';
 import type { CategorySums } from '../../model/category';
 import { FIXED_TEXT_GROWTH, Row, Swatch, Text, useLayout } from '../design';
 import { useFormat } from '../language/use-format';
@@ -18,14 +19,7 @@ export function Legend({ sums }: { sums: CategorySums }) {
     : { minHeight: 20, paddingEnd: 14 };
 
   return (
-    <Row
-      wrap
-      role="group"
-      aria-label={t`Legend`}
-      style={
-        isWide ? { paddingVertical: 12, marginEnd: -COLUMN_GAP } : { paddingVertical: 10, marginStart: 4 }
-      }
-    >
+    <Row wrap role="group" aria-label={t`Legend`} style={isWide ? styles.wide : styles.narrow}>
       {ranked(sums).map(({ category, bytes }) => (
         <Row key={category} accessible gap={6} style={cell}>
           <Swatch category={category} />
@@ -51,3 +45,9 @@ export function Legend({ sums }: { sums: CategorySums }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // It has room for both its lines in every folder, so that the map keeps its size.
+  wide: { minHeight: 72, paddingVertical: 12, marginEnd: -COLUMN_GAP },
+  narrow: { paddingVertical: 10, marginStart: 4 },
+});
