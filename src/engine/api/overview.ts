@@ -2,7 +2,6 @@ import * as v from 'valibot';
 import { pathText } from '../../model/path';
 import { notScannedOn } from '../inventory/not-scanned';
 import { volumeUsage } from '../inventory/usage';
-import { Flag } from '../tree/flags';
 import { TOP } from '../tree/tree';
 import { procedure, router } from './procedure';
 
@@ -42,6 +41,6 @@ export const overviewRouter = router({
   /** Other volumes, mounted inside the locations, that the scan did not enter. */
   skippedMounts: procedure.query(({ ctx }) => {
     const tree = ctx.snapshots.current?.tree;
-    return (tree?.flagged(Flag.Mount).map((node) => pathText(tree.path(node))) ?? []).sort();
+    return tree?.mounts().map(pathText) ?? [];
   }),
 });

@@ -4,6 +4,7 @@ import { FileKind, fileKindOf } from '../../model/file-kind';
 import type { PageRequest } from '../../model/page';
 import type { Inventory } from '../inventory/inventory';
 import { NOT_REGULAR_FILE } from '../tree/flags';
+import { TOP } from '../tree/tree';
 import { bytesOf, pageBySize } from './largest';
 
 export const LargeFilter = v.object({
@@ -21,11 +22,14 @@ export function largeNodes(
   const latestSeconds = minAgeDays ? (clock.now() - minAgeDays * DAY_MS) / 1000 : Infinity;
   const shown: number[] = [];
   const hidden: number[] = [];
-  for (let node = 0; node < tree.count; node++) {
-    if (tree.bytes(node) < largeThresholdBytes || tree.has(node, NOT_REGULAR_FILE)) continue;
+  tree.visit(TOP, (node) => {
+    // A smaller folder cannot hold one.
+    if (tree.bytes(node) < largeThresholdBytes) return false;
+    if (tree.has(node, NOT_REGULAR_FILE)) return true;
     const passes = tree.modified[node] <= latestSeconds && (!kind || fileKindOf(tree.name(node)) === kind);
     (passes ? shown : hidden).push(node);
-  }
+    return false;
+  });
   return { shown, hidden };
 }
 

@@ -51,18 +51,28 @@ function removeContents({ parent, flags }: Tree, from: number, to: number): void
 
 /** Goes backwards, so that a folder is whole before it is added to its parent. */
 function addUp({ parent, flags, size, length, modified, fileCount }: Tree, from: number, to: number): void {
-  for (let node = to - 1; node >= from; node--) {
-    const own = flags[node];
-    if (own & Removed) continue;
+  for (let node = to - 1; node >= from;) {
     const folder = parent[node];
-    if (own & NOT_SEEN_WHOLE) {
-      flags[node] |= Incomplete;
-      flags[folder] |= Incomplete;
+    let files = 0;
+    let bytes = 0;
+    let lengths = 0;
+    let newest = modified[folder];
+    for (; node >= from && parent[node] === folder; node--) {
+      const own = flags[node];
+      if (own & Removed) continue;
+      if (own & NOT_SEEN_WHOLE) {
+        flags[node] |= Incomplete;
+        flags[folder] |= Incomplete;
+      }
+      files += fileCount[node];
+      newest = Math.max(newest, modified[node]);
+      if (own & Uncounted) continue;
+      bytes += size[node];
+      lengths += length[node];
     }
-    fileCount[folder] += fileCount[node];
-    if (modified[node] > modified[folder]) modified[folder] = modified[node];
-    if (own & Uncounted) continue;
-    size[folder] += size[node];
-    length[folder] += length[node];
+    fileCount[folder] += files;
+    size[folder] += bytes;
+    length[folder] += lengths;
+    modified[folder] = newest;
   }
 }

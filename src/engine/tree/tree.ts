@@ -28,12 +28,14 @@ export class Tree extends Columns {
     return this.has(node, Flag.Folder);
   }
 
-  /** Every node that has one of `flags`. */
-  flagged(flags: number): number[] {
-    const nodes = [];
-    for (let node = 0; node < this.count; node++)
-      if (this.has(node, flags) && !this.has(node, Flag.Removed)) nodes.push(node);
-    return nodes;
+  /** Where the other volumes are that the scan did not enter. */
+  mounts(): RawPath[] {
+    const paths: RawPath[] = [];
+    this.visit(TOP, (node) => {
+      if (this.has(node, Flag.Mount)) paths.push(this.path(node));
+      return this.has(node, Flag.Incomplete);
+    });
+    return paths.sort();
   }
 
   /** The bytes that the node adds to its parent. */

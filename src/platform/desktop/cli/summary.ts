@@ -1,5 +1,4 @@
 import type { ScanResult } from '../../../engine/scan/scan';
-import { Flag } from '../../../engine/tree/flags';
 import { TOP } from '../../../engine/tree/tree';
 import { GB, sum } from '../../../model/basics';
 import type { BlockedPath } from '../../../model/blocked-path';
@@ -87,7 +86,7 @@ export function summaryOf(result: ScanResult): string {
       ({ path, reason }) => `${path} (${LEFT_OUT_REASONS[reason] ?? BLOCKED_REASONS.io_error})`,
     ),
     ...section('Could not read', blocked, ({ path, reason }) => `${path} (${BLOCKED_REASONS[reason]})`),
-    ...section('Other volumes, not scanned', tree.flagged(Flag.Mount).map(pathOf).sort(), String),
+    ...section('Other volumes, not scanned', tree.mounts(), pathText),
   ];
   return `${lines.map(displayName).join('\n')}\n`;
 }
