@@ -194,8 +194,10 @@ export class Plan {
     const { tree, snapshot } = inventory;
     const nodes = [...items.keys()];
     for (const [node, item] of items) {
-      const { belonging = inventory.findings.at(node)?.belonging } = item;
-      items.set(node, { ...item, belonging, isCopy: isExtraCopy(inventory, node) || item.isCopy });
+      const { path, confirmation, restOf, belonging = inventory.findings.at(node)?.belonging } = item;
+      const isCopy = isExtraCopy(inventory, node) || item.isCopy;
+      // Spread, each item would get a shape of its own, and be many times slower to read.
+      items.set(node, { path, confirmation, restOf, belonging, isCopy });
     }
     this.items = items;
     this.droppedCount = droppedCount;
