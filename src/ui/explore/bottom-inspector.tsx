@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
+import { useWindowDimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import {
   Button,
@@ -24,6 +25,7 @@ import { Thumbnail } from './node-icon';
 import type { Browsing } from './use-disk-map';
 import { type Inspected, useInspected, useInspector } from './use-inspector';
 
+const SMALL_PHONE_HEIGHT = 700;
 /** The page around it already keeps clear of the screen's edges. */
 const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
 
@@ -31,12 +33,13 @@ const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
 export function BottomInspector({ nodeId, browsing }: { nodeId: string; browsing: Browsing }) {
   const { t } = useLingui();
   const { hasLargeText } = useLayout();
+  const isTight = useWindowDimensions().height < SMALL_PHONE_HEIGHT || hasLargeText;
   const query = useInspected(nodeId);
   const node = query.data;
   // While it loads it takes no room, or the map would be laid out twice.
   if (!node && !query.error) return null;
   return (
-    <Column role="region" aria-label={t`Inspector`} style={{ maxHeight: hasLargeText ? '70%' : '55%' }}>
+    <Column role="region" aria-label={t`Inspector`} style={{ maxHeight: isTight ? '72%' : '55%' }}>
       <SafeAreaInsetsContext value={NO_INSETS}>
         {node ? (
           <Panel node={node} browsing={browsing} />

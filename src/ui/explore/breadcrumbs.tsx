@@ -20,6 +20,9 @@ import type { Browsing, DiskMap } from './use-disk-map';
 import { useSizeWords } from './use-size-words';
 import { useTileName } from './use-tile-name';
 
+/** About how long two names may be to fit side by side on a phone. */
+const PHONE_CHARACTERS = 18;
+
 interface BreadcrumbsProps {
   map: DiskMap;
   onOpen: Browsing['open'];
@@ -36,7 +39,9 @@ export function Breadcrumbs({ map: { breadcrumbs, folder }, onOpen, children }: 
   const folded = breadcrumbs
     .slice(0, -1)
     .map((crumb) => ({ label: nameOf(crumb), icon: Folder, onPress: () => onOpen(crumb.id) }));
-  const shown = folded.splice(isWide ? -3 : folded.length > 1 || hasLargeText ? folded.length : 0);
+  const isShort =
+    folded.length < 2 && !hasLargeText && breadcrumbs.map(nameOf).join('').length <= PHONE_CHARACTERS;
+  const shown = folded.splice(isWide ? -3 : isShort ? 0 : folded.length);
 
   return (
     <Row gap={isWide ? 16 : 4} style={{ minHeight: 48 }}>

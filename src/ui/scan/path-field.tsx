@@ -76,7 +76,7 @@ export function PathField({ typed }: { typed: ReturnType<typeof useTypedPath> })
       <TextField
         ref={field}
         label={t`Folder path`}
-        placeholder={t`Type or paste a path`}
+        hint={t`Type or paste a path`}
         {...(text !== '' && { dir: 'ltr' })}
         maxLength={LONGEST_PATH}
         value={text}

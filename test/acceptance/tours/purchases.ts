@@ -37,7 +37,9 @@ async function restored({ app, page, sheet, t, start, words, press, stop, peek }
   await page.keyboard.press('Escape');
   await press(t('Restore purchase'));
   await stop('restore', sheet.getByRole('textbox'));
-  await sheet.getByRole('textbox').fill('buyer@example.org');
+  await press(t('I have a code'), sheet);
+  await press(t('Back'), sheet);
+  await sheet.getByRole('textbox', { name: t('E-mail address') }).fill('buyer@example.org');
   await press(t('Send code'), sheet);
   await sheet.getByRole('textbox', { name: t('Restore code') }).press('Enter');
   await stop('restore with a wrong code', sheet.getByRole('alert'));

@@ -77,7 +77,7 @@ async function undo({ app, page, t, words, press, stop }) {
   await app.api.plan.run.mutate({ version: (await app.api.plan.current.query()).version });
   await expect.poll(() => app.has('Projects/shop/package-lock.json')).toBe(false);
   await press(t('Undo'));
-  await words('Restored').scrollIntoViewIfNeeded();
+  await words('Restored', page.getByRole('listitem')).scrollIntoViewIfNeeded();
   await stop('undone', button(page, t('Receipt')));
 }
 

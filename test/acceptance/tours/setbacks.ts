@@ -40,7 +40,9 @@ async function deadEnds({ app, page, t, words, stop }) {
   await stop('blocked folder', button(page, t('See blocked paths')));
 }
 
-async function failedScan({ app, words, stop }) {
+async function failedScan({ app, page, words, stop }) {
+  // The page may still be loading Skia, and would report its loss.
+  await page.goto('about:blank');
   await app.api.scan.start.mutate();
   await expect.poll(() => app.api.scan.progress.query()).toMatchObject({ stage: 'duplicates' });
   await app.quit('SIGKILL');
