@@ -3,5 +3,10 @@
 import { subscribe } from 'node:diagnostics_channel';
 
 subscribe('child_process', ({ process: child }) =>
-  child.once('spawn', () => child.spawnfile === process.execPath && child.kill('SIGSTOP')),
+  child.once('spawn', () => {
+    if (child.spawnfile !== process.execPath) return;
+    child.kill('SIGSTOP');
+    // Frozen, it would not notice that the host has gone.
+    process.once('exit', () => child.kill('SIGKILL'));
+  }),
 );
