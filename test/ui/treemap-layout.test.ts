@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { layOut, neighbour } from '../../src/ui/explore/treemap-layout';
+import { layOut, neighbour } from '../../src/ui/disk-map/treemap-layout';
 
 const NO_REST = { count: 0, sizeBytes: 0 };
 const bySize = (a, b) => b.sizeBytes - a.sizeBytes;

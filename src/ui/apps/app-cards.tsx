@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { Column, Icon, itemsOf, PagedList, RISK_ICONS, Row, Text, useLayout } from '../design';
-import { UnreadLink } from '../explore/unread-link';
+import { UnreadLink } from '../scan/unread-link';
 import { AppCard, type CardExtras } from './app-card';
 import type { AppFile, AppGroup } from './groups';
 

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { CheckRow } from '../clean/check-row';
 import { RowChecked } from '../clean/summary';
 import { type Press, useOpenSheet } from '../design';
-import { ItemMenu } from '../explore/item-menu';
+import { ItemMenu } from '../items/item-menu';
 import { APP_FILE_KINDS, EVIDENCE } from '../words/app-files';
 import { dotted, filesText } from '../words/counts';
 import { riskReasonText } from '../words/risk-reasons';

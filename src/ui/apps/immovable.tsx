@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Obstacle } from '../../model/obstacle';
 import { useDevice } from '../api/use-device';
 import { Button, Column, Row, Text } from '../design';
-import { useItemActions } from '../explore/use-item-actions';
+import { useItemActions } from '../items/use-item-actions';
 import { dotted } from '../words/counts';
 import { obstacleText } from '../words/obstacles';
 import type { AppFile } from './groups';

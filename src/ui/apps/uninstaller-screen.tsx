@@ -14,9 +14,9 @@ import {
   TaskCard,
   useLayout,
 } from '../design';
-import { UnreadLink } from '../explore/unread-link';
 import { useGo } from '../navigation/use-go';
 import { Scanned } from '../scan/scanned';
+import { UnreadLink } from '../scan/unread-link';
 import { useScan } from '../scan/use-scan';
 import { displayName } from '../words/names';
 import { useRefusalText } from '../words/use-refusal-text';

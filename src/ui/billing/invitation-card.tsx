@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import Copy from 'lucide-react-native/icons/copy';
 import type { Invitation } from '../../model/family';
 import { Button, Card, Row, Text, useAnnouncement } from '../design';
-import { useCopy } from '../explore/use-item-actions';
+import { useCopy } from '../items/use-item-actions';
 import { useFormat } from '../language/use-format';
 
 export function InvitationCard({ invitation: { code, expiresAt } }: { invitation: Invitation }) {

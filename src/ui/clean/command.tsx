@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import Copy from 'lucide-react-native/icons/copy';
 import Terminal from 'lucide-react-native/icons/terminal';
 import { Column, Directed, Icon, IconButton, RADIUS, Text, useTheme } from '../design';
-import { useCopy } from '../explore/use-item-actions';
+import { useCopy } from '../items/use-item-actions';
 import { displayName } from '../words/names';
 
 /** A terminal command to copy, under the words that say what it does. */

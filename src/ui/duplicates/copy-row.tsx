@@ -14,8 +14,8 @@ import {
   useLayout,
   useTheme,
 } from '../design';
-import { Caveats } from '../explore/caveats';
-import { ItemMenu } from '../explore/item-menu';
+import { Caveats } from '../items/caveats';
+import { ItemMenu } from '../items/item-menu';
 import { useFormat } from '../language/use-format';
 import { dotted } from '../words/counts';
 import { RISK_NAMES } from '../words/risks';

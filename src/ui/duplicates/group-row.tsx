@@ -12,7 +12,7 @@ import {
   Text,
   useLayout,
 } from '../design';
-import { NodeIcon } from '../explore/node-icon';
+import { NodeIcon } from '../items/node-icon';
 import { useFormat } from '../language/use-format';
 import { usePlan } from '../plan/use-plan';
 import { dotted, filesText, plannedText } from '../words/counts';

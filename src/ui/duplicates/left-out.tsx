@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import FileX from 'lucide-react-native/icons/file-x';
 import { api, PAGED } from '../api/client';
 import { Column, Divider, Note, PagedList, PathText, Sheet, Text, useOpenSheet } from '../design';
-import { GapLink } from '../explore/gap-link';
+import { GapLink } from '../items/gap-link';
 import { obstacleText } from '../words/obstacles';
 
 const useLeftOut = () => api.duplicates.leftOut.useInfiniteQuery({}, PAGED);

@@ -7,7 +7,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { Outputs } from '../api/client';
 import { Column, Icon, IconButton, Row, Text } from '../design';
-import { useCopy } from '../explore/use-item-actions';
+import { useCopy } from '../items/use-item-actions';
 import { scaleSize } from '../language/size-units';
 import { useFormat } from '../language/use-format';
 import { ItemPath } from '../plan/item-path';

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../design';
-import { useFindShortcut } from '../explore/find-sheet';
+import { useFindShortcut } from '../disk-map/find-sheet';
 import { UndoToast } from '../history/undo-toast';
 import { PlanBar } from '../plan/plan-bar';
 

@@ -6,7 +6,7 @@ import type { Snapshot } from '../../model/snapshot';
 import { api, type Outputs } from '../api/client';
 import { SilentTools } from '../clean/tool-tasks';
 import { Button, ListCard, ListRow, Screen, SideBySide, TaskCard, useLayout } from '../design';
-import { useSizeWords } from '../explore/use-size-words';
+import { useSizeWords } from '../items/use-size-words';
 import { useScan } from '../scan/use-scan';
 import { useScanTime } from '../scan/use-scan-time';
 import { dotted, filesText } from '../words/counts';

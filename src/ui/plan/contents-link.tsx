@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Node } from '../../model/node';
 import { Button, useOpenSheet } from '../design';
-import { ContentsSheet } from '../explore/contents-sheet';
+import { ContentsSheet } from '../items/contents-sheet';
 
 export function ContentsLink({ folder }: { folder: Node }) {
   const { t } = useLingui();

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button, Card, Column, Divider, PathText, RiskBadge, Row, SizeText, Text } from '../design';
 import { KeeperLine } from '../duplicates/keeper-line';
 import { LastCopyNote } from '../duplicates/last-copy-note';
-import { NodeIcon } from '../explore/node-icon';
+import { NodeIcon } from '../items/node-icon';
 import { itemsText } from '../words/counts';
 import { ContentsLink } from './contents-link';
 import type { Step } from './preflight-step';

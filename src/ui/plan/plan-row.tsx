@@ -4,7 +4,7 @@ import { api, type Inputs } from '../api/client';
 import { Column, IconButton, RiskBadge, Row, SizeText, Text, useLayout } from '../design';
 import { KeeperLine } from '../duplicates/keeper-line';
 import { LastCopyNote } from '../duplicates/last-copy-note';
-import { Thumbnail } from '../explore/node-icon';
+import { Thumbnail } from '../items/node-icon';
 import { lossText } from '../words/losses';
 import { displayName } from '../words/names';
 import { obstacleText } from '../words/obstacles';

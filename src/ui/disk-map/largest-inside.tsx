@@ -14,9 +14,9 @@ import {
   Text,
   useLayout,
 } from '../design';
+import { Fact } from '../items/fact';
+import { glyphOf } from '../items/node-icon';
 import { displayName } from '../words/names';
-import { Fact } from './fact';
-import { glyphOf } from './node-icon';
 import type { Browsing } from './use-disk-map';
 import type { Inspected } from './use-inspector';
 

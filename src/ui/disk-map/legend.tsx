@@ -4,8 +4,8 @@ import type { CategorySums } from '../../model/category';
 import { FIXED_TEXT_GROWTH, Row, Swatch, Text, useLayout } from '../design';
 import { useFormat } from '../language/use-format';
 import { ranked } from '../overview/use-volumes';
+import { UnreadLink } from '../scan/unread-link';
 import { CATEGORY_NAMES } from '../words/categories';
-import { UnreadLink } from './unread-link';
 
 const COLUMN_GAP = 28;
 

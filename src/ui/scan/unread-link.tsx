@@ -1,9 +1,9 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
+import { GapLink } from '../items/gap-link';
 import { useGo } from '../navigation/use-go';
 import { useTasks } from '../permissions/use-tasks';
-import { GapLink } from './gap-link';
 
 /** Says that blocked paths may hide more, and leads to them. */
 export function UnreadLink() {

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import type { WebKeyEvent } from 'react-native';
 import { api, PAGED } from '../api/client';
 import { Card, Divider, EmptyState, FocusArea, itemsOf, PagedList, Pending } from '../design';
+import { NodeRow } from '../items/node-row';
 import { GAPS } from '../words/gaps';
-import { NodeRow } from './node-row';
 import type { Browsing, DiskMap, Tile } from './use-disk-map';
 import { useTileName } from './use-tile-name';
 

@@ -16,12 +16,12 @@ import {
   useLayout,
 } from '../design';
 import { useFormat } from '../language/use-format';
+import { Scanned } from '../scan/scanned';
+import { UnreadLink } from '../scan/unread-link';
 import { dotted, filesText } from '../words/counts';
 import { LargeFileFilters } from './large-file-filters';
 import { LargeFileHeadings } from './large-file-headings';
 import { LargeFileRow } from './large-file-row';
-import { Scanned } from '../scan/scanned';
-import { UnreadLink } from './unread-link';
 import { type LargeFile, useLargeFiles } from './use-large-files';
 
 export function LargeFilesScreen() {

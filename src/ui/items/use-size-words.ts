@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { MB } from '../../model/basics';
+import type { DiskMap } from '../disk-map/use-disk-map';
 import { useFormat } from '../language/use-format';
 import { GAPS } from '../words/gaps';
-import type { DiskMap } from './use-disk-map';
 
 /** The length is worth telling where it differs from the size by this share, and by at least 1 MB. */
 const NOTABLE_SHARE = 0.1;

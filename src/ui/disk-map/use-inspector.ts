@@ -5,12 +5,12 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { api, type Outputs } from '../api/client';
 import type { ButtonProps } from '../design/button';
+import { useItemActions } from '../items/use-item-actions';
+import { useSizeWords } from '../items/use-size-words';
 import { useFormat } from '../language/use-format';
 import { useKeys } from '../navigation/use-keys';
 import { usePlan } from '../plan/use-plan';
 import { riskSentences } from '../words/risk-reasons';
-import { useItemActions } from './use-item-actions';
-import { useSizeWords } from './use-size-words';
 
 export type Inspected = NonNullable<Outputs['explore']['inspect']>;
 

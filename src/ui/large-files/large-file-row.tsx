@@ -15,17 +15,17 @@ import {
   useLayout,
   useTheme,
 } from '../design';
+import { Caveats } from '../items/caveats';
+import { ItemMenu } from '../items/item-menu';
+import { NodeIcon, Thumbnail } from '../items/node-icon';
+import { useSizeWords } from '../items/use-size-words';
 import { useFormat } from '../language/use-format';
 import { dotted } from '../words/counts';
 import { displayName } from '../words/names';
 import { RISK_NAMES } from '../words/risks';
 import { useInlinePath } from '../words/use-inline-path';
 import { useRefusalText } from '../words/use-refusal-text';
-import { Caveats } from './caveats';
-import { ItemMenu } from './item-menu';
-import { NodeIcon, Thumbnail } from './node-icon';
 import type { LargeFile } from './use-large-files';
-import { useSizeWords } from './use-size-words';
 
 export const COLUMNS = StyleSheet.create({
   age: { minWidth: 96, justifyContent: 'flex-end' },

@@ -17,13 +17,13 @@ import {
   useLayout,
   useTheme,
 } from '../design';
+import { Caveats } from '../items/caveats';
+import { CategoryName, Fact } from '../items/fact';
+import { ItemMenu } from '../items/item-menu';
+import { NodeIcon } from '../items/node-icon';
 import { useFormat } from '../language/use-format';
 import { dotted } from '../words/counts';
-import { Caveats } from './caveats';
-import { CategoryName, Fact } from './fact';
-import { ItemMenu } from './item-menu';
 import { LargestInside } from './largest-inside';
-import { NodeIcon } from './node-icon';
 import type { Browsing, Tile } from './use-disk-map';
 import { type Inspected, useInspected, useInspector } from './use-inspector';
 import { useTileName } from './use-tile-name';

@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { Sheet } from '../design';
+import { FolderList } from '../disk-map/folder-list';
+import type { Tile } from '../disk-map/use-disk-map';
 import { displayName } from '../words/names';
-import { FolderList } from './folder-list';
-import type { Tile } from './use-disk-map';
 
 /** A look into a folder without leaving the review that asked about it. */
 export function ContentsSheet({ folder, onClose }: { folder: Tile; onClose: () => void }) {

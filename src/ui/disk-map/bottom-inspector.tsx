@@ -17,11 +17,11 @@ import {
   useLayout,
 } from '../design';
 import { BottomPanel } from '../design/bottom-panel';
+import { Caveats } from '../items/caveats';
+import { CategoryName, Fact } from '../items/fact';
+import { ItemMenu } from '../items/item-menu';
+import { Thumbnail } from '../items/node-icon';
 import { useFormat } from '../language/use-format';
-import { Caveats } from './caveats';
-import { CategoryName, Fact } from './fact';
-import { ItemMenu } from './item-menu';
-import { Thumbnail } from './node-icon';
 import type { Browsing } from './use-disk-map';
 import { type Inspected, useInspected, useInspector } from './use-inspector';
 

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { Button } from '../design';
 import { useGo } from '../navigation/use-go';
 import { useTasks } from '../permissions/use-tasks';
-import { useScan } from '../scan/use-scan';
+import { useScan } from './use-scan';
 
 /** A folder is unread because it is blocked, or because the scan ended before it. */
 export function UnreadRemedy() {

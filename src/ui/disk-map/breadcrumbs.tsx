@@ -15,9 +15,9 @@ import {
   Text,
   useLayout,
 } from '../design';
+import { useSizeWords } from '../items/use-size-words';
 import { afterDot, dotted, filesText } from '../words/counts';
 import type { Browsing, DiskMap } from './use-disk-map';
-import { useSizeWords } from './use-size-words';
 import { useTileName } from './use-tile-name';
 
 /** About how long two names may be to fit side by side on a phone. */

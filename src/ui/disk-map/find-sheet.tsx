@@ -22,9 +22,9 @@ import {
   useOpenSheet,
 } from '../design';
 import { useFocusOn } from '../design/use-focus-on';
+import { type Listed, NodeRow } from '../items/node-row';
 import { useGo } from '../navigation/use-go';
 import { useKeys } from '../navigation/use-keys';
-import { type Listed, NodeRow } from './node-row';
 
 export function FindButton() {
   const { t } = useLingui();
