@@ -82,3 +82,8 @@ export async function scanDisk(
     refusal: (name) => refusalOf(node(name)),
   };
 }
+
+export const project = (folder) => ({
+  [`${folder}/package.json`]: '{}',
+  [`${folder}/node_modules/a/index.js`]: 'x',
+});
