@@ -1,7 +1,6 @@
 // `npm run scan`. A bundle starts several times faster than the sources, and is remade when they change.
-// The script gives Node a small young generation, so that the buffers of the workers' answers are freed sooner.
-// Its other options keep the collector from going over the small heap again each time that the tree grows.
-// It also spares Node the reading of extra certificates, which doubles its start and serves no scan.
+// The script sets no V8 option, since any makes each thread compile Node's own code anew.
+// It spares Node the reading of extra certificates, which doubles its start and serves no scan.
 const { Buffer } = require('node:buffer');
 const fs = require('node:fs');
 const { createRequire } = require('node:module');

@@ -16,6 +16,9 @@ interface Level {
   /** What the read ones hold directly. */
   files: number;
   folders: number;
+  /** How many were read because a job was given them, and all the rows that those jobs found. */
+  given: number;
+  rows: number;
 }
 
 /**
@@ -28,7 +31,7 @@ export class Frontier {
 
   level(depth: number): Level {
     while (this.levels.length <= depth)
-      this.levels.push({ queue: [], unread: 0, read: 0, files: 0, folders: 0 });
+      this.levels.push({ queue: [], unread: 0, read: 0, files: 0, folders: 0, given: 0, rows: 0 });
     return this.levels[depth];
   }
 
@@ -41,15 +44,17 @@ export class Frontier {
     level.unread++;
   }
 
-  /** Takes folders that hold about `files` files, and leaves a fair part for the other `jobs`. */
-  take(files: number, jobs: number): { depth: number; folders: number[] } | undefined {
+  /** Takes folders for about `budget` rows, going by the jobs before, and leaves some for the other `jobs`. */
+  take(budget: number, jobs: number): { depth: number; folders: number[] } | undefined {
     // A larger job samples the depths below its folders by itself. Jobs of one folder must take turns at that.
-    const goesDeep = files === 1 && this.turn++ % 2 === 1;
+    const goesDeep = budget === 1 && this.turn++ % 2 === 1;
     const depth = this.levels[goesDeep ? 'findLastIndex' : 'findIndex'](({ queue }) => queue.length > 0);
     if (depth < 0) return undefined;
-    const { queue } = this.levels[depth];
-    const each = this.levels.slice(depth).reduceRight(filesBelowOne, 0);
-    return { depth, folders: queue.splice(-Math.ceil(Math.min(files / (each + 1), queue.length / jobs))) };
+    const { queue, given, rows } = this.levels[depth];
+    const enough = Math.min((budget * (given + 1)) / (rows + budget), budget);
+    // A job that is much smaller would cost more to send than to do.
+    const count = Math.max(enough / jobs, Math.min(enough, queue.length / jobs));
+    return { depth, folders: queue.splice(-Math.ceil(count)) };
   }
 
   /** About how many files are below the unread folders. It is 0 only when there are no such folders. */

@@ -54,7 +54,10 @@ export class GrowingTree {
     this.makeRoom(rows);
     appendListings(tree, folders, rows);
     problems.forEach((problem, row) => this.fail(folders[row] ?? first + row - folders.length, problem));
-    frontier.level(depth).unread -= folders.length;
+    const level = frontier.level(depth);
+    level.unread -= folders.length;
+    level.given += folders.filter((folder) => !tree.has(folder, Unread)).length;
+    level.rows += tree.count - first;
     for (const folder of folders) this.noteFolder(folder, depth);
     this.note(first, tree.count);
   }

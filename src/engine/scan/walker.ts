@@ -9,7 +9,7 @@ import type { Run, GrowingTree } from './growing-tree';
 
 /** Jobs start small and grow with the tree, so that the work spreads at once and the estimate has a wide sample. */
 const JOB_SHARE = 1 / 32;
-const LEAST_BUDGET = 64;
+const LEAST_BUDGET = 256;
 
 /** Turns the work that is left on a tree into jobs for the reader. Answers that come after a stop are dropped. */
 export class Walker {

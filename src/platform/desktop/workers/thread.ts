@@ -15,7 +15,8 @@ function answer(message: unknown): Answer {
 export function work(pipe?: number): void {
   if (pipe !== undefined) return serve(pipe, answer);
   parentPort?.on('message', (message?: Uint8Array) => {
-    if (message) parentPort?.postMessage(frame(answer(unframe(message))));
-    else parentPort?.close();
+    if (!message) return parentPort?.close();
+    const bytes = frame(answer(unframe(message)));
+    parentPort?.postMessage(bytes, [bytes.buffer as ArrayBuffer]);
   });
 }
