@@ -94,6 +94,11 @@ it('notices one changed byte anywhere before a move, whatever the hashes say', a
   expect(fatesOf(app, await clean(app))).toEqual([...differing.sort(), 'true removed']);
 });
 
+it('does not take two reads that end early for a match', async () => {
+  const app = await scanned(PAIR, { files: filesWith({ readBase64: async () => 'AAAA' }) });
+  expect(fatesOf(app, await clean(app, 'new/a'))).toEqual(['new/a no_keeper']);
+});
+
 it('puts a copy back if its keeper goes during the countdown, also after a restart', async () => {
   const app = await scanned(PAIR);
   const runId = await moveToTrash(app, 'new/a');
@@ -190,6 +195,14 @@ describe('a plan that does not wait for the comparison', () => {
     return { app, reads, finish: () => (release(), scanning) };
   }
 
+  async function afterStop() {
+    const { app } = await whileComparing();
+    await app.api.scan.stop();
+    await app.restart({ comparer });
+    await app.api.plan.confirmScan({ snapshotId: app.inventory().snapshot.id });
+    return app;
+  }
+
   async function runNow(app, ...names) {
     await addToPlan(app, ...names);
     await confirmAll(app);
@@ -207,14 +220,27 @@ describe('a plan that does not wait for the comparison', () => {
   });
 
   it('leaves one copy after it was stopped, as Dry Run says', async () => {
-    const { app } = await whileComparing();
-    await app.api.scan.stop();
-    await app.restart({ comparer });
-    await app.api.plan.confirmScan({ snapshotId: app.inventory().snapshot.id });
+    const app = await afterStop();
     await addToPlan(app, 'old/a', 'new/a');
     expect((await app.api.plan.dryRun()).removableCount).toBe(1);
     expect(await groupsOf(app)).toEqual([['old/a', 'new/a']]);
     expect(fatesOf(app, await clean(app))).toEqual(['new/a removed', 'old/a last_copy']);
+  });
+
+  it('leaves one copy of a file that Dry Run could not read', async () => {
+    const app = await afterStop();
+    await addToPlan(app, 'old/a', 'new/a');
+    fs.renameSync(app.path('old'), app.path('away'));
+    await app.api.plan.dryRun();
+    fs.renameSync(app.path('away'), app.path('old'));
+    expect(fatesOf(app, await clean(app))).toEqual(['new/a removed', 'old/a last_copy']);
+  });
+
+  it('does not run an item that was shown as not reviewed, though it turns out to be a copy', async () => {
+    const app = await afterStop();
+    await addToPlan(app, 'new/a');
+    expect(await app.api.plan.current()).toMatchObject({ stepsToReview: 1 });
+    await expectProblem(runPlan(app), 'preflight_required');
   });
 
   it('leaves one copy of a file that came back by Undo after the comparison had missed it', async () => {

@@ -15,10 +15,13 @@ export async function comparePlanned(snapshots: Snapshots, items: readonly numbe
   const inventory = snapshots.require();
   const sets = await openSets(inventory, new Set(items), ports);
   if (sets.length === 0) return;
-  const { matches } = await compare(inventory.tree, sets, comparerForSets(ports));
+  const { matches, leftOut } = await compare(inventory.tree, sets, comparerForSets(ports));
+  // A file that cannot be read now may be back by the next time.
+  const missed = new Set(leftOut.map(({ node }) => node));
+  const read = sets.flat().filter((node) => !missed.has(node));
   await snapshots.edit(() => {
     const { comparison } = inventory;
-    const readForPlan = [...(comparison.readForPlan ?? []), ...sets.flat()];
+    const readForPlan = [...(comparison.readForPlan ?? []), ...read];
     inventory.comparison = { ...withMatches(comparison, matches), readForPlan };
   });
 }

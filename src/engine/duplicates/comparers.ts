@@ -45,11 +45,11 @@ function byHashes(ports: ScanPorts): Comparer {
  * a loop over a video's bytes would keep the screens' thread busy for minutes.
  */
 function byBytes(ports: ScanPorts): Comparer {
-  async function isAlikeAt(offset: number, { files }: CompareJob): Promise<boolean> {
+  async function isAlikeAt(offset: number, { files, length }: CompareJob): Promise<boolean> {
     const steps = await Promise.all(
       files.map(({ path }) => ports.files.readBase64(path, offset, STEP_BYTES)),
     );
-    return steps[0] === steps[1];
+    return steps[0] === steps[1] && bytesIn(steps[0]) === Math.min(STEP_BYTES, length - offset);
   }
 
   return {
@@ -65,6 +65,11 @@ function byBytes(ports: ScanPorts): Comparer {
       return Promise.all(job.files.map((file) => ifAsScanned(ports, file, { offset: job.length, hash: '' })));
     },
   };
+}
+
+function bytesIn(base64: string): number {
+  const padding = base64.endsWith('==') ? 2 : base64.endsWith('=') ? 1 : 0;
+  return (base64.length / 4) * 3 - padding;
 }
 
 /** What was read counts only if the path still leads to the file that was scanned. */

@@ -18,7 +18,7 @@ import { canGoWhole, isInPlace, isNotKept, isUnused } from './checks';
 import { dryRun, type DryRun } from './dry-run';
 import { KeepList } from './keep-list';
 import { MapFollower } from './map-follower';
-import { Plan } from './plan';
+import { Plan, type PlanEntry } from './plan';
 import { prepareRun } from './prepare';
 import { Reserve } from './reserve';
 import { Runs } from './runs';
@@ -119,17 +119,25 @@ export class Removal {
   run(version: string): Promise<CleanupRun> {
     return this.edit(async (plan) => {
       this.billing.requireTier(this.neededTier);
+      // The comparison can change risks. The plan must be reviewed by those that were on screen, and by the new.
+      this.requireReviewed(version);
       await this.learnOfDuplicates();
-      if (version !== plan.record.version) throw new Problem('plan_changed');
-      const entries = plan.entries();
-      if (entries.length === 0) throw new Problem('plan_empty');
-      plan.requireConfirmedScan();
-      if (entries.some(({ needsReview }) => needsReview)) throw new Problem('preflight_required');
+      const entries = this.requireReviewed(version);
       const run = await prepareRun(this.core, this.snapshots.require(), plan.record.id, entries);
       await this.runs.start(run);
       await plan.handOver();
       return run;
     });
+  }
+
+  private requireReviewed(version: string): PlanEntry[] {
+    const { plan } = this;
+    if (version !== plan.record.version) throw new Problem('plan_changed');
+    const entries = plan.entries();
+    if (entries.length === 0) throw new Problem('plan_empty');
+    plan.requireConfirmedScan();
+    if (entries.some(({ needsReview }) => needsReview)) throw new Problem('preflight_required');
+    return entries;
   }
 
   private async learnOfDuplicates(): Promise<void> {
