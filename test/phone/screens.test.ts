@@ -40,6 +40,12 @@ test('buying from the paywall leads back to the plan, with no modal on another o
   expect(await api.billing.entitlement()).toMatchObject({ tier: 'core' });
 });
 
+test('the folders of a shortened path read left to right, by the style that iOS goes by', async () => {
+  await planCaches('core');
+  const [folders] = await see(/Library\/Caches\/$/);
+  expect(folders).toHaveStyle({ writingDirection: 'ltr' });
+});
+
 test('a card is shown without a made-up capacity', async () => {
   put({ 'Clips/a.mov': MB }, phone.card);
   await (await launch()).scan(`${phone.card}/Clips`);

@@ -68,7 +68,9 @@ export function PathText({ path, variant, grow, muted, wraps }: PathTextProps) {
         </Text>
         {/* A browser shortens a line only at its end, which is on the left in a right-to-left one. */}
         <Text {...text} dir="rtl" numberOfLines={1} ellipsizeMode="head" style={styles.intoReserve}>
-          <Text dir="ltr">{folder.slice(start.length)}</Text>
+          <Text dir="ltr" style={styles.leftToRight}>
+            {folder.slice(start.length)}
+          </Text>
         </Text>
         <Text {...text} {...ONE_LINE} style={!nameYields && styles.whole}>
           {name}
@@ -90,6 +92,8 @@ export function NameText({ name, ...props }: Omit<TextProps, 'children'> & { nam
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexShrink: 1 },
   yielding: { minWidth: 0 },
+  // iOS does not know `dir`, and would move the last slash to the front.
+  leftToRight: { writingDirection: 'ltr' },
   // In a browser one line of text is otherwise at most as wide as its row, less the reserve.
   intoReserve: { maxWidth: '200%' },
   whole: { flexShrink: 0, maxWidth: '100%' },
