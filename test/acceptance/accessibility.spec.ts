@@ -115,5 +115,6 @@ test('a sheet slides in, unless motion is reduced', { tag: '@phone' }, async ({ 
     await expect.poll(() => places.evaluate((seen) => seen.has('translateY(0px)'))).toBe(true);
     expect(await places.evaluate((seen) => seen.size > 1)).toBe(moves);
     await button(dialog(page, 'Scan Setup'), 'Close').click();
+    await expect(dialog(page, 'Scan Setup')).toBeHidden();
   }
 });

@@ -13,6 +13,7 @@ test('leftovers, an app and the files of an app that Finder had to remove go in 
 }) => {
   await app.open({
     tier: 'core',
+    staged: ['heldCountdown'],
     files: {
       ...dataOf('ledger'),
       ...bundle('Applications/Draw.app', 'org.example.draw'),

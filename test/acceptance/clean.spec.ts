@@ -41,6 +41,7 @@ test('what is checked in Caches is the plan, through ranges, a new order and Alw
   await button(page, /^Sort/).click();
   await page.getByRole('radio', { name: 'Oldest first' }).click();
   await expect(page.getByRole('checkbox').nth(1)).toHaveAccessibleName(/org\.example\.d/);
+  await expect(row(page, 'b')).toBeChecked();
   await row(page, 'b').press('Space');
   await expect.poll(() => planned(app)).toEqual(['a', 'c']);
 

@@ -12,7 +12,7 @@ const [CACHE_COLOR, OTHER_COLOR] = ['#5CCFC0', '#4D535E'];
 const cachesOnDisk = (app) => Object.keys(CACHES).filter(app.has).length;
 
 async function scanHome(app, tier) {
-  await app.start({ tier, files: { ...CACHES, 'Projects/data.bin': 10 * MB } });
+  await app.start({ tier, staged: ['heldCountdown'], files: { ...CACHES, 'Projects/data.bin': 10 * MB } });
   await app.scan();
 }
 
@@ -79,6 +79,9 @@ test('a run outlasts a reload, and its items leave Disk Map without a rescan', a
   await page.reload();
   await expect(text(page, 'left to undo')).toBeVisible();
   expect(await deadline()).toBe(firstDeadline);
+  // The result then stays in view.
+  await page.clock.setFixedTime(Date.now());
+  await app.letRunEnd();
   await expect(text(page, '20 MB freed')).toBeVisible();
   expect(cachesOnDisk(app)).toBe(0);
 

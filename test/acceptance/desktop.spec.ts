@@ -43,6 +43,7 @@ test.describe('on a desktop', { tag: '@desktop' }, () => {
     await expect(inspector(page).getByRole('heading')).toHaveText('Home');
 
     await button(page, /^site.zip, 13/).click();
+    await expect(inspector(page).getByRole('heading')).toHaveText('site.zip');
     await choose(page, 'Copy path');
     await expect.poll(clipboard).toBe(app.path('Work/site.zip'));
 
@@ -119,7 +120,7 @@ test.describe('on a desktop', { tag: '@desktop' }, () => {
   });
 
   test('Command Z undoes a run, from any page', async ({ app, page }) => {
-    await app.open({ files: { '.cache/fontconfig/a': MB }, tier: 'core' });
+    await app.open({ files: { '.cache/fontconfig/a': MB }, tier: 'core', staged: ['heldCountdown'] });
     await app.scan();
     await goTo(page, 'Clean', 'Caches');
     await button(page, 'Add all low risk to plan').click();

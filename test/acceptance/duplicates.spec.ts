@@ -13,7 +13,7 @@ test('two identical 5 MB files are one group with 2 files and 5 MB wasted, and o
     'Movies/film.mov': { content, daysOld: 90 },
     'Downloads/film.mov': { content, daysOld: 30 },
   };
-  await app.open({ files, tier: 'core' });
+  await app.open({ files, tier: 'core', staged: ['heldCountdown'] });
   await goTo(page, 'Explore', 'Duplicates');
   await expect(text(page, 'Not scanned yet')).toBeVisible();
 
@@ -34,11 +34,13 @@ test('two identical 5 MB files are one group with 2 files and 5 MB wasted, and o
   await button(page, /^Keeper of each group/).click();
   await text(page, 'Keep in a folder…').click();
   await button(dialog(page, 'Keep the copies in a folder'), '~/Movies, 1 group').click();
+  await expect(mark).toHaveAccessibleName(/^~\/Downloads/);
   await button(page, 'Mark all extra copies').click();
   await expect(text(page, '1 low-risk copy marked')).toBeVisible();
 
   const plan = await reviewPlan(page);
   await button(plan, 'Preview Removal').click();
+  await expect(button(page, 'Back to the plan')).toBeVisible();
   await expect(text(page, 'An identical copy stays at ~/Movies/film.mov')).toBeVisible();
   await button(page, /^Run/).click();
   await expect(text(page, 'No duplicates found')).toBeVisible();

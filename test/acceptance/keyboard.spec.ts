@@ -26,7 +26,11 @@ test('the whole job works by keyboard alone, and is announced', async ({ app, pa
   const use = (control, key = 'Enter') => tabTo(control).then(() => keyboard.press(key));
   const hear = (words) => expect.poll(() => page.evaluate(() => [...window.heard].join('\n'))).toMatch(words);
   await page.addInitScript(listen);
-  await app.open({ files: { 'Work/old.zip': 11 * MB, 'Work/notes.txt': 'notes' }, tier: 'core' });
+  await app.open({
+    files: { 'Work/old.zip': 11 * MB, 'Work/notes.txt': 'notes' },
+    tier: 'core',
+    staged: ['heldCountdown'],
+  });
   await app.api.settings.update.mutate({ largeThresholdBytes: 10 * MB });
 
   await use(button(page, 'Add a location and scan'));

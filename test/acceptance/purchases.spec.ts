@@ -33,7 +33,10 @@ test('the Paywall says what each tier would reclaim, and a buyer is back at the 
   app,
   page,
 }) => {
-  await app.open({ files: { '.npm/_cacache/a': 30 * MB, '.cache/viewer/a': 10 * MB } });
+  await app.open({
+    files: { '.npm/_cacache/a': 30 * MB, '.cache/viewer/a': 10 * MB },
+    staged: ['heldCountdown'],
+  });
   await app.scan();
   await goTo(page, 'Clean', 'Dev Cleanup');
   await press(page, /^Add all low risk/);

@@ -91,6 +91,7 @@ test('a simulator that makes up a shortfall keeps its name to the receipt, and U
   const name = 'iPhone 15 · iOS 17.5';
   await app.open({
     tier: 'developer',
+    staged: ['heldCountdown'],
     files: {
       '.npm/_cacache/blob': 2 * MB,
       [`${device}/device.plist`]: build({ name: 'iPhone 15', runtime, state: 1 }),

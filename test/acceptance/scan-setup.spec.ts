@@ -45,6 +45,7 @@ test('a blocked path says what would help, can be excluded and taken back, and i
   await expect(text(page, 'Nothing is blocked')).toBeVisible();
 
   await button(page, 'Include again, ~/work/closed').click();
+  await expect(button(page, 'Grant access')).toBeVisible();
   chmodSync(app.path('work/closed'), 0o755);
   await button(page, 'Grant access').click();
   await goTo(page, 'Overview');

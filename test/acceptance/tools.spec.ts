@@ -23,6 +23,7 @@ test(
     const socket = app.path('../engine.sock');
     await app.open({
       tier: 'developer',
+      staged: ['heldCountdown'],
       files: {
         '.docker/desktop/vms/0/data/Docker.raw': 40 * MB,
         '.docker/desktop/log/vm.log': MB,
@@ -59,6 +60,7 @@ test(
       await page.getByRole('checkbox', { name: /^shop\/web/ }).click();
       await page.getByRole('checkbox', { name: /^Docker build cache/ }).click();
       const plan = await reviewPlan(page);
+      await expect(text(plan, /^Remove 2 items/)).toBeVisible();
       await button(plan, 'Guided Preflight').click();
       await expect(dialog(page, 'Guided Preflight').getByRole('heading', { name: 'web:1.9' })).toBeVisible();
       await page.keyboard.press('ArrowRight');
@@ -68,6 +70,7 @@ test(
       await expect(text(page, '2 items will be removed')).toBeVisible();
       expect(engine.changes()).toEqual([]);
 
+      await app.letRunEnd();
       await goTo(page, 'Reports', 'History');
       await expect(text(page, /9\sMB freed/)).toBeVisible();
       expect([Object.keys(engine.images), engine.cache]).toEqual([['api', 'db'], {}]);

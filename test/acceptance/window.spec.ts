@@ -8,6 +8,7 @@ test(
     await app.open();
     const { origin, port } = new URL(app.link);
     await goTo(page, 'Settings');
+    await expect(page).toHaveURL(/\/settings/);
     await page.reload();
     await expect(button(page, /^Permissions/)).toBeVisible();
     expect(page.url()).toBe(`${origin}/settings`);

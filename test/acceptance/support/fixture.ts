@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { startDevHost } from '../../../dev/desktop/host-process';
@@ -12,9 +12,15 @@ export { expect };
 
 /** `app` is the real host on a scratch home, shown in `page`. A page error or an outside request fails the test. */
 export const test = base.extend({
+  async context({ context }, provide) {
+    await context.addInitScript(waitOutBusyButtons);
+    await provide(context);
+  },
+
   async app({ page, context }, provide, info) {
     const folder = makeScratch();
     const env = hostEnv(folder);
+    const mayEnd = resolve(folder, 'countdown-may-end');
     const hosts = new Set();
     const faults = watchFaults(context, page, hosts);
     let host, client;
@@ -34,7 +40,7 @@ export const test = base.extend({
         if (sampleHome) await writeSampleHome(env.HOME);
         const args = [...(tier ? ['--tier', tier] : []), ...(offline ? ['--offline'] : [])];
         host = await startDevHost(staged ? STAGED_BUNDLE : BUNDLE, args, {
-          env: { ...env, ...variables, STAGED: staged?.join() },
+          env: { ...env, ...variables, STAGED: staged?.join(), COUNTDOWN_MAY_END: mayEnd },
         });
         client = hostClient(host.link);
         Object.assign(app, { link: host.link, api: client.api });
@@ -52,6 +58,12 @@ export const test = base.extend({
         await app.api.scan.start.mutate();
         await expect.poll(() => app.api.scan.progress.query(), { intervals: [50] }).toBeNull();
       },
+      /** Lets a held countdown run out, and waits for the end of its run. */
+      async letRunEnd() {
+        writeFileSync(mayEnd, '');
+        await expect.poll(() => app.api.runs.active.query(), { intervals: [100] }).toEqual([]);
+        rmSync(mayEnd);
+      },
       async quit(signal) {
         await client?.close();
         await host?.stop(signal);
@@ -59,11 +71,19 @@ export const test = base.extend({
     };
     await provide(app);
     // A normal quit would wait for a countdown. Only a failed test can have a scan left to end.
+    writeFileSync(mayEnd, '');
     await app.quit(info.status === 'passed' ? 'SIGKILL' : 'SIGTERM');
     removeScratch(folder);
     expect(faults).toEqual([]);
   },
 });
+
+/** Runs in the page. A busy button ignores a press, and Playwright waits only for one that it cannot hit. */
+function waitOutBusyButtons() {
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync('[role=button][aria-busy=true] { &, * { pointer-events: none !important } }');
+  document.adoptedStyleSheets.push(sheet);
+}
 
 export function watchFaults(context, page, hosts) {
   const faults = [];

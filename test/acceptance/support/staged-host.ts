@@ -1,7 +1,9 @@
 /** The dev host, in circumstances that a test cannot bring about on every machine. Each is staged at a port. */
+import { existsSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { join } from 'node:path';
 import { runDevHost } from '../../../dev/desktop/run-host';
+import { UNDO_MS } from '../../../src/model/cleanup-run';
 import { Problem } from '../../../src/model/problem';
 import { macos } from '../../../src/platform/desktop/device/macos';
 import { simulators } from '../../../src/platform/desktop/tools/simulators';
@@ -32,6 +34,17 @@ const CIRCUMSTANCES = {
   endlessComparison({ comparer }) {
     comparer.advance = (_, signal) =>
       new Promise((_, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
+  },
+
+  /** Undo stays possible past its 10 seconds, on a machine of any speed, until `app.letRunEnd()`. */
+  heldCountdown({ clock }) {
+    const { after } = clock;
+    clock.after = (milliseconds, action) => {
+      if (milliseconds !== UNDO_MS) return after(milliseconds, action);
+      const end = () => (existsSync(process.env.COUNTDOWN_MAY_END) ? action() : (cancel = after(100, end)));
+      let cancel = after(UNDO_MS, end);
+      return () => cancel();
+    };
   },
 
   /** Every payment is declined, and the first question about the family gets no answer. */

@@ -11,15 +11,15 @@ export const text = (scope, content) =>
 /** Goes to a section, and to a page of it: by the tabs on a phone, and by the sidebar in a wide window. */
 export async function goTo(page, section, name = section, landmark = 'Sections') {
   const sections = page.getByRole('navigation', { name: landmark });
-  if (!isPhone(page)) return button(sections, name).click();
-  await sections.getByRole('tab', { name: section }).click();
+  await (isPhone(page) ? sections.getByRole('tab', { name: section }) : button(sections, name)).click();
   // A section with one page has its title in place of tabs.
-  if (name !== section)
+  if (isPhone(page) && name !== section)
     await page
       .getByRole('tab', { name, exact: true })
       .or(page.getByRole('heading', { name, level: 1 }))
       .last()
       .click();
+  await expect.poll(() => page.title(), { intervals: [20] }).toContain(`${name} – `);
 }
 
 /** From the first launch to a running scan. */

@@ -34,7 +34,7 @@ async function confirmStep({ api }) {
 }
 
 async function review({ app, page, sheet, t, words, press, openPlan, stop, peek }) {
-  await app.start({ files, tier: 'developer' });
+  await app.start({ files, tier: 'developer', staged: ['heldCountdown'] });
   await app.scan();
   await plan(app, 'draft.txt');
   await page.goto(app.link);
@@ -57,7 +57,7 @@ async function review({ app, page, sheet, t, words, press, openPlan, stop, peek 
   await stop('preview removal', words('Will stay', sheet));
 }
 
-async function run({ page, sheet, t, words, go, press, stop }) {
+async function run({ app, page, sheet, t, words, go, press, stop }) {
   // The result then stays in view, however long a look takes.
   await page.clock.setFixedTime(Date.now());
   await press(t('Run'), sheet);
@@ -66,6 +66,7 @@ async function run({ page, sheet, t, words, go, press, stop }) {
   await stop('undo', button(page, t('Undo')));
   await go('Reports', 'History');
   await stop('stray trash', button(page, /notes\.txt/));
+  await app.letRunEnd();
   await expect(button(page, t('Receipt'))).toBeVisible();
   await text(page, 'invoice').scrollIntoViewIfNeeded();
   await stop('receipt', text(page, 'invoice'));
