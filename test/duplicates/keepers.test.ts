@@ -243,6 +243,15 @@ describe('a plan that does not wait for the comparison', () => {
     await expectProblem(runPlan(app), 'preflight_required');
   });
 
+  it('can still be changed while Run compares, and then does not run', async () => {
+    const app = await afterStop();
+    const advance = async (...values) => (await app.api.plan.clear(), comparer.advance(...values));
+    await app.restart({ comparer: { ...comparer, advance } });
+    await addToPlan(app, 'new/a');
+    await confirmAll(app);
+    await expectProblem(runPlan(app), 'plan_changed');
+  });
+
   it('leaves one copy of a file that came back by Undo after the comparison had missed it', async () => {
     const { app, finish } = await whileComparing();
     const runId = await runNow(app, 'new/a');

@@ -116,13 +116,13 @@ export class Removal {
     return result.summary;
   }
 
-  run(version: string): Promise<CleanupRun> {
+  async run(version: string): Promise<CleanupRun> {
+    // The comparison can change risks. The plan must be reviewed by those that were on screen, and by the new.
+    this.requireRunnable(version);
+    // It can also take minutes, for which no edit and no earlier run should wait.
+    await this.learnOfDuplicates();
     return this.edit(async (plan) => {
-      this.billing.requireTier(this.neededTier);
-      // The comparison can change risks. The plan must be reviewed by those that were on screen, and by the new.
-      this.requireReviewed(version);
-      await this.learnOfDuplicates();
-      const entries = this.requireReviewed(version);
+      const entries = this.requireRunnable(version);
       const run = await prepareRun(this.core, this.snapshots.require(), plan.record.id, entries);
       await this.runs.start(run);
       await plan.handOver();
@@ -130,8 +130,9 @@ export class Removal {
     });
   }
 
-  private requireReviewed(version: string): PlanEntry[] {
+  private requireRunnable(version: string): PlanEntry[] {
     const { plan } = this;
+    this.billing.requireTier(this.neededTier);
     if (version !== plan.record.version) throw new Problem('plan_changed');
     const entries = plan.entries();
     if (entries.length === 0) throw new Problem('plan_empty');
