@@ -22,7 +22,9 @@ const ELLIPSIS_ROOM = 36;
 /** A name of more characters than this mostly ends in a hash, and says less than its folder does. */
 const LONG_NAME = 32;
 
-const ONE_LINE = { numberOfLines: 1, ellipsizeMode: 'middle' } as const;
+/** A name gives up its middle, so that its ending shows. Android can do that only on one line. */
+export const cutTo = (numberOfLines: number) =>
+  ({ numberOfLines, ellipsizeMode: numberOfLines === 1 ? 'middle' : 'tail' }) as const;
 
 interface PathTextProps extends Pick<TextProps, 'variant' | 'grow'> {
   path: string;
@@ -50,7 +52,7 @@ export function PathText({ path, variant, grow, muted, wraps }: PathTextProps) {
   if (wraps || folder.length <= SHORT_FOLDER) {
     return (
       <Row grow={grow} style={styles.line}>
-        <Text {...text} {...(wraps ? { selectable: true } : ONE_LINE)} style={styles.yielding}>
+        <Text {...text} {...(wraps ? { selectable: true } : cutTo(1))} style={styles.yielding}>
           {folder}
           {name}
         </Text>
@@ -72,7 +74,7 @@ export function PathText({ path, variant, grow, muted, wraps }: PathTextProps) {
             {folder.slice(start.length)}
           </Text>
         </Text>
-        <Text {...text} {...ONE_LINE} style={!nameYields && styles.whole}>
+        <Text {...text} {...cutTo(1)} style={!nameYields && styles.whole}>
           {name}
         </Text>
       </Directed>
@@ -81,9 +83,13 @@ export function PathText({ path, variant, grow, muted, wraps }: PathTextProps) {
 }
 
 /** A file's name without its folder, on one line unless told otherwise. */
-export function NameText({ name, ...props }: Omit<TextProps, 'children'> & { name: string }) {
+export function NameText({
+  name,
+  numberOfLines = 1,
+  ...props
+}: Omit<TextProps, 'children'> & { name: string }) {
   return (
-    <Text {...ONE_LINE} {...props} style={[styles.yielding, props.style]}>
+    <Text {...cutTo(numberOfLines)} {...props} style={[styles.yielding, props.style]}>
       <Text dir="ltr">{displayName(name)}</Text>
     </Text>
   );

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row, Text } from '../design';
+import { cutTo } from '../design/path-text';
 import { type Cell, HEADER } from './treemap-layout';
 
 /** A tile cannot grow with its text. The list, which can, shows the same items. */
@@ -35,8 +36,7 @@ export const TileLabel = memo(function TileLabel({ name, isFileName, size, color
     <Text
       {...LABEL}
       dir={isFileName ? 'ltr' : undefined}
-      ellipsizeMode={isFileName ? 'middle' : 'tail'}
-      numberOfLines={room.nameLines}
+      {...cutTo(room.nameLines)}
       weight={600}
       style={[text, { color }]}
     >
