@@ -16,6 +16,7 @@ try {
   const host = await launch({
     ...launchSettings(APP_NAME, 47_810),
     screens: path.join(import.meta.dirname, 'screens'),
+    onLink: (running) => void showApp(running).catch(console.error),
     async enginePorts(dataFolder) {
       const ports = await desktopPorts(dataFolder);
       return {
@@ -26,7 +27,6 @@ try {
     },
   });
   if (!host.wasRunning) closeOnQuit(host.close);
-  showApp(host).catch(console.error);
 } catch (error) {
   exitWith(error);
 }

@@ -17,12 +17,19 @@ export async function bundleDevEntry(folder: string): Promise<void> {
   await bundleScreens(folder);
 }
 
-/** Starts the host that was bundled to the folder, and waits until it listens. */
-export async function startDevHost(folder: string, args: string[], options: ForkOptions) {
+/** Starts the host that was bundled to the folder, and waits until its engine is open. The link works sooner. */
+export async function startDevHost(
+  folder: string,
+  args: string[],
+  options: ForkOptions,
+  onLink?: (link: string) => void,
+) {
   const child = fork(path.join(folder, 'host.js'), args, { execArgv: [], ...options });
   const exited = once(child, 'exit');
   const running = await new Promise<Running>((resolve, reject) => {
-    child.once('message', resolve);
+    child.on('message', (message: string | Running) =>
+      typeof message === 'string' ? onLink?.(message) : resolve(message),
+    );
     child.once('exit', () => reject(new LaunchError('The app did not start.')));
   });
   return {

@@ -39,6 +39,7 @@ export async function runDevHost(screens: string, adapt?: (ports: Ports) => Prom
       ...devSettings(),
       screens,
       token: process.env.MSC_DEV_TOKEN,
+      onLink: ({ link }) => process.send?.(link),
       enginePorts: (dataFolder) => enginePorts(dataFolder).then(adapt),
     });
     closeOnQuit(close);

@@ -188,6 +188,26 @@ describe('launching', () => {
     expect(await findRunning(host.dataFolder)).toMatchObject({ link: host.link });
   });
 
+  it('lets a window in while the engine opens, and answers it afterwards', async () => {
+    const [home, dataFolder] = [scratch(), scratch()];
+    let answer;
+    const host = await launch({
+      dataFolder,
+      screens: home,
+      ports: [0],
+      onLink({ link }) {
+        const { api, close } = hostClient(link);
+        answer = api.device.info.query().finally(close);
+      },
+      async enginePorts(data) {
+        expect(await findRunning(dataFolder)).toBeDefined();
+        return testPorts({ home, data });
+      },
+    });
+    onTestFinished(host.close);
+    expect(await answer).toMatchObject({ home });
+  });
+
   it('names a setting that it cannot follow', async () => {
     const env = hostEnv(scratch({ 'home/file': 'text' }));
     const port = await takenPort();

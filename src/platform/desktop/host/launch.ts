@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { openEngine } from '../../../engine/engine';
+import { firstValueFrom, Subject } from 'rxjs';
+import { openEngine, type Engine } from '../../../engine/engine';
 import type { Ports } from '../../../engine/ports';
 import { Problem } from '../../../model/problem';
 import { newToken } from './guard';
@@ -19,6 +20,8 @@ interface LaunchOptions {
   token?: string;
   /** Called once no other host can be using the data folder. */
   enginePorts(dataFolder: string): Promise<Ports>;
+  /** Called as soon as the link works, so that a window can start while the engine opens. */
+  onLink?(running: Running): void;
 }
 
 interface Launched extends Running {
@@ -36,7 +39,9 @@ export async function launch(options: LaunchOptions): Promise<Launched> {
     const unlock = lockDataFolder(place.folder);
     if (unlock) return start(options, place, unlock);
     const running = await findRunning(place.folder);
-    if (running) return { ...running, close: () => Promise.resolve() };
+    if (!running) continue;
+    options.onLink?.(running);
+    return { ...running, close: () => Promise.resolve() };
   }
   throw new LaunchError(
     `Mac Storage Cleaner is already running on ${place.folder}, but does not answer. Use the link in its terminal, or quit it there.`,
@@ -51,20 +56,23 @@ async function start(
   const { ports, screens, token = newToken() } = options;
   if (moveToDisk)
     console.log('The disk is full, so the app keeps its own data in memory, and saves it when you quit.');
-  const engine = await openEngine(await options.enginePorts(dataFolder)).catch((error: unknown) => {
+  const opened = new Subject<Engine>();
+  const server = await serve({ engine: firstValueFrom(opened), screens, token, ports });
+  await publishLink(dataFolder, server.link).catch((error: Error) =>
+    console.error(`No window can be opened for you (${error.message}). Use the link.`),
+  );
+  const running = { link: server.link, dataFolder, wasRunning: false };
+  options.onLink?.(running);
+
+  const engine = await openEngine(await options.enginePorts(dataFolder)).catch(async (error: unknown) => {
+    await server.close();
     const isNewer = error instanceof Problem && error.code === 'newer_data';
     const cause = isNewer ? 'a newer version of the app wrote it' : (error as Error).message;
     throw new LaunchError(
       `Cannot open the data in ${dataFolder} (${cause}). Set MSC_DATA_DIR to start with other data.`,
     );
   });
-  const server = await serve({ engine, screens, token, ports }).catch(async (error: unknown) => {
-    await engine.close();
-    throw error;
-  });
-  await publishLink(dataFolder, server.link).catch((error: Error) =>
-    console.error(`No window can be opened for you (${error.message}). Use the link.`),
-  );
+  opened.next(engine);
   engine.faults.subscribe(console.error);
   const crash = (error: unknown) => void engine.reporter.engineFailed(error).then(() => exitWith(error));
   // Work that nobody waits for must not take a countdown or a scan down with it.
@@ -74,9 +82,7 @@ async function start(
   };
   process.once('uncaughtException', crash).on('unhandledRejection', note);
   return {
-    link: server.link,
-    dataFolder,
-    wasRunning: false,
+    ...running,
     async close() {
       await server.close();
       await engine.removal.runs.finish();

@@ -18,7 +18,8 @@ const REFUSAL =
   'Open Mac Storage Cleaner with the link that it printed in the terminal where it was started.\n';
 
 interface ServeOptions {
-  engine: Engine;
+  /** Calls wait until it is open. */
+  engine: Promise<Engine>;
   /** The folder of the screens' web bundle: the only files that are ever served. */
   screens: string;
   token: string;
@@ -50,7 +51,7 @@ export async function serve({ engine, screens, token, ports }: ServeOptions) {
   return { link: withToken('/', `http://${LOOPBACK}:${port}`, token), close: () => app.close() };
 }
 
-function serveApi(app: FastifyInstance, engine: Engine, token: string) {
+function serveApi(app: FastifyInstance, engine: Promise<Engine>, token: string) {
   const wss = new WebSocketServer({
     noServer: true,
     path: API_ROUTE,
