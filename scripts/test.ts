@@ -9,7 +9,7 @@ import { sum } from '../src/model/basics';
 /** These use one core, and run beside the suites, which leave one free. */
 const CHECKS = ['typecheck', 'lint', 'imports', 'unused', 'languages'];
 const SUITES = ['test:unit', 'test:phone'];
-/** The browser's Undo window is ten real seconds, so nothing runs beside it. */
+/** The browsers take every core, and one journey times Stop, so nothing runs beside them. */
 const ALONE = ['test:acceptance', ...process.argv.slice(2)];
 
 interface Counts {
