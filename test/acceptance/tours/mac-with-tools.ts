@@ -68,7 +68,8 @@ async function tools({ app, page, t, words, go, press, stop }) {
     await press(t('Try again'));
     await expect(button(page, t('Try again'))).toBeHidden();
     await go('Clean', 'Dev Cleanup');
-    await page.getByRole('tab', { name: 'Docker' }).click();
+    // Until Docker's answer is in, its 16 MB are one item and not 6, and another card would open first.
+    await page.getByRole('tab', { name: /Docker.*16.*6/ }).click();
     await stop('docker', page.getByRole('checkbox', { name: 'postgres:16' }));
   } finally {
     await docker.stop();
