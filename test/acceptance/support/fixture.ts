@@ -70,11 +70,13 @@ export const test = base.extend({
       },
     };
     await provide(app);
+    // Ending the host cuts off whatever the page is still loading, which is no fault of the test's.
+    const faultsOfTest = app.takeFaults();
     // A normal quit would wait for a countdown. Only a failed test can have a scan left to end.
     writeFileSync(mayEnd, '');
     await app.quit(info.status === 'passed' ? 'SIGKILL' : 'SIGTERM');
     removeScratch(folder);
-    expect(faults).toEqual([]);
+    expect(faultsOfTest).toEqual([]);
   },
 });
 

@@ -54,11 +54,12 @@ export const test = base.extend({
     }
 
     await provide({ install, database, inbox, verdicts, charges: billing.requests });
+    const faultsOfTest = faults.splice(0);
     await Promise.all(installs.map((host) => host.kill('SIGKILL') && once(host, 'exit')));
     await server.stop();
     await Promise.all([database.close(), inbox.close(), billing.close()]);
     rmSync(build, { recursive: true });
     removeScratch(folder);
-    expect(faults).toEqual([]);
+    expect(faultsOfTest).toEqual([]);
   },
 });

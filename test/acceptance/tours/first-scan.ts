@@ -34,6 +34,7 @@ async function scanning({ app, page, sheet, t, words, go, press, stop }) {
   await sheet.getByRole('textbox').fill('~/Do');
   await stop('scan setup', button(sheet, /Downloads/));
   await sheet.getByRole('textbox').clear();
+  await expect(button(sheet, /Downloads/)).toBeHidden();
   await press(t('Start'), sheet);
   await stop('scanning', button(page, t('Stop')));
   await go('Clean', 'Caches');
