@@ -1,5 +1,6 @@
 export { Button, IconButton } from './button';
 export { Card, ListCard } from './card';
+export { ColumnHeadings } from './column-headings';
 export { FocusArea } from './focus-area';
 export { Chevron, type Glyph, Icon, IconTile } from './icon';
 export { ListRow, SwitchRow } from './list-row';

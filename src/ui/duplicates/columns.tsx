@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { StyleSheet } from 'react-native';
-import { Divider, Icon, Row, Text, useTheme } from '../design';
+import { ColumnHeadings, Divider, Icon, Row, Text, useTheme } from '../design';
 
 /** The table of a roomy window. A group's row and its copies' rows share the columns. */
 export const COLUMNS = StyleSheet.create({
@@ -28,13 +28,7 @@ export function Headings() {
   return (
     <>
       <Row aria-hidden style={{ minHeight: 36, paddingStart: 16, backgroundColor: colors.subtle }}>
-        {headings.map(([heading, style]) => (
-          <Row key={heading} style={style}>
-            <Text variant="caption" weight={500} color="text2">
-              {heading}
-            </Text>
-          </Row>
-        ))}
+        <ColumnHeadings headings={headings} />
         <Row gap={2} style={COLUMNS.size}>
           <Icon icon={ArrowDown} size={12} />
           <Text variant="caption" weight={500}>{t`Wasted`}</Text>

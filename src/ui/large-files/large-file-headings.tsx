@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { Checkbox, type Checked, Row, Text, useLayout, useTheme } from '../design';
+import { Checkbox, type Checked, ColumnHeadings, Row, Text, useLayout, useTheme } from '../design';
 import { COLUMNS } from './large-file-row';
 
 interface LargeFileHeadingsProps {
@@ -21,7 +21,7 @@ export function LargeFileHeadings({ listed, ...box }: LargeFileHeadingsProps) {
         [t`Risk`, COLUMNS.risk],
         [t`Size`, COLUMNS.size],
       ] as const)
-    : ([[listed, undefined]] as const);
+    : ([[listed]] as const);
 
   return (
     <Row
@@ -41,13 +41,7 @@ export function LargeFileHeadings({ listed, ...box }: LargeFileHeadingsProps) {
           <Text variant="caption" weight={500} color="text2" style={{ marginStart: 4 }}>{t`Select all`}</Text>
         </Checkbox>
       </Row>
-      {headings.map(([heading, style]) => (
-        <Row key={heading} style={style}>
-          <Text variant="caption" weight={500} color="text2">
-            {heading}
-          </Text>
-        </Row>
-      ))}
+      <ColumnHeadings headings={headings} />
     </Row>
   );
 }
