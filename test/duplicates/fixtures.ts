@@ -68,3 +68,8 @@ export const comparerWith = (hook) => ({
   ...comparer,
   advance: async (job, signal) => (await hook(job)) ?? comparer.advance(job, signal),
 });
+
+export const PAIR = { 'old/a': aged(90), 'new/a': aged(30) };
+
+export const fatesOf = (app, { outcomes }) =>
+  outcomes.map(({ path, result, error }) => `${relative(app.home, path)} ${error ?? result}`).sort();
